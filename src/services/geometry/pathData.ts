@@ -1,0 +1,49 @@
+import type { Path, Position } from '@app-types/geometry';
+
+import { ORIGIN } from './vectors';
+
+/** "", ".01" to ".99". Converting integers to text is several times faster than converting floats. */
+const DECIMAL_SUFFIXES = Array.from({ length: 100 }, (_, index) => String(index / 100).slice(1));
+
+/** Rounds to 0.01 mm, with no exponent, no trailing zero and no negative zero. */
+export function formatCoordinate(valueMm: number): string {
+  const hundredths = Math.round(valueMm * 100);
+  const magnitude = hundredths < 0 ? -hundredths : hundredths;
+  const remainder = magnitude % 100;
+  const text = (magnitude - remainder) / 100 + DECIMAL_SUFFIXES[remainder];
+  return hundredths < 0 ? `-${text}` : text;
+}
+
+/** SVG path data with absolute commands. A closed path ends in Z. */
+export function formatPathData({ nodes, isClosed }: Path, translation: Position = ORIGIN): string {
+  if (nodes.length === 0) return '';
+  const { xMm: dxMm, yMm: dyMm } = translation;
+  function formatPosition(position: Position): string {
+    return `${formatCoordinate(position.xMm + dxMm)} ${formatCoordinate(position.yMm + dyMm)}`;
+  }
+
+  const commands = [`M${formatPosition(nodes[0])}`];
+  const segmentCount = isClosed ? nodes.length : nodes.length - 1;
+  for (let index = 0; index < segmentCount; index += 1) {
+    const controls = nodes[index].controlsToNext;
+    const endIndex = (index + 1) % nodes.length;
+    if (controls) {
+      const [first, second] = controls;
+      commands.push(
+        `C${formatPosition(first)} ${formatPosition(second)} ${formatPosition(nodes[endIndex])}`,
+      );
+    } else if (endIndex !== 0) {
+      commands.push(`L${formatPosition(nodes[endIndex])}`);
+    }
+  }
+  if (isClosed) commands.push('Z');
+  return commands.join(' ');
+}
+
+/** One path data string with a subpath for each of `paths`. */
+export function formatCompoundPathData(
+  paths: readonly Path[],
+  translation: Position = ORIGIN,
+): string {
+  return paths.map((path) => formatPathData(path, translation)).join(' ');
+}

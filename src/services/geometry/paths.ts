@@ -1,0 +1,78 @@
+import type { Bounds, Path, PathNode, Position } from '@app-types/geometry';
+
+import {
+  computeBezierLengthMm,
+  countFlatteningIntervals,
+  type CubicBezier,
+  evaluateBezier,
+} from './bezier';
+import { computeBounds } from './bounds';
+import { FLATTENING_TOLERANCE_MM } from './tolerance';
+import { computeDistanceMm } from './vectors';
+
+export interface FlattenedPath {
+  readonly vertices: readonly Position[];
+  /** The index in `vertices` of the path's node at `nodeIndex`. */
+  getVertexIndex(nodeIndex: number): number;
+}
+
+export function createOpenPath(...nodes: Position[]): Path {
+  return { nodes, isClosed: false };
+}
+
+export function hasCurves(path: Path): boolean {
+  return path.nodes.some((node) => node.controlsToNext !== undefined);
+}
+
+/** The segment that starts at `nodeIndex`, or null when that segment is straight. */
+export function getSegmentCurve({ nodes }: Path, nodeIndex: number): CubicBezier | null {
+  const controls = nodes[nodeIndex].controlsToNext;
+  if (!controls) return null;
+  return [nodes[nodeIndex], controls[0], controls[1], nodes[(nodeIndex + 1) % nodes.length]];
+}
+
+export function computePathLengthMm(path: Path): number {
+  const { nodes, isClosed } = path;
+  const segmentCount = isClosed ? nodes.length : nodes.length - 1;
+  let lengthMm = 0;
+  for (let index = 0; index < segmentCount; index += 1) {
+    const curve = getSegmentCurve(path, index);
+    lengthMm += curve
+      ? computeBezierLengthMm(curve)
+      : computeDistanceMm(nodes[index], nodes[(index + 1) % nodes.length]);
+  }
+  return lengthMm;
+}
+
+export function flattenPath(path: Path, toleranceMm = FLATTENING_TOLERANCE_MM): FlattenedPath {
+  if (!hasCurves(path)) return { vertices: path.nodes, getVertexIndex: (nodeIndex) => nodeIndex };
+
+  const vertices: Position[] = [];
+  const nodeVertexIndexes: number[] = [];
+  path.nodes.forEach(({ xMm, yMm }, nodeIndex) => {
+    nodeVertexIndexes.push(vertices.length);
+    vertices.push({ xMm, yMm });
+    const curve = getSegmentCurve(path, nodeIndex);
+    if (!curve) return;
+    const intervalCount = countFlatteningIntervals(curve, toleranceMm);
+    for (let interval = 1; interval < intervalCount; interval += 1) {
+      vertices.push(evaluateBezier(curve, interval / intervalCount));
+    }
+  });
+  return { vertices, getVertexIndex: (nodeIndex) => nodeVertexIndexes[nodeIndex] };
+}
+
+export function computePathBounds(path: Path): Bounds {
+  return computeBounds(flattenPath(path).vertices);
+}
+
+/** Applies an affine `transform` to the nodes and their control points. */
+export function transformPath(path: Path, transform: (position: Position) => Position): Path {
+  const nodes = path.nodes.map((node): PathNode => {
+    const { xMm, yMm } = transform(node);
+    const controls = node.controlsToNext;
+    if (!controls) return { xMm, yMm };
+    return { xMm, yMm, controlsToNext: [transform(controls[0]), transform(controls[1])] };
+  });
+  return { nodes, isClosed: path.isClosed };
+}

@@ -1,0 +1,56 @@
+import type { Position } from '@app-types/geometry';
+import type { Increment, Movement } from '@app-types/style';
+import { removeRoundingError } from '@utils/numbers';
+
+export const NO_MOVEMENT: Movement = { dxPerStepMm: 0, dyPerStepMm: 0, breaks: [] };
+
+/** The displacement from the base size at `step`: the sum of the increments on the way there. */
+export function computeOffset(movement: Movement, step: number): Position {
+  const { breaks } = movement;
+  const sign = step < 0 ? -1 : 1;
+  let xMm = step * movement.dxPerStepMm;
+  let yMm = step * movement.dyPerStepMm;
+  let previous: Increment = movement;
+  for (let index = 0; index < breaks.length; index += 1) {
+    const sizeBreak = breaks[sign > 0 ? index : breaks.length - 1 - index];
+    const breakDistance = sign * sizeBreak.fromStep;
+    if (breakDistance < 0 || breakDistance > sign * step) continue;
+    const signedStepCount = step - sizeBreak.fromStep + sign;
+    xMm += signedStepCount * (sizeBreak.dxPerStepMm - previous.dxPerStepMm);
+    yMm += signedStepCount * (sizeBreak.dyPerStepMm - previous.dyPerStepMm);
+    previous = sizeBreak;
+  }
+  return { xMm, yMm };
+}
+
+/** The movement fields of a rule, without its id, name and rationale. */
+export function getMovement({ dxPerStepMm, dyPerStepMm, breaks }: Movement): Movement {
+  return { dxPerStepMm, dyPerStepMm, breaks };
+}
+
+export function isStationary(movement: Movement): boolean {
+  return [movement, ...movement.breaks].every(
+    ({ dxPerStepMm, dyPerStepMm }) => dxPerStepMm === 0 && dyPerStepMm === 0,
+  );
+}
+
+/** Applies a linear `transform` to the base increment and to that of every size break. */
+export function transformMovement(
+  movement: Movement,
+  transform: (vector: Position) => Position,
+): Movement {
+  function transformIncrement({ dxPerStepMm, dyPerStepMm }: Increment): Increment {
+    return toIncrement(transform({ xMm: dxPerStepMm, yMm: dyPerStepMm }));
+  }
+  return {
+    ...transformIncrement(movement),
+    breaks: movement.breaks.map((sizeBreak) => ({
+      ...sizeBreak,
+      ...transformIncrement(sizeBreak),
+    })),
+  };
+}
+
+export function toIncrement({ xMm, yMm }: Position): Increment {
+  return { dxPerStepMm: removeRoundingError(xMm), dyPerStepMm: removeRoundingError(yMm) };
+}
