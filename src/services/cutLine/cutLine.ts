@@ -1,0 +1,66 @@
+import type { LineSegment, Path, Position } from '@app-types/geometry';
+import type { Piece } from '@app-types/style';
+import { computeSignedLineDistanceMm } from '@services/geometry/lines';
+import { clipToHalfPlane, removeRepeatedVertices } from '@services/geometry/polygons';
+import { findSelfContact } from '@services/geometry/selfContact';
+import { CONTACT_TOLERANCE_MM } from '@services/geometry/tolerance';
+import { computeOuterUnion } from '@services/geometry/union';
+import { getFoldLines } from '@services/grading/folds';
+import { gradePiece } from '@services/grading/gradePiece';
+import { getCyclicItem } from '@utils/arrays';
+import { memoizeByIdentity } from '@utils/memoize';
+
+import { hasSeparateCutLine } from './allowance';
+import { capDarts } from './darts';
+import { computeJoin } from './joins';
+import { buildOffsetSegments } from './offsetSegments';
+import { buildSeamRing, type SeamVertex } from './seamRing';
+
+/**
+ * The boundary with seam allowance at `step`, as a clockwise polygon. It is the outline itself when
+ * the piece adds no allowance.
+ */
+export const computeCutLine = memoizeByIdentity((piece: Piece, step: number): Path => {
+  const seamRing = hasSeparateCutLine(piece) ? buildSeamRing(piece, step) : [];
+  if (seamRing.length < 3) return gradePiece(piece, step).outline;
+
+  const offsetRing = offsetSeamRing(removeRepeatedVertices(capDarts(seamRing)));
+  const foldBoundaries = getFoldLines(piece, step)
+    .flatMap(({ start, end }) => [
+      { start, end },
+      { start: end, end: start },
+    ])
+    .filter((line) => isFoldBoundary(line, seamRing));
+  const polygon = removeRepeatedVertices(foldBoundaries.reduce(clipToHalfPlane, offsetRing));
+
+  // The clipper is slow, so it runs only on an offset that meets itself.
+  const hasLoop = polygon.length >= 3 && findSelfContact(polygon) !== null;
+  return { nodes: hasLoop ? computeOuterUnion(polygon, seamRing) : polygon, isClosed: true };
+});
+
+function offsetSeamRing(ring: readonly SeamVertex[]): Position[] {
+  const segments = buildOffsetSegments(ring);
+  const joins = ring.map((_, index) => computeJoin(segments, index));
+  const trimmedVertices = new Set<SeamVertex>();
+  for (const join of joins) {
+    join.trimmedVertices?.forEach((vertex) => trimmedVertices.add(vertex));
+  }
+  const positions: Position[] = [];
+  joins.forEach((join, index) => {
+    if (!trimmedVertices.has(ring[index])) positions.push(...join.positions);
+  });
+  return positions;
+}
+
+/**
+ * True when no allowance may extend past `line`: the sew line lies on its clockwise side, and no
+ * edge along it has an allowance of its own.
+ */
+function isFoldBoundary(line: LineSegment, ring: readonly SeamVertex[]): boolean {
+  const distancesMm = ring.map((vertex) => computeSignedLineDistanceMm(vertex, line));
+  return distancesMm.every((distanceMm, index) => {
+    const isAlongLine =
+      Math.max(distanceMm, getCyclicItem(distancesMm, index + 1)) <= CONTACT_TOLERANCE_MM;
+    return distanceMm >= -CONTACT_TOLERANCE_MM && !(isAlongLine && ring[index].allowanceMm > 0);
+  });
+}

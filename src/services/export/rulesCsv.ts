@@ -1,0 +1,53 @@
+import type { OutputFile } from '@app-types/files';
+import type { GradeRule, StyleTree } from '@app-types/style';
+
+import { createCsvFile, type CsvCell } from './csvFile';
+import { formatFileStem } from './fileNames';
+
+export const RULES_CSV_COLUMNS = [
+  'piece',
+  'point',
+  'order',
+  'x_mm',
+  'y_mm',
+  'rule_name',
+  'dx_per_step_mm',
+  'dy_per_step_mm',
+  'rationale',
+] as const;
+
+/** One row per outline point. Each step that has a size break appends a pair of columns. */
+export function exportRulesCsv({ style, pieces }: StyleTree): OutputFile {
+  const breaks = pieces.flatMap((piece) =>
+    piece.points.flatMap((point) => point.rule?.breaks ?? []),
+  );
+  const breakSteps = [...new Set(breaks.map((sizeBreak) => sizeBreak.fromStep))].sort(
+    (first, second) => first - second,
+  );
+
+  const header = [
+    ...RULES_CSV_COLUMNS,
+    ...breakSteps.flatMap((step) => [`dx_from_step_${step}_mm`, `dy_from_step_${step}_mm`]),
+  ];
+  const rows = pieces.flatMap((piece) =>
+    piece.points.map((point, index) => [
+      piece.name,
+      point.name,
+      index + 1,
+      point.xMm,
+      point.yMm,
+      ...listRuleCells(point.rule, breakSteps),
+    ]),
+  );
+  return createCsvFile(`${formatFileStem(style)}-rules.csv`, [header, ...rows]);
+}
+
+function listRuleCells(rule: GradeRule | null, breakSteps: readonly number[]): CsvCell[] {
+  const breakCells = breakSteps.flatMap((step) => {
+    const sizeBreak = rule?.breaks.find(({ fromStep }) => fromStep === step);
+    return [sizeBreak?.dxPerStepMm, sizeBreak?.dyPerStepMm];
+  });
+  return [rule?.name, rule?.dxPerStepMm, rule?.dyPerStepMm, rule?.rationale, ...breakCells].map(
+    (cell) => cell ?? null,
+  );
+}
