@@ -1,0 +1,25 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { FileGateway } from '@app-types/dependencies';
+
+export const files: FileGateway = {
+  // The file stays in the cache, because the receiving app may read it after the sheet closes.
+  async shareFile({ name, content, mimeType, uti }) {
+    // Joining path segments would leave "[" and "^" unescaped, which Android's URI parser rejects.
+    const file = new File(Paths.cache.uri + encodeURIComponent(name));
+    file.create({ overwrite: true });
+    file.write(content);
+    await shareAsync(file.uri, { mimeType, UTI: uti, dialogTitle: name });
+  },
+
+  // No type filter: neither system has a registered type for DXF or RUL files.
+  async pickFiles() {
+    const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: true });
+    return (assets ?? []).map(({ name, uri }) => {
+      const file = new File(uri);
+      return { name, byteCount: file.size, readBytes: () => file.bytes() };
+    });
+  },
+};
