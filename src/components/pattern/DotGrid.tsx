@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { Path } from 'react-native-svg';
+
+import type { Viewport } from '@app-types/viewport';
+import { useUnit } from '@hooks/useUnit';
+import { ORIGIN } from '@services/geometry/vectors';
+import { findRoundLengthMm } from '@services/units/roundLengths';
+import { toScreenPosition } from '@services/viewport/viewport';
+import { colors } from '@theme/theme';
+
+interface Props {
+  viewport: Viewport;
+}
+
+const MIN_DOT_SPACING = 14;
+const DASH_LENGTH = 0.1;
+
+/** Pattern paper, with dots at round coordinates. Each row is one line with very short dashes. */
+export default function DotGrid({ viewport }: Props): ReactElement {
+  const unit = useUnit();
+  const { pixelsPerMm, width, height } = viewport;
+  const spacing = Math.max(
+    MIN_DOT_SPACING,
+    findRoundLengthMm(MIN_DOT_SPACING / pixelsPerMm, unit) * pixelsPerMm,
+  );
+  const origin = toScreenPosition(ORIGIN, viewport);
+  const rows = Array.from(
+    { length: Math.ceil(height / spacing) + 1 },
+    (_, rowIndex) =>
+      `M${origin.x % spacing} ${(origin.y % spacing) + rowIndex * spacing} H${width}`,
+  );
+  return (
+    <Path
+      d={rows.join(' ')}
+      stroke={colors.gridDot}
+      strokeWidth={1.5}
+      strokeLinecap="round"
+      strokeDasharray={[DASH_LENGTH, spacing - DASH_LENGTH]}
+    />
+  );
+}

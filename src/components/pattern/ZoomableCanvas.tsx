@@ -1,0 +1,161 @@
+import Scan from 'lucide-react-native/icons/scan';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useImperativeHandle,
+  useLayoutEffect,
+  useState,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+
+import type { Bounds } from '@app-types/geometry';
+import type { Camera, ScreenInsets, ScreenPosition, Viewport } from '@app-types/viewport';
+import IconButton from '@components/shared/IconButton';
+import { useMeasuredSize } from '@hooks/useMeasuredSize';
+import { fitViewport } from '@services/viewport/viewport';
+import { colors, dimensions, radius, spacing } from '@theme/theme';
+
+import CanvasLayer from './CanvasLayer';
+import DotGrid from './DotGrid';
+import ScaleBar from './ScaleBar';
+import { type CanvasHandlers, useCanvasGestures, zoomCamera } from './useCanvasGestures';
+
+export interface CanvasHandle {
+  /** Null fits the content again. */
+  setCamera(camera: Camera | null): void;
+}
+
+interface SurfaceProps extends CanvasHandlers {
+  ref?: Ref<CanvasHandle>;
+  /** Draws what is in `viewport`. When zoomed, it also draws the fitted view, as a backdrop for pans. */
+  renderContent(viewport: Viewport): ReactNode;
+  /** Draws in screen coordinates, over the content. */
+  renderMarkers?(viewport: Viewport): ReactNode;
+  surface?: 'card' | 'drawingArea';
+  hasScaleBar?: boolean;
+}
+
+interface Props extends SurfaceProps {
+  label: string;
+  /** The canvas fits these bounds until the user zooms or pans. */
+  contentBounds: Bounds;
+  insets?: Partial<ScreenInsets>;
+  /** Controls that float over the canvas. */
+  children?: ReactNode;
+}
+
+/** The fitted content stays clear of the zoom buttons and the scale bar. */
+const DEFAULT_INSETS: ScreenInsets = { top: 20, right: 60, bottom: 30, left: 20 };
+const CANVAS_CENTER: ScreenPosition = { x: 0, y: 0 };
+const ZOOM_BUTTON_FACTOR = 1.6;
+const MAX_PIXELS_PER_MM = 40;
+
+/** The distance in pixels within which a touch selects a point or an edge. */
+export const TOUCH_RADIUS = dimensions.minTarget / 2;
+
+/** A drawing that fills its parent, with pinch, pan, tap and drag, and buttons to zoom and fit. */
+export default function ZoomableCanvas({
+  label,
+  contentBounds,
+  insets,
+  surface = 'card',
+  children,
+  ...surfaceProps
+}: Props): ReactElement {
+  const [size, handleLayout] = useMeasuredSize();
+  return (
+    <View
+      role="group"
+      aria-label={label}
+      onLayout={handleLayout}
+      style={[styles.canvas, { backgroundColor: colors[surface] }]}
+    >
+      {size && (
+        <CanvasSurface
+          fittedViewport={fitViewport(contentBounds, size, { ...DEFAULT_INSETS, ...insets })}
+          surface={surface}
+          {...surfaceProps}
+        />
+      )}
+      {children}
+    </View>
+  );
+}
+
+function CanvasSurface({
+  ref,
+  fittedViewport,
+  renderContent,
+  renderMarkers,
+  surface = 'card',
+  hasScaleBar = false,
+  ...handlers
+}: SurfaceProps & { fittedViewport: Viewport }): ReactElement {
+  const [camera, setCamera] = useState<Camera | null>(null);
+  useImperativeHandle(ref, () => ({ setCamera }), []);
+
+  const viewport = { ...fittedViewport, ...camera };
+  const { pixelsPerMm } = viewport;
+  const { xMm, yMm } = viewport.center;
+  const liveCamera = useSharedValue<Camera>({ pixelsPerMm, center: { xMm, yMm } });
+  useLayoutEffect(() => {
+    liveCamera.set({ pixelsPerMm, center: { xMm, yMm } });
+  }, [liveCamera, pixelsPerMm, xMm, yMm]);
+
+  const scaleRange = { min: fittedViewport.pixelsPerMm / 8, max: MAX_PIXELS_PER_MM };
+  const gesture = useCanvasGestures({
+    viewport,
+    liveCamera,
+    scaleRange,
+    onCameraSettled: setCamera,
+    ...handlers,
+  });
+  const cameraStyle = useAnimatedStyle(() => {
+    const { center, pixelsPerMm: scale } = liveCamera.get();
+    return { transform: [{ scale }, { translateX: -center.xMm }, { translateY: -center.yMm }] };
+  });
+
+  function zoomBy(factor: number): void {
+    setCamera(zoomCamera(viewport, factor, CANVAS_CENTER, scaleRange));
+  }
+
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={StyleSheet.absoluteFill}>
+          <Animated.View style={[styles.layers, cameraStyle]}>
+            {camera && (
+              <CanvasLayer viewport={fittedViewport}>{renderContent(fittedViewport)}</CanvasLayer>
+            )}
+            <CanvasLayer viewport={viewport} backgroundColor={colors[surface]}>
+              <DotGrid viewport={viewport} />
+              {renderContent(viewport)}
+              {renderMarkers?.(viewport)}
+            </CanvasLayer>
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      {hasScaleBar && <ScaleBar pixelsPerMm={pixelsPerMm} />}
+      <View style={styles.zoomControls}>
+        <IconButton icon={ZoomIn} label="Zoom in" onPress={() => zoomBy(ZOOM_BUTTON_FACTOR)} />
+        <IconButton
+          icon={ZoomOut}
+          label="Zoom out"
+          onPress={() => zoomBy(1 / ZOOM_BUTTON_FACTOR)}
+        />
+        <IconButton icon={Scan} label="Fit to view" onPress={() => setCamera(null)} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { flex: 1, overflow: 'hidden', borderRadius: radius.card },
+  layers: { flex: 1, pointerEvents: 'none' },
+  zoomControls: { position: 'absolute', top: spacing.sm, right: spacing.sm, gap: 6 },
+});

@@ -1,0 +1,119 @@
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import {
+  Keyboard,
+  type LayoutChangeEvent,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { KeyboardToolbar } from 'react-native-keyboard-controller';
+
+import { type FocusedField, type FormScope, FormScopeContext } from '@hooks/useFormScope';
+import { layout } from '@theme/layout';
+import { spacing } from '@theme/theme';
+
+import BottomSheet, { type BottomSheetProps } from './BottomSheet';
+import KeyboardBar from './KeyboardBar';
+
+interface Props extends BottomSheetProps {
+  /** A live drawing that stays pinned while the fields scroll. It fills the area that it is given. */
+  drawing?: ReactNode;
+  /** The height of `drawing` as a fraction of the window's height, while the keyboard is closed. */
+  drawingHeightFraction?: number;
+  /** A row of buttons that stays above the keyboard. */
+  footer?: ReactNode;
+}
+
+/** The height that the keyboard, its bar, the header, one field and the footer need together. */
+const TYPING_RESERVED_HEIGHT = 680;
+const TYPING_DRAWING_HEIGHT = { min: 56, max: 120 };
+
+/** A bottom sheet with scrolling content, which keeps the focused field above the keyboard. */
+export default function FormSheet({
+  drawing,
+  drawingHeightFraction = 0.17,
+  footer,
+  children,
+  ...sheetProps
+}: Props): ReactElement {
+  const { height: windowHeight } = useWindowDimensions();
+  const [focusedField, setFocusedField] = useState<FocusedField | null>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const visibleRangeRef = useRef({ top: 0, height: 0 });
+
+  const scope = useMemo((): FormScope => {
+    function scrollIntoView(frameRef: FocusedField['frameRef']): void {
+      if (!contentRef.current) return;
+      frameRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+        const visibleRange = visibleRangeRef.current;
+        const minOffset = top + height + spacing.sm - visibleRange.height;
+        scrollViewRef.current?.scrollTo({
+          y: Math.min(top, Math.max(minOffset, visibleRange.top)),
+        });
+      });
+    }
+    return { scrollIntoView, reportFocus: setFocusedField };
+  }, []);
+
+  useEffect(() => {
+    if (!focusedField) return undefined;
+    scope.scrollIntoView(focusedField.frameRef);
+    const subscription = Keyboard.addListener('keyboardDidHide', () => setFocusedField(null));
+    return () => subscription.remove();
+  }, [scope, focusedField]);
+
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    visibleRangeRef.current.height = nativeEvent.layout.height;
+    if (focusedField) scope.scrollIntoView(focusedField.frameRef);
+  }
+
+  function finishTyping(): void {
+    Keyboard.dismiss();
+    setFocusedField(null);
+  }
+
+  const drawingHeight = focusedField
+    ? Math.min(
+        TYPING_DRAWING_HEIGHT.max,
+        Math.max(TYPING_DRAWING_HEIGHT.min, windowHeight - TYPING_RESERVED_HEIGHT),
+      )
+    : Math.round(windowHeight * drawingHeightFraction);
+
+  return (
+    <BottomSheet {...sheetProps}>
+      {drawing && <View style={[styles.drawing, { height: drawingHeight }]}>{drawing}</View>}
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) => {
+          visibleRangeRef.current.top = nativeEvent.contentOffset.y;
+        }}
+        onLayout={handleLayout}
+      >
+        <KeyboardToolbar.Group>
+          <View ref={contentRef} collapsable={false} style={styles.content}>
+            <FormScopeContext value={scope}>{children}</FormScopeContext>
+          </View>
+        </KeyboardToolbar.Group>
+      </ScrollView>
+      {footer && <View style={layout.footer}>{footer}</View>}
+      {focusedField && (
+        <KeyboardBar onFractionPress={focusedField.appendFraction} onDone={finishTyping} />
+      )}
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  drawing: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+});

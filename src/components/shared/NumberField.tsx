@@ -1,0 +1,42 @@
+import Diff from 'lucide-react-native/icons/diff';
+import type { ReactElement } from 'react';
+
+import type { LengthUnit } from '@app-types/settings';
+import { isNegativeText, setTextFraction, setTextSign } from '@services/validation/numberText';
+
+import IconButton from './IconButton';
+import TextField, { type TextFieldProps } from './TextField';
+
+export interface NumberFieldProps extends TextFieldProps {
+  /** The unit of a length. Inches get fraction keys above the keyboard. */
+  unit?: LengthUnit;
+  /** Adds a sign button, because the iOS decimal pad has no minus key. */
+  isSigned?: boolean;
+}
+
+export default function NumberField({
+  unit,
+  isSigned = false,
+  ...fieldProps
+}: NumberFieldProps): ReactElement {
+  const { label, value, onChange } = fieldProps;
+  const signButton = (
+    <IconButton
+      icon={Diff}
+      label={`Change sign of ${label}`}
+      variant="plain"
+      onPress={() => onChange(setTextSign(value, !isNegativeText(value)))}
+    />
+  );
+  return (
+    <TextField
+      inputMode="decimal"
+      selectTextOnFocus
+      trailing={isSigned && signButton}
+      onFractionPress={
+        unit === 'in' ? (fraction) => onChange(setTextFraction(value, fraction)) : undefined
+      }
+      {...fieldProps}
+    />
+  );
+}

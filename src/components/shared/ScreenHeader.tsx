@@ -1,0 +1,56 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { layout } from '@theme/layout';
+import { dimensions, spacing } from '@theme/theme';
+
+import IconButton from './IconButton';
+import TitleBlock from './TitleBlock';
+
+interface Props {
+  title: string;
+  caption?: string;
+  /** The first screen has a large title and no back button. */
+  isRoot?: boolean;
+  /** Buttons at the end of the row. */
+  children?: ReactNode;
+}
+
+export default function ScreenHeader({
+  title,
+  caption,
+  isRoot = false,
+  children,
+}: Props): ReactElement {
+  const navigation = useNavigation();
+
+  // `goBack` would step through the history of the workspace tabs first.
+  function popScreen(): void {
+    if (navigation.isFocused()) navigation.dispatch(StackActions.pop());
+  }
+
+  return (
+    <View style={[layout.row, styles.header]}>
+      {!isRoot && <IconButton icon={ChevronLeft} label="Back" onPress={popScreen} />}
+      <TitleBlock
+        title={title}
+        caption={caption}
+        variant={isRoot ? 'display' : 'title'}
+        maxLineCount={1}
+      />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    width: '100%',
+    maxWidth: dimensions.maxContentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+});

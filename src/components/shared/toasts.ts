@@ -1,0 +1,34 @@
+import { toast } from 'sonner-native';
+
+import { UserError } from '@services/validation/userError';
+
+export const SAVE_FAILURE_MESSAGE = 'Could not save';
+
+export function showSuccess(message: string): void {
+  toast.success(message);
+}
+
+export function showError(message: string): void {
+  toast.error(message, { id: message });
+}
+
+/** Shows the message of a `UserError`. Any other error is logged and shown as `failureMessage`. */
+export function showFailure(error: unknown, failureMessage: string): void {
+  if (error instanceof UserError) {
+    showError(error.message);
+    return;
+  }
+  console.warn(failureMessage, error);
+  showError(failureMessage);
+}
+
+/** Returns whether `save` succeeded, and shows the failure when it did not. */
+export function attemptSave(save: () => void): boolean {
+  try {
+    save();
+    return true;
+  } catch (error) {
+    showFailure(error, SAVE_FAILURE_MESSAGE);
+    return false;
+  }
+}
