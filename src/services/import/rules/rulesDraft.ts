@@ -1,0 +1,80 @@
+import type { RuleRecord, RulesTable } from '@app-types/csvImport';
+import type { Position } from '@app-types/geometry';
+import type { PatternDraft, PatternImportOptions } from '@app-types/patternImport';
+import type { Piece, Point } from '@app-types/style';
+import { transformMovement } from '@services/grading/movement';
+import { BASE_STEP } from '@services/grading/steps';
+import { createPiece, createPoint, createSize } from '@services/records/factories';
+import { LIMIT_MESSAGES, MAX_COUNT } from '@services/validation/limits';
+import { getNameKey } from '@services/validation/names';
+import { UserError } from '@services/validation/userError';
+import { groupBy } from '@utils/arrays';
+import { removeRoundingError } from '@utils/numbers';
+import { mapAsTask, type Task } from '@utils/task';
+import { formatCount } from '@utils/text';
+
+import { describeItems } from '../messages';
+import { proposeStyleName } from '../styleName';
+import { formatRecordName } from './rulesTable';
+
+const FORMAT_WARNING =
+  'A rules file holds only points and rules, so every edge is straight. Add curves, notches, seam allowances and sizes after importing.';
+
+/** The rules CSV as a new style. */
+export function* createRulesDraft(
+  { fileName, records, warnings }: RulesTable,
+  options: PatternImportOptions,
+): Task<PatternDraft> {
+  const mmPerFileUnit = options.mmPerFileUnit ?? 1;
+  const recordGroups = [...groupBy(records, (record) => getNameKey(record.pieceName)).values()];
+  const recordsWithoutRule = records.filter((record) => !record.movement);
+  return {
+    styleName: proposeStyleName(fileName),
+    pieces: yield* mapAsTask(recordGroups, (group) => buildPiece(group, mmPerFileUnit)),
+    sizes: [createSize({ id: 'base-size', name: 'Base', step: BASE_STEP })],
+    unselectedPieceIds: [],
+    warnings: [
+      FORMAT_WARNING,
+      ...warnings,
+      ...describeItems('Points without a rule', recordsWithoutRule.map(formatRecordName)),
+    ],
+    mmPerFileUnit,
+    fileUnit: 'mm',
+    isAllowanceUnknown: false,
+    isRuleTableMissing: false,
+  };
+}
+
+function buildPiece(records: readonly RuleRecord[], mmPerFileUnit: number): Piece {
+  const [{ pieceName, rowIndex }] = records;
+  if (records.length > MAX_COUNT.pointsPerPiece) {
+    throw new UserError(
+      `${pieceName} has ${formatCount(records.length, 'point')}. ${LIMIT_MESSAGES.pointsPerPiece}`,
+    );
+  }
+  const points = [...records]
+    .sort((first, second) => first.order - second.order)
+    .map((record) => buildPoint(record, mmPerFileUnit));
+  return createPiece({ id: `piece-${rowIndex}`, name: pieceName, points });
+}
+
+function buildPoint(record: RuleRecord, mmPerFileUnit: number): Point {
+  const { rowIndex, pointName, movement, ruleName, rationale } = record;
+  function convertToMm({ xMm, yMm }: Position): Position {
+    return {
+      xMm: removeRoundingError(xMm * mmPerFileUnit),
+      yMm: removeRoundingError(yMm * mmPerFileUnit),
+    };
+  }
+  return createPoint({
+    id: `point-${rowIndex}`,
+    name: pointName,
+    ...convertToMm(record),
+    rule: movement && {
+      id: `rule-${rowIndex}`,
+      name: ruleName || pointName,
+      rationale: rationale ?? '',
+      ...transformMovement(movement, convertToMm),
+    },
+  });
+}

@@ -1,0 +1,139 @@
+import type {
+  ChartField,
+  ChartGrid,
+  ChartOrientation,
+  CsvRow,
+  CsvTable,
+  FieldMapping,
+} from '@app-types/csvImport';
+import { formatLetterName } from '@services/validation/names';
+import { findMinimumBy, groupBy } from '@utils/arrays';
+import { memoizeByIdentity } from '@utils/memoize';
+
+import { abbreviateText, getCell } from '../csv/cells';
+import { isTypicalSizeName, recognizeField } from './headings';
+
+const MAX_PREAMBLE_ROW_COUNT = 50;
+/** Enough records to tell size names from other text. */
+const SAMPLE_RECORD_COUNT = 50;
+
+export const createChartGrid = memoizeByIdentity(
+  ({ rows }: CsvTable, orientation: ChartOrientation): ChartGrid => {
+    const columnCount = rows.reduce((count, row) => Math.max(count, row.length), 0);
+    const columnIndexes = Array.from({ length: columnCount }, (_, index) => index);
+    const lines =
+      orientation === 'rows'
+        ? rows.map((row) => columnIndexes.map((index) => getCell(row, index)))
+        : columnIndexes.map((index) => rows.map((row) => getCell(row, index)));
+    const header = findHeader(lines.slice(0, MAX_PREAMBLE_ROW_COUNT));
+    const records = lines
+      .slice(lines.indexOf(header) + 1)
+      .filter((line) => countFilledCells(line) > 0);
+    return { orientation, header, records };
+  },
+);
+
+/** The orientation with more known headings, or else with more typical size names. */
+export function detectOrientation(table: CsvTable): ChartOrientation {
+  function scoreOrientation(orientation: ChartOrientation): number {
+    const grid = createChartGrid(table, orientation);
+    const nameIndex = findFieldIndex(grid, 'name') ?? 0;
+    return 2 * countKnownFields(grid.header) + computeSizeNameFraction(grid, nameIndex);
+  }
+  return scoreOrientation('columns') > scoreOrientation('rows') ? 'columns' : 'rows';
+}
+
+export function proposeMapping(grid: ChartGrid): FieldMapping {
+  const mapping = {
+    step: findFieldIndex(grid, 'step'),
+    bustMm: findFieldIndex(grid, 'bustMm'),
+    waistMm: findFieldIndex(grid, 'waistMm'),
+    hipMm: findFieldIndex(grid, 'hipMm'),
+    backLengthMm: findFieldIndex(grid, 'backLengthMm'),
+  };
+  // Without a known heading only the first column can hold the names: any other may be a measurement.
+  const [firstIndex] = listFilledIndexes(grid);
+  const hasLeadingNames =
+    firstIndex !== undefined &&
+    !Object.values(mapping).includes(firstIndex) &&
+    (grid.header[firstIndex].text === '' || computeSizeNameFraction(grid, firstIndex) > 0.5);
+  return {
+    ...mapping,
+    name: findFieldIndex(grid, 'name') ?? (hasLeadingNames ? firstIndex : null),
+  };
+}
+
+/** The indexes at which some record has text. */
+export const listFilledIndexes = memoizeByIdentity(({ header, records }: ChartGrid): number[] =>
+  header
+    .map((_, index) => index)
+    .filter((index) => records.some((record) => record[index].text !== '')),
+);
+
+/** "Column C" or "Row 3": where the values at `index` are in the file. */
+function formatFieldLocation({ orientation, header }: ChartGrid, index: number): string {
+  const { rowIndex, columnIndex } = header[index];
+  return orientation === 'rows' ? `Column ${formatLetterName(columnIndex)}` : `Row ${rowIndex + 1}`;
+}
+
+/** The heading at `index`, with its location when it is empty or repeated. */
+export function formatHeading(grid: ChartGrid, index: number): string {
+  const { text } = grid.header[index];
+  const location = formatFieldLocation(grid, index);
+  if (text === '') return location;
+  const isRepeated = listRepeatedHeadings(grid).has(text);
+  return isRepeated ? `${abbreviateText(text)} (${location})` : abbreviateText(text);
+}
+
+export function countFilledCells(line: CsvRow): number {
+  return line.filter(({ text }) => text !== '').length;
+}
+
+const listRepeatedHeadings = memoizeByIdentity(({ header }: ChartGrid): ReadonlySet<string> => {
+  const groups = [...groupBy(header, ({ text }) => text)];
+  return new Set(groups.filter(([, cells]) => cells.length > 1).map(([text]) => text));
+});
+
+/** The line with the most known headings, or else the first that is about as full as any other. */
+function findHeader(lines: readonly CsvRow[]): CsvRow {
+  const maxFilledCount = Math.max(...lines.map(countFilledCells));
+  const minFilledCount = Math.max(maxFilledCount - 1, Math.min(2, maxFilledCount));
+  const tableLines = lines.filter((line) => countFilledCells(line) >= Math.min(2, maxFilledCount));
+  return (
+    findMinimumBy(tableLines, (line) => -countKnownFields(line), 0) ??
+    findMinimumBy(lines, (line) => -countKnownFields(line), 0) ??
+    lines.filter((line) => countFilledCells(line) >= minFilledCount)[0]
+  );
+}
+
+function countKnownFields(line: CsvRow): number {
+  return new Set(listFields(line).filter((field) => field !== undefined)).size;
+}
+
+const listFields = memoizeByIdentity((line: CsvRow) =>
+  line.map(({ text }) => recognizeField(text)),
+);
+
+function findFieldIndex(grid: ChartGrid, field: ChartField): number | null {
+  const fields = listFields(grid.header);
+  return listFirstChartIndexes(grid).find((index) => fields[index] === field) ?? null;
+}
+
+/** A repeated size heading starts another chart beside the first. */
+function listFirstChartIndexes(grid: ChartGrid): number[] {
+  const fields = listFields(grid.header);
+  const indexes = listFilledIndexes(grid);
+  const [firstIndex, ...laterIndexes] = indexes.filter((index) => fields[index] === 'name');
+  const endIndex = laterIndexes.find(
+    (index) => grid.header[index].text === grid.header[firstIndex].text,
+  );
+  return indexes.filter((index) => index < (endIndex ?? Infinity));
+}
+
+function computeSizeNameFraction({ records }: ChartGrid, index: number): number {
+  const names = records
+    .slice(0, SAMPLE_RECORD_COUNT)
+    .map((record) => record[index].text)
+    .filter((text) => text !== '');
+  return names.filter(isTypicalSizeName).length / Math.max(1, names.length);
+}

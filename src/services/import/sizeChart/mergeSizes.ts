@@ -1,0 +1,111 @@
+import type { CreateId, Size, StyleTree } from '@app-types/style';
+import { sortSizes } from '@services/grading/steps';
+import { CHART_COLUMNS } from '@services/records/labels';
+import { formatStep } from '@services/units/formatLength';
+import { INPUT_RANGE, LIMIT_MESSAGES, MAX_COUNT } from '@services/validation/limits';
+import { findMinimumBy } from '@utils/arrays';
+
+import { isWithinRange } from '../csv/csvNumbers';
+import { describeItems } from '../messages';
+import { findSizeByName } from './chartSteps';
+
+export interface SizePlan {
+  /** All sizes of the style after the import, ascending by step. */
+  readonly sizes: readonly Size[];
+  readonly warnings: readonly string[];
+  /** Why the plan cannot be stored, as a message for the user. */
+  readonly problem: string | null;
+}
+
+/**
+ * Adds `chartSizes` to `styleSizes`. A size of the same name keeps its step, so no outline changes.
+ * A new size keeps its distance from the nearest size that both have.
+ */
+export function planSizeMerge(styleSizes: readonly Size[], chartSizes: readonly Size[]): SizePlan {
+  const anchors = styleSizes.flatMap((styleSize) => {
+    const chartSize = findSizeByName(chartSizes, styleSize.name);
+    return chartSize
+      ? [{ chartStep: chartSize.step, stepOffset: styleSize.step - chartSize.step }]
+      : [];
+  });
+  const addedSizes = chartSizes
+    .filter(({ name }) => !findSizeByName(styleSizes, name))
+    .map((size) => {
+      const anchor = findMinimumBy(anchors, ({ chartStep }) => Math.abs(chartStep - size.step));
+      return { ...size, step: size.step + (anchor?.stepOffset ?? 0) };
+    });
+  const updatedSizes = styleSizes.map((size) =>
+    mergeMeasurements(size, findSizeByName(chartSizes, size.name)),
+  );
+  const sizes = sortSizes([...updatedSizes, ...addedSizes]);
+  return {
+    sizes,
+    warnings: [],
+    problem: findLimitProblem(sizes) ?? findStepConflict(styleSizes, addedSizes),
+  };
+}
+
+/** The style gets exactly `chartSizes`, at their steps. */
+export function planSizeReplacement(
+  styleSizes: readonly Size[],
+  chartSizes: readonly Size[],
+): SizePlan {
+  const sizes = chartSizes.map((chartSize) => {
+    const styleSize = findSizeByName(styleSizes, chartSize.name);
+    return styleSize
+      ? { ...mergeMeasurements(styleSize, chartSize), step: chartSize.step }
+      : chartSize;
+  });
+  const removedSizes = styleSizes.filter(({ name }) => !findSizeByName(sizes, name));
+  const movedSizes = styleSizes.filter(
+    ({ name, step }) => (findSizeByName(sizes, name)?.step ?? step) !== step,
+  );
+  const warnings = [
+    ...describeItems(
+      'Sizes removed from the style',
+      removedSizes.map(({ name }) => name),
+    ),
+    ...describeItems(
+      'These sizes move to another step, so their outlines change',
+      movedSizes.map(({ name }) => name),
+    ),
+  ];
+  return { sizes, warnings, problem: findLimitProblem(sizes) };
+}
+
+/** Stores the sizes of a plan. Those that the style does not have yet get new ids. */
+export function applySizePlan(tree: StyleTree, { sizes }: SizePlan, createId: CreateId): StyleTree {
+  const storedIds = new Set(tree.sizes.map(({ id }) => id));
+  return {
+    ...tree,
+    sizes: sizes.map((size) => (storedIds.has(size.id) ? size : { ...size, id: createId() })),
+  };
+}
+
+/** A measurement that the chart leaves blank keeps its stored value. */
+function mergeMeasurements(styleSize: Size, chartSize: Size | undefined): Size {
+  const measurements = CHART_COLUMNS.map((column) => [
+    column,
+    chartSize?.[column] ?? styleSize[column],
+  ]);
+  return { ...styleSize, ...Object.fromEntries(measurements) };
+}
+
+function findLimitProblem(sizes: readonly Size[]): string | null {
+  if (sizes.length > MAX_COUNT.sizesPerStyle) {
+    return `${LIMIT_MESSAGES.sizesPerStyle} Leave out ${sizes.length - MAX_COUNT.sizesPerStyle}.`;
+  }
+  const distantSize = sizes.find(({ step }) => !isWithinRange(step, INPUT_RANGE.step));
+  if (!distantSize) return null;
+  return `${distantSize.name} would be more than ${INPUT_RANGE.step.max} steps from the base size. Leave it out or choose another base size.`;
+}
+
+function findStepConflict(styleSizes: readonly Size[], addedSizes: readonly Size[]): string | null {
+  for (const { name, step } of addedSizes) {
+    const styleSize = styleSizes.find((size) => size.step === step);
+    if (styleSize) {
+      return `${name} would share step ${formatStep(step)} with ${styleSize.name}. Leave it out or replace the current sizes.`;
+    }
+  }
+  return null;
+}
