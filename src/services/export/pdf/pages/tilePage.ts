@@ -1,0 +1,92 @@
+import type { Bounds } from '@app-types/geometry';
+import { getBoundsCenter, getWidthMm } from '@services/geometry/bounds';
+import { formatLetterName } from '@services/validation/names';
+import { printColors } from '@theme/printColors';
+import { joinCaption } from '@utils/text';
+
+import {
+  createTextStyle,
+  drawRectangle,
+  drawText,
+  type Graphic,
+  type Page,
+  translateGraphics,
+} from '../graphics/graphics';
+import { createBounds, getTopLeft } from '../graphics/rectangles';
+import { layOutParagraphs } from '../graphics/textLayout';
+import { PAPER_FORMATS } from '../paperFormats';
+import { formatTileName, type Tile } from '../plan/tiles';
+import { drawAlignmentMarks } from './alignmentMarks';
+import { drawFooterLine } from './footerLine';
+import type { PageContext } from './pageContext';
+import { drawTileContent } from './pieceGraphics';
+import { PAPER_TEST_SQUARE_STYLE } from './testSquares';
+import { layOutTitleBlock } from './titleBlock';
+
+/** Keeps the trim line clear of the outer 10 mm, which a printer may not reach. */
+const TRIM_TOP_MM = 11;
+const TRIM_STROKE = { color: printColors.guide, widthMm: 0.2 };
+const FOOTER_BASELINE_OFFSET_MM = 5.5;
+const TITLE_BLOCK_OFFSET_MM = 4;
+const TITLE_BLOCK_FONT_SIZE_PT = { regular: 18, compact: 12 };
+/** A longer legend fits under the frame only in the compact font size. */
+const MAX_REGULAR_LEGEND_SIZE_COUNT = 12;
+const TILE_NAME_INSET_MM = 5;
+const TILE_NAME_STYLE = createTextStyle(34, 'bold', printColors.rule);
+
+/** A pattern page on A4, Letter or A0. */
+export function drawTilePage(tile: Tile, context: PageContext): Page {
+  const { page, tile: frameExtent } = PAPER_FORMATS[context.options.paper];
+  const leftMm = (page.widthMm - frameExtent.widthMm) / 2;
+  const frame = createBounds({ xMm: leftMm, yMm: TRIM_TOP_MM }, frameExtent);
+  const graphics = [
+    drawTileName(tile, frame),
+    ...(tile.isInterior ? [drawInteriorNote(tile, frame, context)] : []),
+    ...drawAlignmentMarks(tile, frame, context),
+    drawRectangle(frame, { stroke: TRIM_STROKE }),
+    drawFooter(tile, frame, context),
+    drawTileContent(tile, getTopLeft(frame), context),
+  ];
+  return { ...page, graphics };
+}
+
+/** Inside the trim lines, so that it remains after trimming. */
+function drawTileName(tile: Tile, frame: Bounds): Graphic {
+  const anchor = { xMm: frame.maxXMm - TILE_NAME_INSET_MM, yMm: frame.maxYMm - TILE_NAME_INSET_MM };
+  return drawText(formatTileName(tile), anchor, TILE_NAME_STYLE, 'right');
+}
+
+/** Omitting a tile that no line crosses would leave a hole in the paper piece. */
+function drawInteriorNote(tile: Tile, frame: Bounds, { plan, measureText }: PageContext): Graphic {
+  const [placementIndex] = tile.placementIndexes;
+  const note = {
+    text: `This page is inside ${plan.placements[placementIndex].artwork.piece.name}`,
+    style: createTextStyle(14, 'regular', printColors.mutedText),
+  };
+  const { graphics } = layOutParagraphs([note], 0.75 * getWidthMm(frame), measureText, 'center');
+  return translateGraphics(graphics, getBoundsCenter(frame));
+}
+
+function drawFooter(tile: Tile, frame: Bounds, context: PageContext): Graphic {
+  const { tiles, selection } = context.plan;
+  const widthMm = getWidthMm(frame);
+  const details = joinCaption(
+    `Print at 100% on ${PAPER_FORMATS[context.options.paper].label}`,
+    `Row ${formatLetterName(tile.rowIndex)}, column ${tile.columnIndex + 1}`,
+    `${tiles.indexOf(tile) + 1} of ${tiles.length}`,
+  );
+  if (context.options.paper !== 'a0') {
+    const anchor = { xMm: frame.minXMm, yMm: frame.maxYMm + FOOTER_BASELINE_OFFSET_MM };
+    return translateGraphics(drawFooterLine(details, widthMm, context), anchor);
+  }
+  const { regular, compact } = TITLE_BLOCK_FONT_SIZE_PT;
+  const fontSizePt = selection.sizes.length > MAX_REGULAR_LEGEND_SIZE_COUNT ? compact : regular;
+  const { graphics } = layOutTitleBlock(
+    { widthMm, details, fontSizePt, testSquareStyle: PAPER_TEST_SQUARE_STYLE },
+    context,
+  );
+  return translateGraphics(graphics, {
+    xMm: frame.minXMm,
+    yMm: frame.maxYMm + TITLE_BLOCK_OFFSET_MM,
+  });
+}
