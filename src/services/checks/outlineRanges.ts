@@ -1,7 +1,7 @@
 import type { Path } from '@app-types/geometry';
 import type { OutlineRange, Piece, StyleTree } from '@app-types/style';
 import { computePathLengthMm } from '@services/geometry/paths';
-import { findPieceDarts } from '@services/grading/darts';
+import { findPieceDarts } from '@services/grading/findDarts';
 import { sliceOutline } from '@services/grading/outline';
 import { findPiece, findPointIndex } from '@services/records/lookup';
 import { listCyclicIndexes, sumBy } from '@utils/arrays';
@@ -13,10 +13,20 @@ interface EdgeRun {
   readonly toIndex: number;
 }
 
+/** The pieces that have two points for a range to end at. */
+export function listMeasurablePieces({ pieces }: StyleTree): Piece[] {
+  return pieces.filter((piece) => piece.points.length >= 2);
+}
+
 export function getRangePiece(tree: StyleTree, { pieceId }: OutlineRange): Piece {
   const piece = findPiece(tree, pieceId);
   if (!piece) throw new Error(`Outline range has unknown pieceId ${pieceId}`);
   return piece;
+}
+
+/** The piece that a form shows first: that of the first range, or else the first measurable one. */
+export function getInitialPiece(tree: StyleTree, ranges: readonly OutlineRange[]): Piece {
+  return ranges.length > 0 ? getRangePiece(tree, ranges[0]) : listMeasurablePieces(tree)[0];
 }
 
 /** The edge indexes of both legs, for each dart. */
@@ -67,7 +77,8 @@ const listRunsBetween = memoizeByIdentity(
   },
 );
 
-const computeRunLengthMm = memoizeByIdentity(
+/** The arc length along the outline between two point indexes, with any darts. */
+export const computeRunLengthMm = memoizeByIdentity(
   (piece: Piece, step: number, fromIndex: number, toIndex: number): number =>
     computePathLengthMm(sliceOutline(piece, step, fromIndex, toIndex)),
 );
