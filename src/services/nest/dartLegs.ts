@@ -1,6 +1,6 @@
 import type { Path, Position } from '@app-types/geometry';
 import type { Piece } from '@app-types/style';
-import { findPieceDarts } from '@services/grading/darts';
+import { findPieceDarts } from '@services/grading/findDarts';
 import { gradePiece } from '@services/grading/gradePiece';
 import { sliceOutline } from '@services/grading/outline';
 

@@ -17,7 +17,7 @@ import { drawPieceGraphics } from './pages/pieceGraphics';
 import { drawProjectorPage, GRID_LAYER_NAME } from './pages/projectorPage';
 import { drawTilePage } from './pages/tilePage';
 import { PAPER_FORMATS } from './paperFormats';
-import { includesMeasurementSheet, type PdfOptions, SCALE_LABELS } from './pdfOptions';
+import { type PdfOptions, SCALE_LABELS } from './pdfOptions';
 import { planPages } from './plan/planPages';
 import { replaceUnprintableNames } from './printableNames';
 
@@ -74,7 +74,7 @@ function* writeContent(
   const context = { plan, options, measureText };
   yield* scaleProgress(writePieces(writer, context), 0.2, 0.8);
   yield* scaleProgress(writePatternPages(writer, context), 0.8, 0.95);
-  if (includesMeasurementSheet(options)) {
+  if (options.hasMeasurementSheet) {
     yield* scaleProgress(writeMeasurementPages(writer, printableTree, context), 0.95, 1);
   }
 }

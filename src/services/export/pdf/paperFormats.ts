@@ -53,7 +53,7 @@ export const PAPER_FORMATS: Record<Paper, PaperFormat> = {
   projector: {
     label: 'Projector',
     page: { widthMm: 5080, heightMm: 5080 },
-    tile: { widthMm: 5028, heightMm: 4850 },
+    tile: { widthMm: 5028, heightMm: 4800 },
     pieceGapMm: 30,
     keepsPiecesWhole: true,
     labelFontSizePt: { min: 20, max: 28 },

@@ -4,8 +4,7 @@ import type { LengthUnit } from '@app-types/settings';
 export const PAPERS = ['a4', 'letter', 'a0', 'projector'] as const;
 export type Paper = (typeof PAPERS)[number];
 
-export const PRINT_SCALES = [1, 0.5, 0.25] as const;
-export type PrintScale = (typeof PRINT_SCALES)[number];
+export type PrintScale = 1 | 0.5 | 0.25;
 
 export const SCALE_LABELS: Record<PrintScale, string> = {
   1: 'Full scale',
@@ -27,11 +26,6 @@ export interface LayoutOptions {
 
 export interface PdfOptions extends LayoutOptions {
   readonly hasMeasurementSheet: boolean;
-}
-
-/** A projector file has no pages to print. */
-export function includesMeasurementSheet({ hasMeasurementSheet, paper }: PdfOptions): boolean {
-  return hasMeasurementSheet && paper !== 'projector';
 }
 
 /** "Half scale (1:2)". */

@@ -75,6 +75,10 @@ export function createTextStyle(
   return { sizeMm: sizePt * MM_PER_POINT, weight, color };
 }
 
+export function scaleStroke({ color, widthMm, dashesMm }: Stroke, factor: number): Stroke {
+  return { color, widthMm: widthMm * factor, dashesMm: dashesMm?.map((dashMm) => dashMm * factor) };
+}
+
 export function drawText(
   text: string,
   anchor: Position,

@@ -5,6 +5,8 @@ import { drawText, type Graphic, type TextAlignment, type TextStyle } from './gr
 const LINE_HEIGHT = 1.35;
 const CAP_HEIGHT = 0.73;
 const ESTIMATED_CHARACTER_WIDTH = 0.6;
+/** A space, except before a final number, so that "Rev 2" stays on one line. */
+const LINE_BREAK_PATTERN = / (?!\d+$)/;
 
 /** Returns the width of `text` in mm. */
 export type MeasureText = (text: string, style: TextStyle) => number;
@@ -40,7 +42,7 @@ export function wrapText(
     }
   }
 
-  for (const word of text.split(' ')) {
+  for (const word of text.split(LINE_BREAK_PATTERN)) {
     const fragments = measureText(word, style) <= widthMm ? [word] : Array.from(word);
     fragments.forEach((fragment, index) => appendFragment(fragment, index === 0 ? ' ' : ''));
   }

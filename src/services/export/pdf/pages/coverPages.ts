@@ -1,4 +1,5 @@
 import { hasSeparateCutLine } from '@services/cutLine/allowance';
+import { findPieceDarts } from '@services/grading/findDarts';
 import { printColors } from '@theme/printColors';
 import { sumBy } from '@utils/arrays';
 import { formatCount, joinCaption } from '@utils/text';
@@ -112,7 +113,7 @@ function describeLines({ plan, options }: PageContext): string {
   const { pieces, sizes } = plan.selection;
   if (!pieces.some((piece) => hasSeparateCutLine(piece))) return 'Cut on the line of your size.';
   if (options.lineKind === 'sew') return 'Add seam allowance where the cut list says so.';
-  return sizes.length === 1
-    ? 'Cut on the solid line and sew on the dashed line.'
-    : 'Cut on the line of your size. Darts end in a dot.';
+  if (sizes.length === 1) return 'Cut on the solid line and sew on the dashed line.';
+  const hasDarts = pieces.some((piece) => findPieceDarts(piece).length > 0);
+  return `Cut on the line of your size.${hasDarts ? ' Darts end in a dot.' : ''}`;
 }

@@ -2,7 +2,7 @@ import { BASE_STEP } from '@services/grading/steps';
 import { printColors } from '@theme/printColors';
 import { getSizeColor } from '@theme/sizePalette';
 
-import type { Stroke } from '../graphics/graphics';
+import { scaleStroke, type Stroke } from '../graphics/graphics';
 import { MM_PER_POINT } from '../paperFormats';
 import type { LineRole } from '../plan/sizeArtwork';
 import type { PageContext } from './pageContext';
@@ -18,7 +18,7 @@ const LINE_WIDTHS_MM: Record<LineRole, number> = {
   dartTip: 1.4,
   internalLine: 0.25,
   drillHole: 0.25,
-  sewLine: 0.2,
+  sewLine: 0.25,
   centerLine: 0.2,
 };
 
@@ -51,8 +51,13 @@ export function getSizeStroke(role: LineRole, step: number, context: PageContext
     return { color, widthMm: PROJECTOR_LINE_WIDTH_MM };
   }
 
-  const stroke = { color: getSizeColor(step), widthMm: LINE_WIDTHS_MM[role] };
+  // The sizes of a reduced nest are closer together, so its lines are finer.
   const isSolidSize = step === BASE_STEP || context.plan.selection.sizes.length === 1;
+  return scaleStroke(getPaperStroke(role, step, isSolidSize), Math.sqrt(context.options.scale));
+}
+
+function getPaperStroke(role: LineRole, step: number, isSolidSize: boolean): Stroke {
+  const stroke = { color: getSizeColor(step), widthMm: LINE_WIDTHS_MM[role] };
   if (isSolidSize && role === 'boundary') return { ...stroke, widthMm: SOLID_BOUNDARY_WIDTH_MM };
   if (isSolidSize && role === 'sewLine') return { ...stroke, dashesMm: SEW_LINE_DASHES_MM };
   const isShortMark = role === 'notch' || role === 'dartTip' || role === 'drillHole';
@@ -60,6 +65,7 @@ export function getSizeStroke(role: LineRole, step: number, context: PageContext
 }
 
 export function getAnnotationStroke({ options }: PageContext): Stroke {
-  const widthMm = options.paper === 'projector' ? PROJECTOR_LINE_WIDTH_MM : ANNOTATION_WIDTH_MM;
+  const paperWidthMm = ANNOTATION_WIDTH_MM * Math.sqrt(options.scale);
+  const widthMm = options.paper === 'projector' ? PROJECTOR_LINE_WIDTH_MM : paperWidthMm;
   return { color: printColors.mutedText, widthMm };
 }

@@ -40,7 +40,7 @@ export function* drawMeasurementPages(sheet: MeasurementSheet, context: PageCont
   const subtitle = joinCaption(
     plan.selection.style.revisionLabel,
     formatChosenSizes(plan),
-    `${UNIT_NAMES[options.unit]} at full size, on the sew line`,
+    `${UNIT_NAMES[options.unit]} at full size`,
   );
   const masthead = layOutMasthead(DOCUMENT_NAME, subtitle, context);
   return drawDocumentPages(DOCUMENT_NAME, [masthead, ...tables], context);
@@ -68,7 +68,7 @@ function layOutSheetSection(
     row.toleranceMm === null ? '' : `±${formatLength(row.toleranceMm, unit)}`,
     ...sizeIndexes.map((index) => formatValue(row, index, unit)),
   ]);
-  return layOutTable({ title: section.title, columns, rows }, context);
+  return layOutTable({ title: `${section.title} (${unit})`, columns, rows }, context);
 }
 
 function formatValue(row: MeasurementSheetRow, sizeIndex: number, unit: LengthUnit): string {

@@ -1,7 +1,7 @@
 import type { Position } from '@app-types/geometry';
 import { sortForDrawing } from '@services/grading/steps';
 
-import { drawText, type Graphic, type Stroke, translateGraphics } from '../graphics/graphics';
+import { drawText, type Graphic, scaleStroke, translateGraphics } from '../graphics/graphics';
 import { getTopLeft } from '../graphics/rectangles';
 import { computeBaselineMm } from '../graphics/textLayout';
 import { createPlacementMatrix, createScalingMatrix, transformBounds } from '../graphics/transform';
@@ -14,17 +14,17 @@ import type { PageContext } from './pageContext';
 
 /** A piece in its own coordinates. Each size is on its layer; the label and annotations are on none. */
 export function drawPieceGraphics(artwork: PieceArtwork, context: PageContext): Graphic[] {
-  const { scale } = context.options;
+  const patternMmPerPageMm = 1 / context.options.scale;
   const sizeGroups = sortForDrawing(artwork.sizes).map((size): Graphic => ({
     kind: 'group',
     layerIndex: artwork.sizes.indexOf(size),
     children: size.lineSets.map(({ role, paths }) => ({
       kind: 'shape',
       paths,
-      stroke: compensateStroke(getSizeStroke(role, size.step, context), scale),
+      stroke: scaleStroke(getSizeStroke(role, size.step, context), patternMmPerPageMm),
     })),
   }));
-  const annotationStroke = compensateStroke(getAnnotationStroke(context), scale);
+  const annotationStroke = scaleStroke(getAnnotationStroke(context), patternMmPerPageMm);
   return [
     drawLabel(artwork, context),
     ...artwork.captions.map(drawCaption),
@@ -46,11 +46,6 @@ export function drawTileContent(
     children: [{ kind: 'piece', placementIndex }],
   }));
   return { kind: 'group', clip: transformBounds(tile.bounds, matrix), matrix, children };
-}
-
-/** Enlarges `stroke` so that it has its stated lengths once the page is reduced to `scale`. */
-function compensateStroke({ color, widthMm, dashesMm }: Stroke, scale: number): Stroke {
-  return { color, widthMm: widthMm / scale, dashesMm: dashesMm?.map((dashMm) => dashMm / scale) };
 }
 
 function drawLabel(

@@ -20,7 +20,7 @@ import { drawAlignmentMarks } from './alignmentMarks';
 import { drawFooterLine } from './footerLine';
 import type { PageContext } from './pageContext';
 import { drawTileContent } from './pieceGraphics';
-import { PAPER_TEST_SQUARE_STYLE } from './testSquares';
+import { LARGER_TEST_SQUARE_MM, PAPER_TEST_SQUARE_STYLE } from './testSquares';
 import { layOutTitleBlock } from './titleBlock';
 
 /** Keeps the trim line clear of the outer 10 mm, which a printer may not reach. */
@@ -28,9 +28,8 @@ const TRIM_TOP_MM = 11;
 const TRIM_STROKE = { color: printColors.guide, widthMm: 0.2 };
 const FOOTER_BASELINE_OFFSET_MM = 5.5;
 const TITLE_BLOCK_OFFSET_MM = 4;
-const TITLE_BLOCK_FONT_SIZE_PT = { regular: 18, compact: 12 };
-/** A longer legend fits under the frame only in the compact font size. */
-const MAX_REGULAR_LEGEND_SIZE_COUNT = 12;
+/** The last one fits the longest possible legend. */
+const TITLE_BLOCK_FONT_SIZES_PT = [18, 13, 9];
 const TILE_NAME_INSET_MM = 5;
 const TILE_NAME_STYLE = createTextStyle(34, 'bold', printColors.rule);
 
@@ -68,7 +67,7 @@ function drawInteriorNote(tile: Tile, frame: Bounds, { plan, measureText }: Page
 }
 
 function drawFooter(tile: Tile, frame: Bounds, context: PageContext): Graphic {
-  const { tiles, selection } = context.plan;
+  const { tiles } = context.plan;
   const widthMm = getWidthMm(frame);
   const details = joinCaption(
     `Print at 100% on ${PAPER_FORMATS[context.options.paper].label}`,
@@ -79,12 +78,14 @@ function drawFooter(tile: Tile, frame: Bounds, context: PageContext): Graphic {
     const anchor = { xMm: frame.minXMm, yMm: frame.maxYMm + FOOTER_BASELINE_OFFSET_MM };
     return translateGraphics(drawFooterLine(details, widthMm, context), anchor);
   }
-  const { regular, compact } = TITLE_BLOCK_FONT_SIZE_PT;
-  const fontSizePt = selection.sizes.length > MAX_REGULAR_LEGEND_SIZE_COUNT ? compact : regular;
-  const { graphics } = layOutTitleBlock(
-    { widthMm, details, fontSizePt, testSquareStyle: PAPER_TEST_SQUARE_STYLE },
-    context,
+  const blocks = TITLE_BLOCK_FONT_SIZES_PT.map((fontSizePt) =>
+    layOutTitleBlock(
+      { widthMm, details, fontSizePt, testSquareStyle: PAPER_TEST_SQUARE_STYLE },
+      context,
+    ),
   );
+  const { graphics } =
+    blocks.find((block) => block.heightMm <= LARGER_TEST_SQUARE_MM) ?? blocks[blocks.length - 1];
   return translateGraphics(graphics, {
     xMm: frame.minXMm,
     yMm: frame.maxYMm + TITLE_BLOCK_OFFSET_MM,

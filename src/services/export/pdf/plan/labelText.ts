@@ -17,6 +17,7 @@ const FONT_SIZE_STEP_COUNT = 7;
 export interface LabelText {
   readonly name: string;
   readonly instruction: string;
+  readonly allowanceNote: string;
   readonly details: readonly string[];
 }
 
@@ -33,11 +34,8 @@ export function composeLabelText(
       sizes.length === 1 && `Size ${sizes[0].name}`,
       isOpenedOut ? instruction.replace('on fold', 'opened out') : instruction,
     ),
-    details: [
-      formatAllowanceNote(piece, lineKind, unit),
-      formatStyleTitle(style),
-      ...(scale === 1 ? [] : [formatScale(scale)]),
-    ],
+    allowanceNote: formatAllowanceNote(piece, lineKind, unit),
+    details: [formatStyleTitle(style), ...(scale === 1 ? [] : [formatScale(scale)])],
   };
 }
 
@@ -49,7 +47,7 @@ export function getLabelFontSizesPt({ paper, scale }: LayoutOptions): NumberRang
 
 /** The lines are centered on x = 0. */
 export function layOutLabel(
-  { name, instruction, details }: LabelText,
+  { name, instruction, allowanceNote, details }: LabelText,
   fontSizePt: number,
   widthMm: number,
   measureText: MeasureText,
@@ -58,12 +56,15 @@ export function layOutLabel(
   const paragraphs = [
     { text: name, style: createTextStyle(fontSizePt * NAME_SIZE_FACTOR, 'bold') },
     { text: instruction, style: createTextStyle(fontSizePt, 'bold') },
-    ...details.map((text) => ({ text, style: detailStyle })),
+    ...[allowanceNote, ...details].map((text) => ({ text, style: detailStyle })),
   ];
   return layOutParagraphs(paragraphs, widthMm, measureText, 'center');
 }
 
-/** The largest font size in the range at which the label fits `box`, or null. */
+/**
+ * The largest font size in the range at which the label fits `box`, or null. The allowance note may
+ * wrap only at the smallest size.
+ */
 export function findLabelFontSizePt(
   text: LabelText,
   box: Extent,
@@ -72,6 +73,8 @@ export function findLabelFontSizePt(
 ): number | null {
   for (let index = FONT_SIZE_STEP_COUNT; index >= 0; index -= 1) {
     const fontSizePt = min + ((max - min) * index) / FONT_SIZE_STEP_COUNT;
+    const noteWidthMm = measureText(text.allowanceNote, createTextStyle(fontSizePt));
+    if (index > 0 && noteWidthMm > box.widthMm) continue;
     const { heightMm } = layOutLabel(text, fontSizePt, box.widthMm, measureText);
     if (heightMm <= box.heightMm) return fontSizePt;
   }

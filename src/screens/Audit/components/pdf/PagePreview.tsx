@@ -1,0 +1,50 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import IconCircle from '@components/shared/IconCircle';
+import ProgressBar from '@components/shared/ProgressBar';
+import Text from '@components/shared/Text';
+import type { TaskProgress } from '@hooks/useTaskResult';
+import type { PagePlan, PlanRefusal } from '@services/export/pdf/plan/planPages';
+import { layout } from '@theme/layout';
+import { colors, radius, spacing } from '@theme/theme';
+
+import PlanDrawing from './PlanDrawing';
+
+const PLANNING_LABEL = 'Laying out the pages';
+
+type Props = TaskProgress<PagePlan | PlanRefusal>;
+
+/** The page plan, the progress toward it, or the reason that there is none. */
+export default function PagePreview({ result, fraction }: Props): ReactElement {
+  if (!result) {
+    return (
+      <View style={[layout.centered, styles.panel]}>
+        <Text variant="caption" color="mutedText">
+          {PLANNING_LABEL}
+        </Text>
+        <ProgressBar label={PLANNING_LABEL} fraction={fraction} />
+      </View>
+    );
+  }
+  if (result.status === 'ready') return <PlanDrawing plan={result} />;
+  return (
+    <View style={[layout.centered, styles.panel]}>
+      <IconCircle icon={TriangleAlert} tone="warning" />
+      <Text role="alert" aria-live="polite" variant="caption" align="center">
+        {result.message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flex: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    borderRadius: radius.tile,
+    backgroundColor: colors.drawingArea,
+  },
+});
