@@ -2,6 +2,9 @@ const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier');
 
+const { compilerOptions } = require('./tsconfig.json');
+
+const INTERNAL_MODULE_PATTERN = `^(${Object.keys(compilerOptions.paths).join('|').replaceAll('*', '')})`;
 const BARREL_IMPORTS = ['lucide-react-native', 'date-fns'].map((name) => ({
   name,
   allowTypeImports: true,
@@ -26,6 +29,19 @@ function restrictImports(files, forbiddenModules) {
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/', 'artifacts/', 'src/db/migrations/'] },
   expoConfig,
+  {
+    settings: { 'import/internal-regex': INTERNAL_MODULE_PATTERN },
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
   {
     files: ['**/*.config.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },

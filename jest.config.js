@@ -17,7 +17,7 @@ function createPlatformProject(platform) {
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setupNativeMocks.ts'],
     transformIgnorePatterns: [
-      '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|sonner-native|@exodus/bytes|clipper2-ts|pdf-lib/dist))',
+      '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|sonner-native|@exodus/bytes|clipper2-ts))',
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
@@ -34,7 +34,7 @@ const logicProject = {
   displayName: 'logic',
   testEnvironment: 'node',
   testMatch: ['<rootDir>/{src,test,dev}/**/*.test.ts'],
-  transformIgnorePatterns: ['/node_modules/(?!(expo|@exodus/bytes|clipper2-ts|pdf-lib/dist))'],
+  transformIgnorePatterns: ['/node_modules/(?!(expo|@exodus/bytes|clipper2-ts))'],
   moduleNameMapper: aliasMapper,
 };
 

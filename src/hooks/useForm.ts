@@ -8,7 +8,7 @@ import { createFormStore } from '@store/formStore';
 /** The props that connect a control to its field. */
 export interface FieldProps<Input> {
   value: Input;
-  onChange(input: Input): void;
+  onChange(input: NoInfer<Input>): void;
   onBlur?(): void;
   error?: string;
 }

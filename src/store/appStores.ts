@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand';
 
 import type { AppDependencies } from '@app-types/dependencies';
 
+import { createImportStore, type ImportState } from './importStore';
 import { createOpenStyleStore, type OpenStyleState } from './openStyleStore';
 import { createOverlayStore, type OverlayState } from './overlayStore';
 import { createSettingsStore, type SettingsState } from './settingsStore';
@@ -11,6 +12,7 @@ export interface AppStores {
   readonly settingsStore: StoreApi<SettingsState>;
   readonly styleListStore: StoreApi<StyleListState>;
   readonly openStyleStore: StoreApi<OpenStyleState>;
+  readonly importStore: StoreApi<ImportState>;
   readonly overlayStore: StoreApi<OverlayState>;
 }
 
@@ -24,6 +26,7 @@ export async function openAppStores(
     settingsStore: createSettingsStore(settings),
     styleListStore: createStyleListStore(styles, openStyleStore, dependencies),
     openStyleStore,
+    importStore: createImportStore(),
     overlayStore: createOverlayStore(),
   };
 }

@@ -9,6 +9,7 @@ const FLOATING_BUTTON_CLEARANCE = 84;
 export const layout = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
   grow: { flexGrow: 1 },
+  selfStart: { alignSelf: 'flex-start' },
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   topAlignedRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },

@@ -1,5 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { ImportRouteParams } from './import';
+
 export type SizesSection = 'chart' | 'seams' | 'measurements';
 
 export type WorkspaceTabParamList = {
@@ -13,7 +15,7 @@ export type WorkspaceTabParamList = {
 export type RootStackParamList = {
   StyleList: undefined;
   Settings: undefined;
-  Import: undefined;
+  Import: ImportRouteParams;
   Workspace: NavigatorScreenParams<WorkspaceTabParamList> | undefined;
   PieceEditor: { pieceId: string };
   Compare: { styleId: string };

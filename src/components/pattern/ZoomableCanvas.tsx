@@ -13,12 +13,13 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
-import type { Bounds } from '@app-types/geometry';
+import type { Bounds, Position } from '@app-types/geometry';
 import type { Camera, ScreenInsets, ScreenPosition, Viewport } from '@app-types/viewport';
 import IconButton from '@components/shared/IconButton';
 import { useMeasuredSize } from '@hooks/useMeasuredSize';
-import { fitViewport } from '@services/viewport/viewport';
-import { colors, dimensions, radius, spacing } from '@theme/theme';
+import { isInsideBounds } from '@services/geometry/bounds';
+import { computeVisibleBounds, fitViewport } from '@services/viewport/viewport';
+import { colors, radius, spacing } from '@theme/theme';
 
 import CanvasLayer from './CanvasLayer';
 import DotGrid from './DotGrid';
@@ -28,6 +29,8 @@ import { type CanvasHandlers, useCanvasGestures, zoomCamera } from './useCanvasG
 export interface CanvasHandle {
   /** Null fits the content again. */
   setCamera(camera: Camera | null): void;
+  /** Pans to `position` unless it is in view and above the bottom `coveredHeight` pixels. */
+  revealPosition(position: Position, coveredHeight?: number): void;
 }
 
 interface SurfaceProps extends CanvasHandlers {
@@ -54,9 +57,6 @@ const DEFAULT_INSETS: ScreenInsets = { top: 20, right: 60, bottom: 30, left: 20 
 const CANVAS_CENTER: ScreenPosition = { x: 0, y: 0 };
 const ZOOM_BUTTON_FACTOR = 1.6;
 const MAX_PIXELS_PER_MM = 40;
-
-/** The distance in pixels within which a touch selects a point or an edge. */
-export const TOUCH_RADIUS = dimensions.minTarget / 2;
 
 /** A drawing that fills its parent, with pinch, pan, tap and drag, and buttons to zoom and fit. */
 export default function ZoomableCanvas({
@@ -97,8 +97,6 @@ function CanvasSurface({
   ...handlers
 }: SurfaceProps & { fittedViewport: Viewport }): ReactElement {
   const [camera, setCamera] = useState<Camera | null>(null);
-  useImperativeHandle(ref, () => ({ setCamera }), []);
-
   const viewport = { ...fittedViewport, ...camera };
   const { pixelsPerMm } = viewport;
   const { xMm, yMm } = viewport.center;
@@ -120,7 +118,21 @@ function CanvasSurface({
     return { transform: [{ scale }, { translateX: -center.xMm }, { translateY: -center.yMm }] };
   });
 
-  function zoomBy(factor: number): void {
+  function revealPosition(position: Position, coveredHeight = 0): void {
+    const coveredHeightMm = coveredHeight / pixelsPerMm;
+    const visibleBounds = computeVisibleBounds(viewport);
+    if (
+      isInsideBounds(position, { ...visibleBounds, maxYMm: visibleBounds.maxYMm - coveredHeightMm })
+    )
+      return;
+    setCamera({
+      pixelsPerMm,
+      center: { xMm: position.xMm, yMm: position.yMm + coveredHeightMm / 2 },
+    });
+  }
+  useImperativeHandle(ref, () => ({ setCamera, revealPosition }));
+
+  function changeZoom(factor: number): void {
     setCamera(zoomCamera(viewport, factor, CANVAS_CENTER, scaleRange));
   }
 
@@ -142,11 +154,11 @@ function CanvasSurface({
       </GestureDetector>
       {hasScaleBar && <ScaleBar pixelsPerMm={pixelsPerMm} />}
       <View style={styles.zoomControls}>
-        <IconButton icon={ZoomIn} label="Zoom in" onPress={() => zoomBy(ZOOM_BUTTON_FACTOR)} />
+        <IconButton icon={ZoomIn} label="Zoom in" onPress={() => changeZoom(ZOOM_BUTTON_FACTOR)} />
         <IconButton
           icon={ZoomOut}
           label="Zoom out"
-          onPress={() => zoomBy(1 / ZOOM_BUTTON_FACTOR)}
+          onPress={() => changeZoom(1 / ZOOM_BUTTON_FACTOR)}
         />
         <IconButton icon={Scan} label="Fit to view" onPress={() => setCamera(null)} />
       </View>

@@ -14,6 +14,9 @@ export interface NumberFieldProps extends TextFieldProps {
   isSigned?: boolean;
 }
 
+/** Typing must add to a sign that was set with a button, not replace it. */
+const SIGN_ONLY_PATTERN = /^-0?$/;
+
 export default function NumberField({
   unit,
   isSigned = false,
@@ -31,7 +34,7 @@ export default function NumberField({
   return (
     <TextField
       inputMode="decimal"
-      selectTextOnFocus
+      selectTextOnFocus={!SIGN_ONLY_PATTERN.test(value)}
       trailing={isSigned && signButton}
       onFractionPress={
         unit === 'in' ? (fraction) => onChange(setTextFraction(value, fraction)) : undefined

@@ -16,14 +16,16 @@ import type { Option } from './SegmentedControl';
 import Text from './Text';
 import Touchable from './Touchable';
 
-interface Props<Value extends string> extends FieldProps<Value>, FieldFrameProps {
+interface Props<Value extends string | number> extends FieldProps<Value>, FieldFrameProps {
   options: readonly Option<Value>[];
   /** 'card' on the backdrop, 'input' in a sheet or a card. */
   surface?: 'card' | 'input';
 }
 
 /** A choice from a list. iOS opens its wheel in a sheet; Android opens its own dialog. */
-export default function PickerField<Value extends string>(props: Props<Value>): ReactElement {
+export default function PickerField<Value extends string | number>(
+  props: Props<Value>,
+): ReactElement {
   const { label, options, value, onChange, surface = 'input' } = props;
   const openOverlay = useOpenOverlay();
   const selectedLabel = options.find((option) => option.value === value)?.label;
@@ -53,7 +55,7 @@ export default function PickerField<Value extends string>(props: Props<Value>): 
             accessibilityLabel={label}
             prompt={label}
             selectedValue={value}
-            onValueChange={(option) => onChange(option)}
+            onValueChange={(_, index) => onChange(options[index].value)}
             style={styles.transparentPicker}
           >
             {renderItems(options)}
@@ -64,7 +66,7 @@ export default function PickerField<Value extends string>(props: Props<Value>): 
   );
 }
 
-function WheelSheet<Value extends string>({
+function WheelSheet<Value extends string | number>({
   label,
   options,
   value,
@@ -86,7 +88,7 @@ function WheelSheet<Value extends string>({
       <Picker
         accessibilityLabel={`${label} options`}
         selectedValue={selectedValue}
-        onValueChange={(option) => setSelectedValue(option)}
+        onValueChange={(_, index) => setSelectedValue(options[index].value)}
         itemStyle={styles.wheelItem}
       >
         {renderItems(options)}
@@ -95,7 +97,7 @@ function WheelSheet<Value extends string>({
   );
 }
 
-function renderItems(options: readonly Option<string>[]): ReactElement[] {
+function renderItems(options: readonly Option<string | number>[]): ReactElement[] {
   return options.map(({ value, label }) => <Picker.Item key={value} value={value} label={label} />);
 }
 

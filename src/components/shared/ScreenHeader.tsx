@@ -1,8 +1,8 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useCloseScreen } from '@hooks/useCloseScreen';
 import { layout } from '@theme/layout';
 import { dimensions, spacing } from '@theme/theme';
 
@@ -24,16 +24,10 @@ export default function ScreenHeader({
   isRoot = false,
   children,
 }: Props): ReactElement {
-  const navigation = useNavigation();
-
-  // `goBack` would step through the history of the workspace tabs first.
-  function popScreen(): void {
-    if (navigation.isFocused()) navigation.dispatch(StackActions.pop());
-  }
-
+  const closeScreen = useCloseScreen();
   return (
     <View style={[layout.row, styles.header]}>
-      {!isRoot && <IconButton icon={ChevronLeft} label="Back" onPress={popScreen} />}
+      {!isRoot && <IconButton icon={ChevronLeft} label="Back" onPress={closeScreen} />}
       <TitleBlock
         title={title}
         caption={caption}

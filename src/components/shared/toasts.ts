@@ -8,6 +8,10 @@ export function showSuccess(message: string): void {
   toast.success(message);
 }
 
+export function showNotice(message: string): void {
+  toast.info(message, { id: message });
+}
+
 export function showError(message: string): void {
   toast.error(message, { id: message });
 }

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import type { StyleTree } from '@app-types/style';
+import Banner from '@components/shared/Banner';
+import Button from '@components/shared/Button';
+import { useStyleTree } from '@hooks/useStyleTree';
+import { listPointsWithoutRule } from '@services/records/lookup';
+
+interface NextStep {
+  readonly screen: 'Sizes' | 'Rules';
+  readonly message: string;
+}
+
+function findNextStep({ pieces, sizes }: StyleTree): NextStep | null {
+  if (sizes.length === 0)
+    return { screen: 'Sizes', message: 'Next, list the sizes to grade into.' };
+  const hasMissingRule = pieces.some((piece) => listPointsWithoutRule(piece).length > 0);
+  return hasMissingRule ? { screen: 'Rules', message: 'Next, say how each point moves.' } : null;
+}
+
+/** Leads a new user on to the tab that the style needs next. */
+export default function NextStepBanner(): ReactElement | null {
+  const navigation = useNavigation();
+  const nextStep = findNextStep(useStyleTree());
+  if (!nextStep) return null;
+  const { screen, message } = nextStep;
+  const action = (
+    <Button
+      label={`Go to ${screen}`}
+      variant="link"
+      onPress={() => navigation.navigate('Workspace', { screen })}
+    />
+  );
+  return <Banner tone="primary" message={message} action={action} />;
+}

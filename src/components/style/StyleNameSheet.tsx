@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+
+import Button from '@components/shared/Button';
+import FormSheet from '@components/shared/FormSheet';
+import TextField from '@components/shared/TextField';
+import { attemptSave } from '@components/shared/toasts';
+import { useForm } from '@hooks/useForm';
+import { useLayer } from '@hooks/useOverlay';
+import { createNameField } from '@services/validation/fields';
+import { layout } from '@theme/layout';
+
+interface Props {
+  title: string;
+  submitLabel: string;
+  initialName?: string;
+  /** Throws when the name could not be stored. */
+  onSubmit(name: string): void;
+}
+
+export default function StyleNameSheet({
+  title,
+  submitLabel,
+  initialName = '',
+  onSubmit,
+}: Props): ReactElement {
+  const { closeLayer, isActive } = useLayer();
+  const form = useForm({ name: createNameField(initialName) });
+
+  function submitName(): void {
+    const values = isActive() && form.validateForm();
+    if (values && attemptSave(() => onSubmit(values.name))) closeLayer();
+  }
+
+  return (
+    <FormSheet
+      title={title}
+      isDirty={form.isDirty}
+      footer={<Button label={submitLabel} onPress={submitName} style={layout.grow} />}
+    >
+      <TextField
+        label="Style name"
+        placeholder="Wrap dress"
+        isRequired
+        autoFocus
+        onSubmitEditing={submitName}
+        {...form.getFieldProps('name')}
+      />
+    </FormSheet>
+  );
+}
