@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+
+import Button from '@components/shared/Button';
+import MessageCard from '@components/shared/MessageCard';
+import { layout } from '@theme/layout';
+
+interface Props {
+  icon: LucideIcon;
+  title: string;
+  message: string;
+}
+
+/** The empty state of a tab that needs a drawn piece first. */
+export default function NoPointsMessage(props: Props): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <ScrollView contentContainerStyle={layout.scrollContent}>
+      <MessageCard {...props}>
+        <Button
+          label="Go to Pieces"
+          onPress={() => navigation.navigate('Workspace', { screen: 'Pieces' })}
+        />
+      </MessageCard>
+    </ScrollView>
+  );
+}

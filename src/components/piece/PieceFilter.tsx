@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import type { Piece } from '@app-types/style';
+import PickerField from '@components/shared/PickerField';
+import { useStyleTree } from '@hooks/useStyleTree';
+import { layout } from '@theme/layout';
+
+const ALL_PIECES = 'all';
+
+interface Props {
+  /** Undefined, or the id of a piece that no longer exists, means all pieces. */
+  pieceId: string | undefined;
+  onChange(pieceId: string | undefined): void;
+}
+
+/** The pieces that a `PieceFilter` with this `pieceId` lets through. */
+export function filterPieces(
+  pieces: readonly Piece[],
+  pieceId: string | undefined,
+): readonly Piece[] {
+  const piece = pieces.find(({ id }) => id === pieceId);
+  return piece ? [piece] : pieces;
+}
+
+export default function PieceFilter({ pieceId, onChange }: Props): ReactElement {
+  const { pieces } = useStyleTree();
+  return (
+    <PickerField
+      label="Piece"
+      isLabelHidden
+      surface="card"
+      options={[
+        { value: ALL_PIECES, label: 'All pieces' },
+        ...pieces.map(({ id, name }) => ({ value: id, label: name })),
+      ]}
+      value={pieces.find(({ id }) => id === pieceId)?.id ?? ALL_PIECES}
+      onChange={(value) => onChange(value === ALL_PIECES ? undefined : value)}
+      style={layout.fill}
+    />
+  );
+}

@@ -1,0 +1,122 @@
+import type { ReactElement } from 'react';
+import { Circle, G, Path, Text } from 'react-native-svg';
+
+import type { Position } from '@app-types/geometry';
+import type { Piece } from '@app-types/style';
+import type { Viewport } from '@app-types/viewport';
+import PatternSpace from '@components/pattern/PatternSpace';
+import PointDots from '@components/pattern/PointDots';
+import { isInsideBounds } from '@services/geometry/bounds';
+import { formatCompoundPathData } from '@services/geometry/pathData';
+import { createOpenPath } from '@services/geometry/paths';
+import { listPiecePoints } from '@services/records/lookup';
+import { selectSpacedItems } from '@services/viewport/levelOfDetail';
+import { computeVisibleBounds, toScreenPosition } from '@services/viewport/viewport';
+import { fontFamilies } from '@theme/fonts';
+import { colors } from '@theme/theme';
+
+import type { ActiveDrag } from '../../hooks/usePieceDrag';
+
+interface Props {
+  piece: Piece;
+  viewport: Viewport;
+  selectedPointId: string | undefined;
+  activeDrag: ActiveDrag | null;
+}
+
+const NUMBER_RADIUS = 9;
+const DOT_SPACING_PIXELS = 8;
+
+/** The handles of the drawing. A point shows its number where there is room, and when selected. */
+export default function EditorMarkers({
+  piece,
+  viewport,
+  selectedPointId,
+  activeDrag,
+}: Props): ReactElement {
+  const { pixelsPerMm } = viewport;
+  const visibleBounds = computeVisibleBounds(viewport);
+
+  function selectVisible<Item extends Position>(
+    items: readonly Item[],
+    spacingPixels: number,
+  ): Item[] {
+    return selectSpacedItems(
+      items.filter((item) => isInsideBounds(item, visibleBounds)),
+      spacingPixels / pixelsPerMm,
+    );
+  }
+
+  const allPoints = listPiecePoints(piece);
+  const selectedPoints = allPoints.filter(({ id }) => id === selectedPointId);
+  const numberedPoints = selectVisible(
+    [...selectedPoints, ...piece.points],
+    2 * NUMBER_RADIUS + 1,
+  ).filter((point) => piece.points.includes(point));
+  const curvePoints = piece.points.flatMap((point) => point.edgeToNext.curvePoints);
+  const guides =
+    activeDrag?.alignedAnchors.map((anchor) => createOpenPath(anchor, activeDrag.position)) ?? [];
+
+  return (
+    <>
+      <PatternSpace viewport={viewport}>
+        {guides.length > 0 && (
+          <Path
+            d={formatCompoundPathData(guides)}
+            stroke={colors.rose}
+            strokeWidth={1.2 / pixelsPerMm}
+            strokeDasharray={[4 / pixelsPerMm, 4 / pixelsPerMm]}
+          />
+        )}
+        <PointDots
+          positions={activeDrag ? [activeDrag.position] : selectedPoints}
+          pixelsPerMm={pixelsPerMm}
+          radius={17}
+          fill={colors.selectionHalo}
+          stroke="none"
+        />
+        <PointDots
+          positions={selectVisible(curvePoints, DOT_SPACING_PIXELS)}
+          pixelsPerMm={pixelsPerMm}
+          radius={3}
+          fill={colors.primary}
+          stroke={colors.card}
+        />
+        <PointDots
+          positions={selectVisible(allPoints, DOT_SPACING_PIXELS)}
+          pixelsPerMm={pixelsPerMm}
+          radius={3}
+          stroke={colors.primary}
+        />
+      </PatternSpace>
+      {numberedPoints.map((point) => {
+        const { x, y } = toScreenPosition(point, viewport);
+        const number = piece.points.indexOf(point) + 1;
+        const isSelected = point.id === selectedPointId;
+        const fontSize = number < 100 ? 10 : 7.5;
+        return (
+          <G key={point.id}>
+            <Circle
+              cx={x}
+              cy={y}
+              r={NUMBER_RADIUS}
+              fill={isSelected ? colors.primary : colors.card}
+              stroke={colors.primary}
+              strokeWidth={1.25}
+            />
+            <Text
+              x={x}
+              y={y + 0.36 * fontSize}
+              textAnchor="middle"
+              fontFamily={fontFamilies.bold}
+              fontSize={fontSize}
+              fill={isSelected ? colors.onSolid : colors.primary}
+            >
+              {number}
+            </Text>
+          </G>
+        );
+      })}
+    </>
+  );
+}

@@ -1,0 +1,135 @@
+import { useNavigation } from '@react-navigation/native';
+import Copy from 'lucide-react-native/icons/copy';
+import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
+import FlipVertical2 from 'lucide-react-native/icons/flip-vertical-2';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Scissors from 'lucide-react-native/icons/scissors';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import type { LengthUnit } from '@app-types/settings';
+import type { Piece } from '@app-types/style';
+import PieceSheet from '@components/piece/PieceSheet';
+import Button from '@components/shared/Button';
+import Card from '@components/shared/Card';
+import DeleteButton from '@components/shared/DeleteButton';
+import ListRow from '@components/shared/ListRow';
+import Text from '@components/shared/Text';
+import { showSuccess } from '@components/shared/toasts';
+import { useApplyEdit } from '@hooks/useApplyEdit';
+import { useCloseScreen } from '@hooks/useCloseScreen';
+import { useOpenOverlay } from '@hooks/useOverlay';
+import { useStyleTree } from '@hooks/useStyleTree';
+import { useUnit } from '@hooks/useUnit';
+import { describePieceDeletion } from '@services/editing/deletionMessages';
+import { deletePiece, duplicatePiece, transformPiece } from '@services/editing/pieces';
+import { flipX, flipY } from '@services/geometry/flips';
+import { rotateQuarterTurn } from '@services/geometry/vectors';
+import { formatCutInstruction } from '@services/nest/pieceLabel';
+import { formatLengthWithUnit } from '@services/units/formatLength';
+import { layout } from '@theme/layout';
+import { spacing } from '@theme/theme';
+import { joinCaption } from '@utils/text';
+
+import { useEditPiece } from '../../hooks/useEditPiece';
+import MarkingsCard from './MarkingsCard';
+
+interface Props {
+  piece: Piece;
+}
+
+const TRANSFORMS = [
+  { label: 'Flip X', icon: FlipHorizontal2, transform: flipX },
+  { label: 'Flip Y', icon: FlipVertical2, transform: flipY },
+  { label: 'Quarter turn', icon: RotateCw, transform: rotateQuarterTurn },
+];
+
+function formatAllowance(
+  { isAllowanceIncluded, seamAllowanceMm }: Piece,
+  unit: LengthUnit,
+): string {
+  if (isAllowanceIncluded) return 'allowance included';
+  return seamAllowanceMm === null
+    ? 'allowance not set'
+    : `${formatLengthWithUnit(seamAllowanceMm, unit)} allowance`;
+}
+
+export default function DetailsPanel({ piece }: Props): ReactElement {
+  const currentTree = useStyleTree();
+  const unit = useUnit();
+  const applyEdit = useApplyEdit();
+  const editPiece = useEditPiece(piece.id);
+  const openOverlay = useOpenOverlay();
+  const closeScreen = useCloseScreen();
+  const navigation = useNavigation();
+
+  // Closing the editor shows the copy in the list, and makes a second tap do nothing.
+  function duplicateAndClose(): void {
+    if (
+      !navigation.isFocused() ||
+      !applyEdit((tree, createId) => duplicatePiece(tree, piece, createId))
+    )
+      return;
+    showSuccess(`Duplicated ${piece.name}`);
+    closeScreen();
+  }
+
+  return (
+    <ScrollView contentContainerStyle={layout.scrollContent}>
+      <Card style={styles.detailsCard}>
+        <ListRow
+          icon={Scissors}
+          label="Edit details"
+          caption={joinCaption(formatCutInstruction(piece), formatAllowance(piece, unit))}
+          onPress={() => openOverlay(<PieceSheet pieceId={piece.id} />)}
+        />
+        {piece.notes !== '' && (
+          <Text variant="caption" color="mutedText" style={styles.notes}>
+            {piece.notes}
+          </Text>
+        )}
+      </Card>
+      <MarkingsCard piece={piece} />
+      <Card>
+        <View>
+          <Text variant="heading" role="heading">
+            Whole piece
+          </Text>
+          <Text variant="caption" color="mutedText">
+            Its rules flip and turn with it.
+          </Text>
+        </View>
+        <View style={layout.wrappingRow}>
+          {TRANSFORMS.map(({ label, icon, transform }) => (
+            <Button
+              key={label}
+              label={label}
+              icon={icon}
+              variant="secondary"
+              isCompact
+              onPress={() => editPiece((storedPiece) => transformPiece(storedPiece, transform))}
+            />
+          ))}
+          <Button
+            label="Duplicate piece"
+            icon={Copy}
+            variant="tinted"
+            isCompact
+            onPress={duplicateAndClose}
+          />
+          <DeleteButton
+            label="Delete piece"
+            question={`Delete ${piece.name}?`}
+            consequence={describePieceDeletion(currentTree, piece)}
+            edit={(tree) => deletePiece(tree, piece)}
+          />
+        </View>
+      </Card>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  detailsCard: { gap: 0, paddingVertical: spacing.sm },
+  notes: { paddingVertical: 6 },
+});

@@ -1,0 +1,26 @@
+import isEqual from 'fast-deep-equal';
+
+import type { Piece } from '@app-types/style';
+import { showNotice } from '@components/shared/toasts';
+import { reorderPoint } from '@services/editing/points';
+import { STRAIGHT_EDGE } from '@services/records/factories';
+
+import { useEditPiece } from './useEditPiece';
+
+function countPlainEdges({ points }: Piece): number {
+  return points.filter((point) => isEqual(point.edgeToNext, STRAIGHT_EDGE)).length;
+}
+
+/** Returns a function that moves an outline point in the order, and says so if that reset an edge. */
+export function useReorderPoint(piece: Piece): (fromIndex: number, toIndex: number) => void {
+  const editPiece = useEditPiece(piece.id);
+  return (fromIndex, toIndex) => {
+    const reorderedPiece = reorderPoint(piece, fromIndex, toIndex);
+    if (
+      editPiece(() => reorderedPiece) &&
+      countPlainEdges(reorderedPiece) > countPlainEdges(piece)
+    ) {
+      showNotice('Edges that now join other points became straight seams. Undo brings them back.');
+    }
+  };
+}

@@ -1,0 +1,93 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Plus from 'lucide-react-native/icons/plus';
+import Shapes from 'lucide-react-native/icons/shapes';
+import type { ReactElement } from 'react';
+import { FlatList, ScrollView, View } from 'react-native';
+
+import PieceSheet from '@components/piece/PieceSheet';
+import Banner from '@components/shared/Banner';
+import Button from '@components/shared/Button';
+import FloatingButton from '@components/shared/FloatingButton';
+import MessageCard from '@components/shared/MessageCard';
+import SummaryTiles from '@components/shared/SummaryTiles';
+import { useOpenOverlay } from '@hooks/useOverlay';
+import { useStyleTree } from '@hooks/useStyleTree';
+import { findOutlineProblem } from '@services/audit/outlineCheck';
+import { BASE_STEP } from '@services/grading/steps';
+import { LIMIT_MESSAGES, MAX_COUNT } from '@services/validation/limits';
+import { layout } from '@theme/layout';
+import { sumBy } from '@utils/arrays';
+import { formatInteger } from '@utils/text';
+
+import NextStepBanner from '@components/style/NextStepBanner';
+import PieceCard from './components/PieceCard';
+
+export default function PiecesScreen(): ReactElement {
+  const { pieces } = useStyleTree();
+  const openOverlay = useOpenOverlay();
+  const addButtonProps = {
+    label: 'Add piece',
+    icon: Plus,
+    onPress: () => openOverlay(<PieceSheet />),
+  };
+
+  if (pieces.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={layout.scrollContent}>
+        <MessageCard
+          icon={Shapes}
+          title="No pieces yet"
+          message="Add a piece such as a front or a sleeve, then draw its outline in your base size."
+        >
+          <Button {...addButtonProps} />
+        </MessageCard>
+      </ScrollView>
+    );
+  }
+
+  const isAtLimit = pieces.length >= MAX_COUNT.piecesPerStyle;
+  const pointCount = sumBy(pieces, (piece) => piece.points.length);
+  const closedCount = pieces.filter((piece) => !findOutlineProblem(piece, BASE_STEP)).length;
+  const header = (
+    <View style={layout.stack}>
+      <SummaryTiles
+        tiles={[
+          {
+            icon: Shapes,
+            tone: 'primary',
+            value: String(pieces.length),
+            label: pieces.length === 1 ? 'Piece' : 'Pieces',
+          },
+          {
+            icon: CircleDot,
+            tone: 'violet',
+            value: formatInteger(pointCount),
+            label: pointCount === 1 ? 'Point' : 'Points',
+          },
+          {
+            icon: CircleCheck,
+            tone: closedCount === pieces.length ? 'success' : 'warning',
+            value: `${closedCount} of ${pieces.length}`,
+            label: 'Closed',
+          },
+        ]}
+      />
+      {isAtLimit && <Banner tone="primary" message={LIMIT_MESSAGES.piecesPerStyle} />}
+      {closedCount > 0 && <NextStepBanner />}
+    </View>
+  );
+  return (
+    <>
+      <FlatList
+        data={pieces}
+        renderItem={({ item }) => <PieceCard piece={item} />}
+        ListHeaderComponent={header}
+        initialNumToRender={7}
+        windowSize={5}
+        contentContainerStyle={[layout.scrollContent, layout.aboveFloatingButton]}
+      />
+      {!isAtLimit && <FloatingButton {...addButtonProps} />}
+    </>
+  );
+}
