@@ -1,0 +1,154 @@
+import { type ReactElement, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import type { Point } from '@app-types/style';
+import type { Viewport } from '@app-types/viewport';
+import PatternSpace from '@components/pattern/PatternSpace';
+import PointDots from '@components/pattern/PointDots';
+import SizeOutline from '@components/pattern/SizeOutline';
+import ZoomableCanvas from '@components/pattern/ZoomableCanvas';
+import BottomSheet from '@components/shared/BottomSheet';
+import Button from '@components/shared/Button';
+import CheckboxRow from '@components/shared/CheckboxRow';
+import PickerField from '@components/shared/PickerField';
+import { showSuccess } from '@components/shared/toasts';
+import { useApplyEdit } from '@hooks/useApplyEdit';
+import { useLayer } from '@hooks/useOverlay';
+import { useLocatedPoint, usePiece, useStyleTree } from '@hooks/useStyleTree';
+import { applyRuleToPoints, type RuleFields, saveRule } from '@services/editing/rules';
+import { BASE_STEP } from '@services/grading/steps';
+import { computePieceBounds } from '@services/nest/pieceDrawing';
+import { listPiecePoints } from '@services/records/lookup';
+import { findTouchedItem } from '@services/viewport/hitTesting';
+import { layout } from '@theme/layout';
+import { colors } from '@theme/theme';
+import { toggleItem } from '@utils/arrays';
+import { formatCount } from '@utils/text';
+
+interface Props {
+  sourcePointId: string;
+  /** Also saved to the source point, in the same edit. */
+  rule: RuleFields;
+  onApplied(): void;
+}
+
+export default function ApplyRuleSheet({ sourcePointId, rule, onApplied }: Props): ReactElement {
+  const { pieces } = useStyleTree();
+  const applyEdit = useApplyEdit();
+  const { closeLayer } = useLayer();
+  const source = useLocatedPoint(sourcePointId);
+  const [pieceId, setPieceId] = useState(source.piece.id);
+  const [pointIds, setPointIds] = useState<ReadonlySet<string>>(new Set());
+  const piece = usePiece(pieceId);
+  const points = listPiecePoints(piece).filter((point) => point.id !== sourcePointId);
+
+  function togglePoint(point: Point | undefined): void {
+    if (point) setPointIds((ids) => toggleItem(ids, point.id));
+  }
+
+  function applyRule(): void {
+    const isSaved = applyEdit((tree, createId) =>
+      applyRuleToPoints(
+        saveRule(tree, source.piece.id, sourcePointId, rule, createId),
+        rule,
+        pointIds,
+        createId,
+      ),
+    );
+    if (!isSaved) return;
+    showSuccess(`Changed ${formatCount(pointIds.size, 'rule')}`);
+    closeLayer();
+    onApplied();
+  }
+
+  function renderContent(viewport: Viewport): ReactElement {
+    const { pixelsPerMm } = viewport;
+    return (
+      <PatternSpace viewport={viewport}>
+        <SizeOutline
+          piece={piece}
+          step={BASE_STEP}
+          pixelsPerMm={pixelsPerMm}
+          strokeWidth={0.9}
+          isDetailed
+        />
+        <PointDots
+          positions={points}
+          pixelsPerMm={pixelsPerMm}
+          radius={5}
+          stroke={colors.primary}
+        />
+        <PointDots
+          positions={points.filter(({ id }) => pointIds.has(id))}
+          pixelsPerMm={pixelsPerMm}
+          radius={8}
+          fill={colors.primary}
+          stroke={colors.card}
+        />
+        {piece === source.piece && (
+          <PointDots
+            positions={[source.point]}
+            pixelsPerMm={pixelsPerMm}
+            radius={6}
+            fill={colors.rose}
+            stroke={colors.card}
+          />
+        )}
+      </PatternSpace>
+    );
+  }
+
+  return (
+    <BottomSheet
+      title="Apply rule to points"
+      caption={`They will move like ${source.point.name}`}
+      isDirty={pointIds.size > 0}
+      isTall
+    >
+      <View style={[layout.toolbar, styles.chooser]}>
+        <PickerField
+          label="Piece"
+          isLabelHidden
+          options={pieces.map(({ id, name }) => ({ value: id, label: name }))}
+          value={pieceId}
+          onChange={setPieceId}
+        />
+        <ZoomableCanvas
+          key={pieceId}
+          label={`Points of ${piece.name}`}
+          surface="drawingArea"
+          contentBounds={computePieceBounds(piece, [BASE_STEP], 'sew')}
+          renderContent={renderContent}
+          onTap={(position, viewport) => togglePoint(findTouchedItem(points, position, viewport))}
+        />
+      </View>
+      <FlatList
+        data={points}
+        style={layout.fill}
+        contentContainerStyle={layout.gutter}
+        renderItem={({ item: point }) => (
+          <CheckboxRow
+            label={point.name}
+            caption={point.rule?.name ?? 'No rule'}
+            value={pointIds.has(point.id)}
+            onChange={() => togglePoint(point)}
+          />
+        )}
+      />
+      <View style={[layout.footer, layout.topDivider]}>
+        <Button
+          label={
+            pointIds.size === 0 ? 'Choose points' : `Change ${formatCount(pointIds.size, 'rule')}`
+          }
+          disabled={pointIds.size === 0}
+          onPress={applyRule}
+          style={layout.grow}
+        />
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  chooser: { flex: 1.2 },
+});

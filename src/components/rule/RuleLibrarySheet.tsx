@@ -1,0 +1,137 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import type { StyleSummary, StyleTree } from '@app-types/style';
+import PieceThumbnail from '@components/pattern/PieceThumbnail';
+import Banner from '@components/shared/Banner';
+import BottomSheet from '@components/shared/BottomSheet';
+import Button from '@components/shared/Button';
+import PickerField from '@components/shared/PickerField';
+import SearchField from '@components/shared/SearchField';
+import Text from '@components/shared/Text';
+import Touchable from '@components/shared/Touchable';
+import { useAppContext } from '@hooks/useAppContext';
+import { useLayer } from '@hooks/useOverlay';
+import { useStyleTree } from '@hooks/useStyleTree';
+import type { RuleFields } from '@services/editing/rules';
+import { formatStyleTitle } from '@services/records/labels';
+import { listLibraryEntries } from '@services/rules/ruleLibrary';
+import { matchesQuery } from '@services/validation/names';
+import { layout } from '@theme/layout';
+import { spacing } from '@theme/theme';
+
+import IncrementChips from './IncrementChips';
+
+interface Props {
+  pointName: string;
+  initialStyleId?: string;
+  /** Reports the style that a rule was taken from, so that the library can reopen on it. */
+  onStyleUsed(styleId: string): void;
+  /** Fills the rule form. */
+  onChoose(rule: RuleFields): void;
+  /** Stores the rule without a stop at the form. */
+  onSave(rule: RuleFields): void;
+}
+
+/** The open style, unless it has no rule yet: then the most recently edited other style. */
+function findDefaultStyleId(tree: StyleTree, summaries: readonly StyleSummary[]): string {
+  const hasRules = tree.pieces.some((piece) => piece.points.some((point) => point.rule));
+  const otherStyle = summaries.find(({ id, pieceCount }) => id !== tree.style.id && pieceCount > 0);
+  return hasRules || !otherStyle ? tree.style.id : otherStyle.id;
+}
+
+export default function RuleLibrarySheet({
+  pointName,
+  initialStyleId,
+  onStyleUsed,
+  onChoose,
+  onSave,
+}: Props): ReactElement {
+  const tree = useStyleTree();
+  const { summaries, readStyle } = useAppContext().styleListStore.getState();
+  const { closeLayer } = useLayer();
+  const [styleId, setStyleId] = useState(initialStyleId ?? findDefaultStyleId(tree, summaries));
+  const [query, setQuery] = useState('');
+  const entries = useMemo(
+    () => listLibraryEntries(styleId === tree.style.id ? tree : readStyle(styleId)),
+    [tree, styleId, readStyle],
+  );
+
+  function takeRule(rule: RuleFields, onTake: (rule: RuleFields) => void): void {
+    closeLayer();
+    onStyleUsed(styleId);
+    onTake(rule);
+  }
+
+  const styleOptions = summaries.map((summary) => ({
+    value: summary.id,
+    label: summary.id === tree.style.id ? 'This style' : formatStyleTitle(summary),
+  }));
+  return (
+    <BottomSheet title="Rule library" caption={`Choose a rule for ${pointName}`} isTall>
+      <View style={layout.toolbar}>
+        <PickerField
+          label="Rules from"
+          isLabelHidden
+          options={styleOptions}
+          value={styleId}
+          onChange={setStyleId}
+        />
+        <SearchField label="Search rules" value={query} onChange={setQuery} />
+      </View>
+      <FlatList
+        data={
+          query === ''
+            ? entries
+            : entries.filter(({ rule, point }) => matchesQuery(`${rule.name} ${point.name}`, query))
+        }
+        keyExtractor={({ point }) => point.id}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={layout.gutter}
+        ListEmptyComponent={
+          <Banner
+            tone="primary"
+            message={
+              entries.length === 0
+                ? 'This style has no rules yet. Each rule that you save appears here.'
+                : 'No rule matches your search.'
+            }
+          />
+        }
+        renderItem={({ item: { piece, point, rule } }) => (
+          <View style={[layout.row, layout.topDivider]}>
+            <Touchable
+              aria-label={rule.name}
+              accessibilityHint={rule.rationale}
+              onPress={() => takeRule(rule, onChoose)}
+              style={[layout.fill, styles.entry]}
+            >
+              <PieceThumbnail piece={piece} highlight={point} size={48} />
+              <View style={[layout.fill, styles.description]}>
+                <Text variant="strong">{rule.name}</Text>
+                {rule.rationale !== '' && (
+                  <Text variant="caption" color="mutedText" numberOfLines={3}>
+                    {rule.rationale}
+                  </Text>
+                )}
+                <IncrementChips increment={rule} />
+              </View>
+            </Touchable>
+            <Button
+              label="Use"
+              accessibilityLabel={`Use ${rule.name}`}
+              variant="tinted"
+              isCompact
+              onPress={() => takeRule(rule, onSave)}
+            />
+          </View>
+        )}
+      />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
+  description: { gap: spacing.xs },
+});

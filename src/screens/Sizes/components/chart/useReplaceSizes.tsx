@@ -1,0 +1,32 @@
+import ConfirmationDialog from '@components/shared/ConfirmationDialog';
+import { useApplyEdit } from '@hooks/useApplyEdit';
+import { useLayer, useOpenOverlay } from '@hooks/useOverlay';
+import { useStyleTree } from '@hooks/useStyleTree';
+import { replaceSizes, type SizeFields } from '@services/editing/sizes';
+import { formatCount } from '@utils/text';
+
+/** Returns a function that sets the whole chart, asks first if it has sizes, and closes the sheet. */
+export function useReplaceSizes(): (newSizes: readonly SizeFields[]) => void {
+  const { sizes } = useStyleTree();
+  const applyEdit = useApplyEdit();
+  const openOverlay = useOpenOverlay();
+  const { closeLayer } = useLayer();
+
+  return (newSizes) => {
+    function saveSizes(): void {
+      if (applyEdit((tree, createId) => replaceSizes(tree, newSizes, createId))) closeLayer();
+    }
+    if (sizes.length === 0) {
+      saveSizes();
+      return;
+    }
+    openOverlay(
+      <ConfirmationDialog
+        title="Replace the size chart?"
+        message={`This deletes the current ${formatCount(sizes.length, 'size')} and adds ${newSizes.length}. Points and rules are kept.`}
+        confirmLabel="Replace"
+        onConfirm={saveSizes}
+      />,
+    );
+  };
+}
