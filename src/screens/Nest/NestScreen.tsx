@@ -1,0 +1,67 @@
+import Layers from 'lucide-react-native/icons/layers';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import SizeLegend from '@components/pattern/SizeLegend';
+import NoPointsMessage from '@components/piece/NoPointsMessage';
+import PieceFilter from '@components/piece/PieceFilter';
+import Banner from '@components/shared/Banner';
+import Button from '@components/shared/Button';
+import IconButton from '@components/shared/IconButton';
+import SizeSheet from '@components/size/SizeSheet';
+import { useOpenOverlay } from '@hooks/useOverlay';
+import { useStyleTree } from '@hooks/useStyleTree';
+import { findBaseSize } from '@services/grading/steps';
+import { layout } from '@theme/layout';
+import { toggleItem } from '@utils/arrays';
+
+import NestCanvas from './components/NestCanvas';
+import NestOptionsSheet from './components/NestOptionsSheet';
+import { createNestViewStore } from './nestViewStore';
+
+export default function NestScreen(): ReactElement {
+  const { pieces, sizes } = useStyleTree();
+  const openOverlay = useOpenOverlay();
+  const [viewStore] = useState(createNestViewStore);
+  const { pieceId, hiddenSizeIds } = useStore(viewStore);
+
+  if (pieces.every((piece) => piece.points.length === 0)) {
+    return (
+      <NoPointsMessage
+        icon={Layers}
+        title="Nothing to nest yet"
+        message="Draw a piece, add sizes and give its points rules. Every size then appears here in its own color."
+      />
+    );
+  }
+
+  return (
+    <View style={[layout.fill, layout.toolbar]}>
+      <View style={layout.row}>
+        <PieceFilter pieceId={pieceId} onChange={(id) => viewStore.setState({ pieceId: id })} />
+        <IconButton
+          icon={SlidersHorizontal}
+          label="View options"
+          onPress={() => openOverlay(<NestOptionsSheet viewStore={viewStore} />)}
+        />
+      </View>
+      <NestCanvas viewStore={viewStore} />
+      {findBaseSize(sizes) ? (
+        <SizeLegend
+          sizes={sizes}
+          isSelected={({ id }) => !hiddenSizeIds.has(id)}
+          onPress={({ id }) => viewStore.setState({ hiddenSizeIds: toggleItem(hiddenSizeIds, id) })}
+        />
+      ) : (
+        <Banner
+          message="No base size at step 0"
+          action={
+            <Button label="Add size" variant="link" onPress={() => openOverlay(<SizeSheet />)} />
+          }
+        />
+      )}
+    </View>
+  );
+}

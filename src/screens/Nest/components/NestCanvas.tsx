@@ -1,0 +1,140 @@
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, useCallback, useRef } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { Position } from '@app-types/geometry';
+import type { Viewport } from '@app-types/viewport';
+import ZoomableCanvas, { type CanvasHandle } from '@components/pattern/ZoomableCanvas';
+import { filterPieces } from '@components/piece/PieceFilter';
+import RuleSheet from '@components/rule/RuleSheet';
+import Button from '@components/shared/Button';
+import ProgressCard from '@components/shared/ProgressCard';
+import { useOpenOverlay } from '@hooks/useOverlay';
+import { useStyleTree } from '@hooks/useStyleTree';
+import { useTaskResult } from '@hooks/useTaskResult';
+import { BASE_STEP, findBaseSize, listNestSteps } from '@services/grading/steps';
+import { layOutNest } from '@services/nest/layout';
+import { findTouchedItem } from '@services/viewport/hitTesting';
+import { layout } from '@theme/layout';
+import { spacing } from '@theme/theme';
+import { getCyclicItem } from '@utils/arrays';
+
+import {
+  findPlacedPoint,
+  listPlacedPoints,
+  listVisiblePlacements,
+  type NestScene,
+  type PlacedPoint,
+} from '../nestScene';
+import { getOutermostLineKind, type NestViewStore } from '../nestViewStore';
+import NestMarkers from './NestMarkers';
+import NestPieces from './NestPieces';
+import SelectedPointCard from './SelectedPointCard';
+
+interface Props {
+  viewStore: NestViewStore;
+}
+
+/** The window's size less the header, controls, legend, tab bar and canvas insets. */
+const SURROUNDING_SIZE = { width: 100, height: 300 };
+const POINT_CARD_HEIGHT = 230;
+
+export default function NestCanvas({ viewStore }: Props): ReactElement {
+  const { pieces, sizes } = useStyleTree();
+  const { pieceId, hiddenSizeIds, lineMode, selectedPointId, stackPointId } = useStore(viewStore);
+  const openOverlay = useOpenOverlay();
+  const canvasRef = useRef<CanvasHandle>(null);
+  const { width, height } = useWindowDimensions();
+  const aspectRatio = (width - SURROUNDING_SIZE.width) / (height - SURROUNDING_SIZE.height);
+  const hasBaseSize = findBaseSize(sizes) !== undefined;
+
+  const { result: nestLayout, fraction } = useTaskResult(
+    useCallback(
+      () =>
+        layOutNest(
+          filterPieces(pieces, pieceId),
+          listNestSteps(hasBaseSize ? sizes : []),
+          getOutermostLineKind(lineMode),
+          aspectRatio,
+        ),
+      [pieces, pieceId, sizes, hasBaseSize, lineMode, aspectRatio],
+    ),
+  );
+  if (!nestLayout) {
+    return (
+      <View style={layout.fill}>
+        <ProgressCard title="Grading every size" fraction={fraction} />
+      </View>
+    );
+  }
+
+  const { placements, bounds } = nestLayout;
+  const visibleSizes = sizes.filter(({ id }) => !hiddenSizeIds.has(id));
+  const visibleSteps = hasBaseSize
+    ? [...new Set(visibleSizes.map(({ step }) => step))]
+    : [BASE_STEP];
+  const selection = findPlacedPoint(placements, selectedPointId);
+  const stack = findPlacedPoint(placements, stackPointId);
+  const scene: NestScene = { placements, visibleSteps, lineMode, selection, stack };
+
+  function selectPoint(placedPoint: PlacedPoint | undefined): void {
+    viewStore.setState({ selectedPointId: placedPoint?.point.id });
+    if (placedPoint) canvasRef.current?.revealPosition(placedPoint, POINT_CARD_HEIGHT);
+  }
+
+  function selectAdjacentPoint(indexOffset: number): void {
+    const placedPoints = listPlacedPoints(placements);
+    const index = placedPoints.findIndex(({ point }) => point.id === selectedPointId);
+    selectPoint(getCyclicItem(placedPoints, index + indexOffset));
+  }
+
+  function handleTap(position: Position, viewport: Viewport): void {
+    const touchedPoint = findTouchedItem(
+      listPlacedPoints(listVisiblePlacements(scene, viewport)),
+      position,
+      viewport,
+    );
+    if (touchedPoint && !touchedPoint.point.rule)
+      openOverlay(<RuleSheet pointId={touchedPoint.point.id} sequence="missingRules" />);
+    else selectPoint(touchedPoint);
+  }
+
+  return (
+    <ZoomableCanvas
+      key={pieceId}
+      ref={canvasRef}
+      label="Nest drawing"
+      contentBounds={bounds}
+      hasScaleBar={!selection}
+      renderContent={(viewport) => <NestPieces scene={scene} viewport={viewport} />}
+      renderMarkers={(viewport) => <NestMarkers scene={scene} viewport={viewport} />}
+      onTap={handleTap}
+    >
+      {stack && (
+        <Button
+          label={`Stacked on ${stack.point.name}`}
+          accessibilityLabel="Unstack"
+          icon={X}
+          variant="tinted"
+          isCompact
+          onPress={() => viewStore.setState({ stackPointId: undefined })}
+          style={styles.unstackButton}
+        />
+      )}
+      {selection && (
+        <SelectedPointCard
+          point={selection.point}
+          isStacked={selectedPointId === stackPointId}
+          onStack={() => viewStore.setState({ stackPointId: selectedPointId })}
+          onSelectAdjacent={selectAdjacentPoint}
+          onClose={() => selectPoint(undefined)}
+        />
+      )}
+    </ZoomableCanvas>
+  );
+}
+
+const styles = StyleSheet.create({
+  unstackButton: { position: 'absolute', top: spacing.sm, left: spacing.sm, maxWidth: '75%' },
+});
