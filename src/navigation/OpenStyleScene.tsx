@@ -1,0 +1,14 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+
+import StyleTreeProvider from '@components/shared/StyleTreeProvider';
+
+interface Props {
+  children: ReactNode;
+}
+
+/** Gives a screen the open style. A screen that is not in focus catches up when it returns. */
+export default function OpenStyleScene({ children }: Props): ReactElement {
+  const isFocused = useIsFocused();
+  return <StyleTreeProvider isFrozen={!isFocused}>{children}</StyleTreeProvider>;
+}
