@@ -1,0 +1,87 @@
+import type { Bounds, LineSegment } from '@app-types/geometry';
+import { getCyclicItem } from '@utils/arrays';
+import type { Task } from '@utils/task';
+
+import { computeExtentMm } from './measurePolyline';
+import { isPageFrame } from './pageElements';
+import { containsLine, getArea, isAlongLine, isDartOf, isOnLine, isSewLineOf } from './regions';
+import type { Contour } from './types';
+
+/** A ring is a symbol or a letter when it is small both in itself and beside the largest ring. */
+const MIN_PIECE_EXTENT = { lengthMm: 20, ratio: 0.1 };
+/** A ring that is thinner on average, as a fraction of its extent, is a line drawn there and back. */
+const MIN_THICKNESS_RATIO = 0.002;
+
+/** The rings of a drawing that belong to one possible piece. */
+export interface Shape {
+  readonly outline: Contour;
+  readonly sewLine: Contour | null;
+  /** The side on which the cut line was drawn open, because it has no allowance. */
+  readonly openSide?: LineSegment;
+  readonly isFrame?: boolean;
+}
+
+/** The outermost rings of `contours` in file order, each paired with its sew line or cut line. */
+export function* findShapes(contours: readonly Contour[], page: Bounds | null): Task<Shape[]> {
+  const rings = listPieceSizedRings(contours);
+  const frames: Shape[] = [];
+  // Each list holds an outermost ring, and then the rings that follow it on the inside.
+  const parallelRingLists: Contour[][] = [];
+
+  for (const [index, ring] of rings.entries()) {
+    const containers = parallelRingLists.filter(([outer]) => containsLine(outer, ring));
+    if (containers.length > 0) {
+      containers.find((list) => isSewLineOf(ring, getCyclicItem(list, -1)))?.push(ring);
+    } else if (isPageFrame(ring, rings, page)) {
+      frames.push({ outline: ring, sewLine: null, isFrame: true });
+    } else if (!parallelRingLists.some(([outer]) => isDartOf(ring, outer))) {
+      parallelRingLists.push([ring]);
+    }
+    yield index / rings.length;
+  }
+
+  const openContours = contours.filter(
+    ({ isClosed, vertices }) => !isClosed && vertices.length > 3,
+  );
+  const shapes = parallelRingLists.flatMap((list): Shape[] => {
+    if (list.length === 1) return [pairOpenCutLine(list[0], openContours)];
+    if (list.length === 2) return [{ outline: list[0], sewLine: list[1] }];
+    // Three or more parallel rings are the sizes of a nest.
+    return list.map((outline) => ({ outline, sewLine: null }));
+  });
+  return [...shapes, ...frames].sort((first, second) => first.outline.index - second.outline.index);
+}
+
+/** Largest first, and without the copies that a drawing has for the fill and the stroke of a shape. */
+function listPieceSizedRings(contours: readonly Contour[]): Contour[] {
+  const rings = contours
+    .filter(
+      (ring) =>
+        ring.isClosed && getArea(ring) > MIN_THICKNESS_RATIO * computeExtentMm(ring.vertices) ** 2,
+    )
+    .sort((first, second) => getArea(second) - getArea(first));
+  if (rings.length === 0) return [];
+  const minExtentMm = Math.min(
+    MIN_PIECE_EXTENT.lengthMm,
+    MIN_PIECE_EXTENT.ratio * computeExtentMm(rings[0].vertices),
+  );
+
+  const distinctRings: Contour[] = [];
+  for (const ring of rings.filter(({ vertices }) => computeExtentMm(vertices) >= minExtentMm)) {
+    if (!distinctRings.some((other) => isAlongLine(ring, other) && isAlongLine(other, ring)))
+      distinctRings.push(ring);
+  }
+  return distinctRings;
+}
+
+/** A piece on the fold may have an open cut line that starts and ends on its sew line. */
+function pairOpenCutLine(ring: Contour, openContours: readonly Contour[]): Shape {
+  for (const contour of openContours) {
+    const openSide = { start: getCyclicItem(contour.vertices, -1), end: contour.vertices[0] };
+    if (!isOnLine(openSide.start, ring) || !isOnLine(openSide.end, ring)) continue;
+    const outline = { ...contour, isClosed: true };
+    if (isSewLineOf(ring, outline) && !isAlongLine(contour, ring))
+      return { outline, sewLine: ring, openSide };
+  }
+  return { outline: ring, sewLine: null };
+}

@@ -1,0 +1,130 @@
+import type { LineSegment, Position } from '@app-types/geometry';
+import { getBoundsCenter } from '@services/geometry/bounds';
+import { getPolygonSegment } from '@services/geometry/polygons';
+import { computeDistanceMm } from '@services/geometry/vectors';
+import { findMinimumBy, groupBy } from '@utils/arrays';
+
+import { computeExtentMm, listTurnDegrees } from './measurePolyline';
+import { locateNotchMarks } from './notchMarks';
+import { isTestSquare } from './pageElements';
+import { indexPositions } from './positionIndex';
+import {
+  containsLine,
+  getLineBounds,
+  isAlongLine,
+  isOnLine,
+  ON_LINE_TOLERANCE_MM,
+} from './regions';
+import { createCorner } from './samplePath';
+import type { Contour, PieceGeometry, Polyline, SourceMarking } from './types';
+
+/** Anything smaller is a notch, a symbol or a letter. */
+const MIN_LINE_EXTENT_MM = 16;
+const MIN_ARROW_VERTEX_COUNT = 5;
+const MIN_ARROWHEAD_TURN_DEGREES = 130;
+
+type Role = 'notch' | 'fold' | 'grainline' | 'drillHole' | 'internalLine' | 'duplicate' | 'unused';
+
+export interface Details extends Omit<PieceGeometry, 'outline'> {
+  readonly usedContours: readonly Contour[];
+}
+
+/** Reads the notches, grainline and markings of a piece from the `contours` near its outline. */
+export function readDetails(
+  outline: Polyline,
+  sewLine: Polyline | null,
+  contours: readonly Contour[],
+): Details {
+  const edges = sewLine ? [outline, sewLine] : [outline];
+
+  const lineEnds = indexPositions(
+    contours
+      .filter((contour) => !contour.isClosed && !isTickOn(contour, outline))
+      .flatMap(listEnds),
+    ON_LINE_TOLERANCE_MM,
+  );
+
+  /** A short line that another line continues is a part of that line. */
+  function isNotch(contour: Contour): boolean {
+    return (
+      isTickOn(contour, outline) &&
+      listEnds(contour).every(
+        (end) => isOnLine(end, outline) || lineEnds.findItems(end).length === 0,
+      )
+    );
+  }
+
+  function getRole(contour: Contour): Role {
+    const isSmall = computeExtentMm(contour.vertices) < MIN_LINE_EXTENT_MM;
+    if (isSmall && /notch/i.test(contour.tags)) return 'notch';
+    if (isSmall && /drill/i.test(contour.tags)) return 'drillHole';
+    if (isSmall && contour.isClosed) return 'unused';
+    if (edges.some((edge) => isAlongLine(contour, edge))) {
+      return /fold|mirror/i.test(contour.tags) ? 'fold' : 'duplicate';
+    }
+    if (isSmall) return isNotch(contour) ? 'notch' : 'unused';
+    const isArtwork = contour.isFillOnly || /logo/i.test(contour.tags) || isTestSquare(contour, []);
+    if (isArtwork || !containsLine(outline, contour)) return 'unused';
+    return /grain/i.test(contour.tags) || isArrow(contour) ? 'grainline' : 'internalLine';
+  }
+
+  const contoursByRole = groupBy(contours, getRole);
+  contoursByRole.delete('unused');
+  const internalLines = contoursByRole.get('internalLine') ?? [];
+  return {
+    markings: [
+      ...(sewLine ? [createMarking('sewLine', sewLine)] : []),
+      ...internalLines.map((line) => createMarking('internalLine', line)),
+      ...(contoursByRole.get('drillHole') ?? []).map(createDrillHole),
+    ],
+    notches: locateNotchMarks(contoursByRole.get('notch') ?? [], outline),
+    foldLines: (contoursByRole.get('fold') ?? []).flatMap(
+      (line) => findLongestSegment([line]) ?? [],
+    ),
+    grainline: findLongestSegment(contoursByRole.get('grainline') ?? []),
+    usedContours: [...contoursByRole.values()].flat(),
+  };
+}
+
+function createMarking(
+  kind: SourceMarking['kind'],
+  { vertices, isClosed }: Polyline,
+): SourceMarking {
+  return { kind, vertices, isClosed };
+}
+
+export function createDrillHole(symbol: Polyline): SourceMarking {
+  const center = createCorner(getBoundsCenter(getLineBounds(symbol)));
+  return { kind: 'drillHole', vertices: [center], isClosed: false };
+}
+
+function listEnds({ vertices }: Contour): Position[] {
+  return [vertices[0], vertices[vertices.length - 1]];
+}
+
+/** True for a slit or a V that starts on `outline` or is centered on it. */
+function isTickOn(contour: Contour, outline: Polyline): boolean {
+  const positions = [...contour.vertices, getBoundsCenter(getLineBounds(contour))];
+  return contour.vertices.length <= 3 && positions.some((position) => isOnLine(position, outline));
+}
+
+/** True for one open stroke that draws a straight shaft with a head at its end. */
+function isArrow(contour: Contour): boolean {
+  const { vertices, isClosed } = contour;
+  const shaft = findLongestSegment([contour]);
+  if (!shaft || isClosed || vertices.length < MIN_ARROW_VERTEX_COUNT) return false;
+  return (
+    listTurnDegrees(vertices, false).some((degrees) => degrees >= MIN_ARROWHEAD_TURN_DEGREES) &&
+    vertices.every((vertex) =>
+      [shaft.start, shaft.end].some((end) => computeDistanceMm(vertex, end) < MIN_LINE_EXTENT_MM),
+    )
+  );
+}
+
+/** The shaft of an arrow. Null when `lines` has no segment with a length. */
+export function findLongestSegment(lines: readonly Polyline[]): LineSegment | null {
+  const segments = lines.flatMap(({ vertices }) =>
+    vertices.slice(1).map((_, index) => getPolygonSegment(vertices, index)),
+  );
+  return findMinimumBy(segments, ({ start, end }) => -computeDistanceMm(start, end), 0) ?? null;
+}
