@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { fillFields, openSeededStyle, tapButton, tapOption } from '../support/actions';
+import { fillFields, openSeededStyle, tapButton, tapCheckbox, tapOption } from '../support/actions';
 import { captureScreenshot } from '../support/capture';
 import { openPdfSheet, selectPdfSizes, SHARE_PAGES_BUTTON } from '../support/pdfActions';
 
@@ -20,7 +20,7 @@ test('PDF options', async ({ page }) => {
   await page.getByRole('switch', { name: 'Add measurement sheet' }).tap();
   await captureScreenshot(page, 'pdf-letter-half-scale');
   await tapButton(page, /^Pieces,/);
-  await page.getByRole('checkbox', { name: 'Sleeve' }).tap();
+  await tapCheckbox(page, 'Sleeve');
   await captureScreenshot(page, 'pdf-pieces');
 });
 

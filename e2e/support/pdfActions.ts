@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { openTab, tapButton } from './actions';
+import { openTab, tapButton, tapCheckbox } from './actions';
 
 export const SHARE_PAGES_BUTTON = /^Share \d+ pages?/;
 
@@ -15,6 +15,6 @@ export async function openPdfSheet(page: Page) {
 export async function selectPdfSizes(page: Page, sizeNames: readonly string[]) {
   await tapButton(page, 'Select none of the sizes');
   for (const sizeName of sizeNames) {
-    await page.getByRole('checkbox', { name: `Size ${sizeName}`, exact: true }).tap();
+    await tapCheckbox(page, `Size ${sizeName}`);
   }
 }

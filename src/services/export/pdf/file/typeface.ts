@@ -2,8 +2,8 @@ import type { Font } from '@pdf-lib/fontkit';
 
 import type { AppDependencies, EmbeddedFontWeight } from '@app-types/dependencies';
 
-import type { MeasureText } from '../graphics/textLayout';
 import { loadFontkit } from './libraries';
+import type { MeasureText } from '../graphics/textLayout';
 
 export type LoadFontBytes = AppDependencies['loadFontBytes'];
 

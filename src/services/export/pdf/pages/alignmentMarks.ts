@@ -12,8 +12,8 @@ import { printColors } from '@theme/printColors';
 import { createTextStyle, drawText, type Graphic } from '../graphics/graphics';
 import { computeBaselineMm } from '../graphics/textLayout';
 import { PAPER_FORMATS } from '../paperFormats';
-import { formatTileName, type Tile } from '../plan/tiles';
 import type { PageContext } from './pageContext';
+import { formatTileName, type Tile } from '../plan/tiles';
 
 /** Positions along each side. They are symmetric, so the marks of two neighbors meet. */
 const MARK_FRACTIONS = [0.2, 0.8];
@@ -68,7 +68,7 @@ function drawHalfDiamond(center: Position, inward: Position): Graphic {
   return {
     kind: 'shape',
     paths: [{ nodes, isClosed: true }],
-    fillColor: printColors.watermark,
+    fillColor: printColors.alignmentMark,
     stroke: { color: printColors.guide, widthMm: 0.15 },
   };
 }

@@ -1,5 +1,4 @@
 import { hasSeparateCutLine } from '@services/cutLine/allowance';
-import { findPieceDarts } from '@services/grading/findDarts';
 import { printColors } from '@theme/printColors';
 import { sumBy } from '@utils/arrays';
 import { formatCount, joinCaption } from '@utils/text';
@@ -111,9 +110,19 @@ function describeAssembly({ options }: PageContext): string {
 
 function describeLines({ plan, options }: PageContext): string {
   const { pieces, sizes } = plan.selection;
-  if (!pieces.some((piece) => hasSeparateCutLine(piece))) return 'Cut on the line of your size.';
-  if (options.lineKind === 'sew') return 'Add seam allowance where the cut list says so.';
-  if (sizes.length === 1) return 'Cut on the solid line and sew on the dashed line.';
-  const hasDarts = pieces.some((piece) => findPieceDarts(piece).length > 0);
-  return `Cut on the line of your size.${hasDarts ? ' Darts end in a dot.' : ''}`;
+  if (options.lineKind === 'sew' && pieces.some((piece) => hasSeparateCutLine(piece))) {
+    return 'Add seam allowance where the cut list says that it is not included.';
+  }
+
+  const roles = plan.placements.flatMap(({ artwork }) =>
+    artwork.largestSize.lineSets.map(({ role }) => role),
+  );
+  if (sizes.length === 1 && roles.includes('sewLine')) {
+    return 'Cut on the solid line and sew on the dashed line.';
+  }
+  return [
+    'Cut on the line of your size.',
+    ...(roles.includes('sewLine') ? ['Pale lines are sew lines.'] : []),
+    ...(roles.includes('dartTip') ? ['Darts end in a dot.'] : []),
+  ].join(' ');
 }

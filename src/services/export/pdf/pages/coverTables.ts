@@ -3,12 +3,12 @@ import { formatAllowanceNote, formatCutInstruction } from '@services/nest/pieceL
 import { CHART_COLUMN_LABELS, CHART_COLUMNS } from '@services/records/labels';
 import { formatLength } from '@services/units/formatLength';
 
-import type { Block, Section } from '../graphics/blocks';
-import { drawHorizontalLine } from '../graphics/graphics';
 import { getSizeStroke } from './lineStyles';
 import type { PageContext } from './pageContext';
 import { LINE_SAMPLE_LENGTH_MM } from './sizeLegend';
 import { BLANK_CELL, layOutTable } from './table';
+import type { Block, Section } from '../graphics/blocks';
+import { drawHorizontalLine } from '../graphics/graphics';
 
 const LINE_SAMPLE_HEIGHT_MM = 4;
 

@@ -4,8 +4,8 @@ import { getSizeColor } from '@theme/sizePalette';
 
 import { scaleStroke, type Stroke } from '../graphics/graphics';
 import { MM_PER_POINT } from '../paperFormats';
-import type { LineRole } from '../plan/sizeArtwork';
 import type { PageContext } from './pageContext';
+import type { LineRole } from '../plan/sizeArtwork';
 
 const PROJECTOR_LINE_WIDTH_MM = 4 * MM_PER_POINT;
 const SOLID_BOUNDARY_WIDTH_MM = 0.6;
@@ -51,17 +51,24 @@ export function getSizeStroke(role: LineRole, step: number, context: PageContext
     return { color, widthMm: PROJECTOR_LINE_WIDTH_MM };
   }
 
+  const isOnlySize = context.plan.selection.sizes.length === 1;
   // The sizes of a reduced nest are closer together, so its lines are finer.
-  const isSolidSize = step === BASE_STEP || context.plan.selection.sizes.length === 1;
-  return scaleStroke(getPaperStroke(role, step, isSolidSize), Math.sqrt(context.options.scale));
+  return scaleStroke(getPaperStroke(role, step, isOnlySize), Math.sqrt(context.options.scale));
 }
 
-function getPaperStroke(role: LineRole, step: number, isSolidSize: boolean): Stroke {
+function getPaperStroke(role: LineRole, step: number, isOnlySize: boolean): Stroke {
   const stroke = { color: getSizeColor(step), widthMm: LINE_WIDTHS_MM[role] };
-  if (isSolidSize && role === 'boundary') return { ...stroke, widthMm: SOLID_BOUNDARY_WIDTH_MM };
-  if (isSolidSize && role === 'sewLine') return { ...stroke, dashesMm: SEW_LINE_DASHES_MM };
+  if (role === 'sewLine') {
+    // Among several sizes an imported sew line is gray, so that it is not taken for a cut line.
+    return isOnlySize
+      ? { ...stroke, dashesMm: SEW_LINE_DASHES_MM }
+      : { ...stroke, color: printColors.sewLine, dashesMm: getSizeDashesMm(step) };
+  }
+  if (isOnlySize || step === BASE_STEP) {
+    return role === 'boundary' ? { ...stroke, widthMm: SOLID_BOUNDARY_WIDTH_MM } : stroke;
+  }
   const isShortMark = role === 'notch' || role === 'dartTip' || role === 'drillHole';
-  return isSolidSize || isShortMark ? stroke : { ...stroke, dashesMm: getSizeDashesMm(step) };
+  return isShortMark ? stroke : { ...stroke, dashesMm: getSizeDashesMm(step) };
 }
 
 export function getAnnotationStroke({ options }: PageContext): Stroke {

@@ -14,11 +14,11 @@ import { groupBy } from '@utils/arrays';
 import { mapAsTask, type Task } from '@utils/task';
 import { joinCaption } from '@utils/text';
 
-import type { Section } from '../graphics/blocks';
-import type { Page } from '../graphics/graphics';
 import { drawDocumentPages, layOutMasthead } from './documentPages';
 import { formatChosenSizes, type PageContext } from './pageContext';
 import { BLANK_CELL, layOutTable } from './table';
+import type { Section } from '../graphics/blocks';
+import type { Page } from '../graphics/graphics';
 
 const DOCUMENT_NAME = 'Measurement sheet';
 const MAX_SIZE_COLUMN_COUNT = 8;

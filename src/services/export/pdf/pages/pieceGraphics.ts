@@ -1,6 +1,8 @@
 import type { Position } from '@app-types/geometry';
 import { sortForDrawing } from '@services/grading/steps';
 
+import { getAnnotationStroke, getSizeStroke } from './lineStyles';
+import type { PageContext } from './pageContext';
 import { drawText, type Graphic, scaleStroke, translateGraphics } from '../graphics/graphics';
 import { getTopLeft } from '../graphics/rectangles';
 import { computeBaselineMm } from '../graphics/textLayout';
@@ -9,8 +11,6 @@ import { findLabelFontSizePt, getLabelFontSizesPt, layOutLabel } from '../plan/l
 import type { LineCaption } from '../plan/lineCaptions';
 import type { PieceArtwork } from '../plan/pieceArtwork';
 import type { Tile } from '../plan/tiles';
-import { getAnnotationStroke, getSizeStroke } from './lineStyles';
-import type { PageContext } from './pageContext';
 
 /** A piece in its own coordinates. Each size is on its layer; the label and annotations are on none. */
 export function drawPieceGraphics(artwork: PieceArtwork, context: PageContext): Graphic[] {

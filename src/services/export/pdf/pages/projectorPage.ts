@@ -10,10 +10,10 @@ import { joinCaption } from '@utils/text';
 import { type Graphic, type Page, translateGraphics } from '../graphics/graphics';
 import { createBounds } from '../graphics/rectangles';
 import { PAPER_FORMATS } from '../paperFormats';
-import { formatTileName, type Tile } from '../plan/tiles';
 import type { PageContext } from './pageContext';
 import { drawTileContent } from './pieceGraphics';
 import { layOutTitleBlock } from './titleBlock';
+import { formatTileName, type Tile } from '../plan/tiles';
 
 export const GRID_LAYER_NAME = 'Calibration grid';
 

@@ -1,8 +1,8 @@
+import { getSizeStroke } from './lineStyles';
+import type { PageContext } from './pageContext';
 import type { Block } from '../graphics/blocks';
 import { drawHorizontalLine, drawText, type Graphic, type TextStyle } from '../graphics/graphics';
 import { computeBaselineMm } from '../graphics/textLayout';
-import { getSizeStroke } from './lineStyles';
-import type { PageContext } from './pageContext';
 
 /** Longer than one period of any size's dash pattern. */
 export const LINE_SAMPLE_LENGTH_MM = 33;

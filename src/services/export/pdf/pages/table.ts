@@ -2,6 +2,8 @@ import { ORIGIN } from '@services/geometry/vectors';
 import { printColors } from '@theme/printColors';
 import { sumBy } from '@utils/arrays';
 
+import { getContentExtent, layOutHeading } from './documentPages';
+import type { PageContext } from './pageContext';
 import { type Block, createSpacer, type Section, stackBlocks } from '../graphics/blocks';
 import {
   createTextStyle,
@@ -12,8 +14,6 @@ import {
 } from '../graphics/graphics';
 import { createBounds } from '../graphics/rectangles';
 import { layOutParagraphs } from '../graphics/textLayout';
-import { getContentExtent, layOutHeading } from './documentPages';
-import type { PageContext } from './pageContext';
 
 export const BLANK_CELL = '–';
 

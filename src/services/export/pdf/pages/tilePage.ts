@@ -4,6 +4,15 @@ import { formatLetterName } from '@services/validation/names';
 import { printColors } from '@theme/printColors';
 import { joinCaption } from '@utils/text';
 
+import { createBounds, getTopLeft } from '../graphics/rectangles';
+import { layOutParagraphs } from '../graphics/textLayout';
+import { PAPER_FORMATS } from '../paperFormats';
+import { drawAlignmentMarks } from './alignmentMarks';
+import { drawFooterLine } from './footerLine';
+import type { PageContext } from './pageContext';
+import { drawTileContent } from './pieceGraphics';
+import { LARGER_TEST_SQUARE_MM, PAPER_TEST_SQUARE_STYLE } from './testSquares';
+import { layOutTitleBlock } from './titleBlock';
 import {
   createTextStyle,
   drawRectangle,
@@ -12,16 +21,7 @@ import {
   type Page,
   translateGraphics,
 } from '../graphics/graphics';
-import { createBounds, getTopLeft } from '../graphics/rectangles';
-import { layOutParagraphs } from '../graphics/textLayout';
-import { PAPER_FORMATS } from '../paperFormats';
 import { formatTileName, type Tile } from '../plan/tiles';
-import { drawAlignmentMarks } from './alignmentMarks';
-import { drawFooterLine } from './footerLine';
-import type { PageContext } from './pageContext';
-import { drawTileContent } from './pieceGraphics';
-import { LARGER_TEST_SQUARE_MM, PAPER_TEST_SQUARE_STYLE } from './testSquares';
-import { layOutTitleBlock } from './titleBlock';
 
 /** Keeps the trim line clear of the outer 10 mm, which a printer may not reach. */
 const TRIM_TOP_MM = 11;

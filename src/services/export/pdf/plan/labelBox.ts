@@ -19,7 +19,7 @@ const OFFSET_FACTORS = [0, -0.5, 0.5, -1, 1, -2, 2];
 /** The search ends at the first box that allows this fraction of the largest font size. */
 const SUFFICIENT_SIZE_FRACTION = 0.85;
 /** A rotated label must be this much larger than an upright one to be chosen. */
-const ROTATION_PENALTY = 1.6;
+const ROTATION_PENALTY = 1.3;
 /** In multiples of the smallest font size. */
 const PADDING = 0.8;
 const OUTSIDE_FONT_SIZE = 1.3;

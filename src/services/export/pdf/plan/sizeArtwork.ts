@@ -8,8 +8,8 @@ import { drawDarts } from '@services/nest/dartLegs';
 import { drawBoundary, drawPiece } from '@services/nest/pieceDrawing';
 import { memoizeByIdentity } from '@utils/memoize';
 
-import { createDotPath } from '../graphics/graphics';
 import { findMirrorLines, mirrorPaths, removeFoldEdges } from './unfolding';
+import { createDotPath } from '../graphics/graphics';
 
 export type LineRole = MarkingKind | 'boundary' | 'dart' | 'dartTip' | 'notch' | 'centerLine';
 
