@@ -1,0 +1,96 @@
+import type { Position } from '@app-types/geometry';
+import {
+  addVectors,
+  computeDistanceMm,
+  computeDotProduct,
+  subtractVectors,
+} from '@services/geometry/vectors';
+
+import { followGradedVertices } from './followGrade';
+import { matchSizes } from '../outline/matchSizes';
+import type { GradedPolyline, Polyline, Vertex } from '../outline/types';
+
+/** One size of one line of a nest. */
+export interface NestLine {
+  /** As the file gives it, with any repeated vertices. */
+  readonly fileLine: Polyline;
+  readonly normalizedLine: Polyline;
+  /** Aligns this size with the sample size. */
+  readonly translation: Position;
+}
+
+/** Two samplings of one curve differ by about this much, so a finer fit would only add points. */
+const RESAMPLED_TOLERANCE_MM = 0.15;
+/** The mean cosine between corresponding segments of two lines that have the same vertex order. */
+const MIN_DIRECTION_AGREEMENT = 0.9;
+
+/** Grades `line`, the stored form of `sample`, by vertex index where all `sizes` allow it. */
+export function matchNestLine(
+  line: Polyline,
+  sample: NestLine,
+  sizes: readonly NestLine[],
+): GradedPolyline {
+  const gradedLine = sizes.every((size) => hasSameVertexOrder(sample, size))
+    ? followGradedVertices(
+        line,
+        sizes.map(({ fileLine }) =>
+          line.vertices.map(({ fileIndex }) =>
+            fileIndex === undefined ? undefined : fileLine.vertices[fileIndex],
+          ),
+        ),
+      )
+    : matchSizes(
+        line,
+        sizes.map((size) => (size === sample ? line : size.normalizedLine)),
+        RESAMPLED_TOLERANCE_MM,
+      );
+  const positionsBySize = gradedLine.positionsBySize.map((positions, sizeIndex) =>
+    positions.map((position) => addVectors(position, sizes[sizeIndex].translation)),
+  );
+  return { ...gradedLine, positionsBySize };
+}
+
+function hasSameVertexOrder(sample: NestLine, size: NestLine): boolean {
+  function hasSameIndexes(isIncluded: (vertex: Vertex) => boolean | undefined): boolean {
+    const [sampleVertices, sizeVertices] = [sample, size].map(({ normalizedLine }) =>
+      normalizedLine.vertices.filter(isIncluded),
+    );
+    return (
+      sampleVertices.length === sizeVertices.length &&
+      sampleVertices.every(
+        ({ fileIndex }, index) =>
+          fileIndex !== undefined && fileIndex === sizeVertices[index].fileIndex,
+      )
+    );
+  }
+
+  if (size === sample) return true;
+  const sampleVertices = sample.fileLine.vertices;
+  const sizeVertices = size.fileLine.vertices;
+  // AccuMark writes point markers and notches in the sample size only.
+  const hasMarkers = sizeVertices.some(({ isCorner }) => !isCorner);
+  const hasNotches = size.normalizedLine.vertices.some(({ hasNotch }) => hasNotch);
+  return (
+    sampleVertices.length === sizeVertices.length &&
+    hasSameIndexes(({ fileIndex }) => fileIndex !== undefined) &&
+    (!hasMarkers ||
+      sizeVertices.every(({ isCorner }, index) => isCorner === sampleVertices[index].isCorner)) &&
+    (!hasNotches || hasSameIndexes(({ hasNotch }) => hasNotch)) &&
+    doDirectionsAgree(sampleVertices, sizeVertices)
+  );
+}
+
+function doDirectionsAgree(first: readonly Position[], second: readonly Position[]): boolean {
+  let dotProductSum = 0;
+  let lengthProductSum = 0;
+  for (let index = 1; index < first.length; index += 1) {
+    dotProductSum += computeDotProduct(
+      subtractVectors(first[index], first[index - 1]),
+      subtractVectors(second[index], second[index - 1]),
+    );
+    lengthProductSum +=
+      computeDistanceMm(first[index], first[index - 1]) *
+      computeDistanceMm(second[index], second[index - 1]);
+  }
+  return dotProductSum >= MIN_DIRECTION_AGREEMENT * lengthProductSum;
+}

@@ -1,0 +1,104 @@
+import type { LengthUnit } from '@app-types/settings';
+import { mapAsTask, scaleProgress, type Task } from '@utils/task';
+
+import { describeItems } from '../messages';
+import { detectScale, type FileScale, parseUnit } from './detectScale';
+import { LAYER } from './layers';
+import { type DxfDocument, getString, GROUP_CODE } from './parseDxf';
+import { readPieceText } from './pieceText';
+import { readBlock } from './readBlock';
+import {
+  convertToPatternSpace,
+  type DxfContent,
+  listVisibleEntities,
+  readContent,
+} from './readContent';
+import { type FilePieces, readPlainDxf } from './readPlainDxf';
+import { readKeyValues } from './texts';
+
+export interface DxfStyle extends FilePieces, FileScale {
+  readonly styleName: string | undefined;
+  readonly sampleSizeName: string | undefined;
+}
+
+interface BlockContent extends DxfContent {
+  readonly blockName: string;
+}
+
+/** `ruleTableUnit` applies when the DXF has no unit text of its own. */
+export function* readPieces(
+  document: DxfDocument,
+  chosenMmPerFileUnit: number | null,
+  ruleTableUnit: LengthUnit | undefined,
+): Task<DxfStyle> {
+  const blockContents = yield* scaleProgress(
+    mapAsTask(document.blocks, (block) => ({
+      ...readContent(block.children, document),
+      blockName: getString(block, GROUP_CODE.name),
+    })),
+    0,
+    0.3,
+  );
+  const hasPieceBlocks = blockContents.some(hasBoundary);
+  const sheet = readContent(
+    hasPieceBlocks
+      ? document.entities.filter(({ type }) => type !== 'INSERT')
+      : listVisibleEntities(document),
+    document,
+  );
+
+  const styleValues = readKeyValues([...blockContents, sheet].flatMap(({ texts }) => texts));
+  const scale = detectScale(
+    parseUnit(styleValues.get('units')) ?? ruleTableUnit,
+    document.header,
+    hasPieceBlocks ? blockContents : [sheet],
+    document.blocks.length === 0 && styleValues.has('piece name'),
+  );
+  const mmPerFileUnit = chosenMmPerFileUnit ?? scale.mmPerFileUnit;
+  const { blocks, warnings } = yield* scaleProgress(
+    hasPieceBlocks
+      ? readBlocks(blockContents, mmPerFileUnit)
+      : readPlainDxf(convertToPatternSpace(sheet, mmPerFileUnit)),
+    0.3,
+    1,
+  );
+  const hasLooseLines = hasPieceBlocks && sheet.paths.some(({ nodes }) => nodes.length > 1);
+  return {
+    blocks,
+    fileUnit: scale.fileUnit,
+    mmPerFileUnit,
+    styleName: styleValues.get('style name'),
+    sampleSizeName: styleValues.get('sample size'),
+    warnings: [
+      ...(chosenMmPerFileUnit === null ? scale.warnings : []),
+      ...(hasLooseLines ? ['Left out: lines on the sheet that belong to no piece.'] : []),
+      ...warnings,
+    ],
+  };
+}
+
+function hasBoundary({ paths }: DxfContent): boolean {
+  return paths.some(({ layer, nodes }) => layer === LAYER.boundary && nodes.length > 1);
+}
+
+function* readBlocks(contents: readonly BlockContent[], mmPerFileUnit: number): Task<FilePieces> {
+  const blocks = yield* mapAsTask(contents, (content, index) =>
+    hasBoundary(content)
+      ? readBlock(
+          `piece-${index}`,
+          content.blockName,
+          convertToPatternSpace(content, mmPerFileUnit),
+        )
+      : null,
+  );
+  const omittedNames = contents
+    .filter(
+      (content, index) =>
+        !blocks[index] && (hasBoundary(content) || readKeyValues(content.texts).has('piece name')),
+    )
+    .map(({ texts, blockName }) => readPieceText(texts, blockName).name);
+  return {
+    blocks: blocks.filter((block) => block !== null),
+    warnings: describeItems('Left out, for lack of a closed outline', omittedNames),
+  };
+}
