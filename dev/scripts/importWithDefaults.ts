@@ -3,10 +3,9 @@ import type { InputFile } from '@app-types/files';
 import type { ImportContent } from '@app-types/import';
 import type { PatternDraft } from '@app-types/patternImport';
 import type { StyleTree } from '@app-types/style';
-import { createImportedStyle, excludeRecords } from '@services/import/importedStyle';
+import { createImportedStyle } from '@services/import/importedStyle';
 import { describeItems } from '@services/import/messages';
 import { readImport } from '@services/import/readImport';
-import { planSizeReplacement } from '@services/import/sizeChart/mergeSizes';
 import {
   createSizeChartDraft,
   DEFAULT_CHART_OPTIONS,
@@ -48,7 +47,7 @@ function importFirstStyle([tree, ...otherTrees]: readonly StyleTree[]): DefaultI
 }
 
 function importPattern(draft: PatternDraft): DefaultImport {
-  const pieces = excludeRecords(draft.pieces, new Set(draft.unselectedPieceIds));
+  const pieces = draft.pieces.filter(({ id }) => !draft.unselectedPieceIds.includes(id));
   const tree = createImportedStyle(draft.styleName, { pieces, sizes: draft.sizes }, new Date());
   return { tree, warnings: draft.warnings };
 }
@@ -56,8 +55,7 @@ function importPattern(draft: PatternDraft): DefaultImport {
 /** A question that the preview would ask has no default answer, so it rejects the import. */
 function importSizeChart(table: CsvTable): DefaultImport {
   const { sizes, warnings, problem } = createSizeChartDraft(table, DEFAULT_CHART_OPTIONS);
-  const message = problem?.message ?? planSizeReplacement([], sizes).problem;
-  if (message) throw new UserError(message);
+  if (problem) throw new UserError(problem.message);
   const name = proposeStyleName(table.fileName);
   return { tree: createImportedStyle(name, { pieces: [], sizes }, new Date()), warnings };
 }

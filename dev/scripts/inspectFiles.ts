@@ -6,8 +6,10 @@ import type { OutputFile, PickedFile } from '@app-types/files';
 import type { StyleTree } from '@app-types/style';
 import { auditStyle } from '@services/audit/auditStyle';
 import { computeSeamLengths } from '@services/checks/seamLengths';
+import { DEFAULT_DXF_OPTIONS, exportDxf } from '@services/export/dxf/exportDxf';
 import { formatFileStem } from '@services/export/fileNames';
 import { exportNestSvg } from '@services/export/nestSvg';
+import { exportPdf, getDefaultPdfOptions } from '@services/export/pdf/exportPdf';
 import { exportRulesCsv } from '@services/export/rulesCsv';
 import { computePerimeterMm } from '@services/grading/perimeter';
 import { readPickedFiles } from '@services/import/source/pickedFiles';
@@ -16,11 +18,14 @@ import { UserError } from '@services/validation/userError';
 import { roundToDecimals } from '@utils/numbers';
 import { runTaskSync } from '@utils/task';
 
+import { loadFontFile } from './fontFiles';
 import { importWithDefaults } from './importWithDefaults';
 
 const EXPORTERS = new Map<string, (tree: StyleTree) => OutputFile | Promise<OutputFile>>([
   ['svg', (tree) => runTaskSync(exportNestSvg(tree))],
   ['csv', exportRulesCsv],
+  ['pdf', (tree) => exportPdf(tree, getDefaultPdfOptions(tree), loadFontFile)],
+  ['dxf', (tree) => runTaskSync(exportDxf(tree, DEFAULT_DXF_OPTIONS, new Date()))],
   ['json', (tree) => createStyleFile(formatFileStem(tree.style), [tree])],
 ]);
 

@@ -20,6 +20,8 @@ export interface CsvTable {
   readonly decimalMark: DecimalMark | null;
   /** Without empty rows, and without empty cells at the end of a row. */
   readonly rows: readonly CsvRow[];
+  /** The number of cells in each row of the file, by row index, with the empty ones. */
+  readonly cellCounts: readonly number[];
   readonly warnings: readonly string[];
 }
 

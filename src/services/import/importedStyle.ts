@@ -14,30 +14,30 @@ export function createImportedStyle(
   return { ...createStyleTree(DRAFT_STYLE_ID, name, currentDate.toISOString()), pieces, sizes };
 }
 
-export function excludeRecords<Item extends { id: string }>(
-  records: readonly Item[],
-  excludedIds: ReadonlySet<string>,
-): Item[] {
-  return records.filter(({ id }) => !excludedIds.has(id));
-}
-
-/** `tree` without some pieces and the seams and measurements that use them. */
-export function excludePieces(tree: StyleTree, pieceIds: ReadonlySet<string>): StyleTree {
-  if (pieceIds.size === 0) return tree;
-  const pointIds = tree.pieces
-    .filter(({ id }) => pieceIds.has(id))
+/** `tree` with only `pieces`, and without the seams and measurements that use the others. */
+export function keepPieces(tree: StyleTree, pieces: readonly Piece[]): StyleTree {
+  if (pieces.length === tree.pieces.length) return tree;
+  const removedPointIds = tree.pieces
+    .filter((piece) => !pieces.includes(piece))
     .flatMap(({ points }) => points.map(({ id }) => id));
   return updateStyle(
-    { ...removeDependentRecords(tree, pointIds), pieces: excludeRecords(tree.pieces, pieceIds) },
+    { ...removeDependentRecords(tree, removedPointIds), pieces },
     { lastAuditStatus: 'notRun' },
   );
 }
 
-export function isAllowanceMissing({ isAllowanceIncluded, seamAllowanceMm }: Piece): boolean {
-  return !isAllowanceIncluded && seamAllowanceMm === null;
+/** The names of the seam pairs and measurements that `tree` has and `reducedTree` lacks. */
+export function listRemovedCheckNames(tree: StyleTree, reducedTree: StyleTree): string[] {
+  const keptRecords = new Set([...reducedTree.seamPairs, ...reducedTree.measurements]);
+  return [...tree.seamPairs, ...tree.measurements]
+    .filter((record) => !keptRecords.has(record))
+    .map(({ name }) => name);
 }
 
 /** Gives `seamAllowanceMm` to the pieces that have no allowance. */
 export function fillAllowances(pieces: readonly Piece[], seamAllowanceMm: number | null): Piece[] {
-  return pieces.map((piece) => (isAllowanceMissing(piece) ? { ...piece, seamAllowanceMm } : piece));
+  return pieces.map((piece) => {
+    const hasAllowance = piece.isAllowanceIncluded || piece.seamAllowanceMm !== null;
+    return hasAllowance ? piece : { ...piece, seamAllowanceMm };
+  });
 }

@@ -1,3 +1,13 @@
+import type { Piece, Size, StyleTree } from '@app-types/style';
+import { createNameField } from '@services/validation/fields';
+import { MAX_TEXT_LENGTH } from '@services/validation/limits';
+import { normalizeName } from '@services/validation/names';
+
+type NamedRecords = Pick<StyleTree, 'pieces' | 'sizes'>;
+
+/** Typed text by the id of a piece or a size. */
+export type RetypedNames = ReadonlyMap<string, string>;
+
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
 /** True when `text` had bytes that are not UTF-8. */
@@ -5,12 +15,29 @@ export function isUndecoded(text: string): boolean {
   return text.includes(REPLACEMENT_CHARACTER);
 }
 
-export function renameRecords<Item extends { id: string; name: string }>(
-  records: readonly Item[],
-  namesById: ReadonlyMap<string, string>,
-): Item[] {
-  return records.map((record) => {
-    const name = namesById.get(record.id);
-    return name === undefined ? record : { ...record, name };
+export function countUndecodedNames({ pieces, sizes }: NamedRecords): number {
+  return [...pieces, ...sizes].filter(({ name }) => isUndecoded(name)).length;
+}
+
+export function renameRecords({ pieces, sizes }: NamedRecords, names: RetypedNames): NamedRecords {
+  function renameRecord<Item extends Piece | Size>(record: Item): Item {
+    const text = names.get(record.id);
+    return text === undefined ? record : { ...record, name: normalizeName(text) };
+  }
+  return { pieces: pieces.map(renameRecord), sizes: sizes.map(renameRecord) };
+}
+
+/** Why the piece or size `recordId` cannot keep its name, as a message for the user. */
+export function findNameError(
+  { pieces, sizes }: NamedRecords,
+  recordId: string,
+): string | undefined {
+  const isPiece = pieces.some(({ id }) => id === recordId);
+  const siblings: readonly (Piece | Size)[] = isPiece ? pieces : sizes;
+  const { schema } = createNameField('', {
+    otherNames: siblings.filter(({ id }) => id !== recordId).map(({ name }) => name),
+    maxLength: isPiece ? MAX_TEXT_LENGTH.name : MAX_TEXT_LENGTH.sizeName,
   });
+  return schema.safeParse(siblings.find(({ id }) => id === recordId)?.name).error?.issues[0]
+    .message;
 }

@@ -1,4 +1,4 @@
-import type { CsvRow, TableCell } from '@app-types/csvImport';
+import type { CsvRow, CsvTable, TableCell } from '@app-types/csvImport';
 import {
   countCharacters,
   formatLetterName,
@@ -43,4 +43,27 @@ export function readCellText(cell: TableCell, heading: string, maxLength: number
 export function readCellName(cell: TableCell, heading: string, maxLength: number): string {
   if (cell.text === '') throw createCellError(cell, heading, 'It needs a name');
   return readCellText(cell, heading, maxLength);
+}
+
+/**
+ * Rejects a row with more cells than `headerRow`, since an unquoted delimiter in a value shifts
+ * every later cell. One more delimiter at the end of every row is harmless.
+ */
+export function assertRowsAligned(
+  { cellCounts }: CsvTable,
+  headerRow: CsvRow,
+  rows: readonly CsvRow[],
+): void {
+  function countCells([{ rowIndex }]: CsvRow): number {
+    return cellCounts[rowIndex];
+  }
+  const headingCount = countCells(headerRow);
+  const isUniform = rows.every((row) => countCells(row) === countCells(rows[0]));
+  const shiftedRow = rows
+    .filter((row) => countCells(row) > headingCount)
+    .find((row) => !isUniform || row.slice(headingCount).some(({ text }) => text !== ''));
+  if (!shiftedRow) return;
+  throw new UserError(
+    `Row ${shiftedRow[0].rowIndex + 1} has more cells than the header. Put quotation marks around any value that contains the separator.`,
+  );
 }

@@ -12,6 +12,8 @@ const NUMBER_PATTERNS: Record<DecimalMark, RegExp> = {
   ',': /^[+-]?(?=,?\d)(\d*|[1-9]\d{0,2}([. '’]\d{3})+)(,\d*)?(e[+-]?\d{1,2})?$/i,
 };
 const GROUP_SEPARATOR_PATTERNS: Record<DecimalMark, RegExp> = { '.': /[, '’]/g, ',': /[. '’]/g };
+/** Fixed spaces and full-width forms. A superscript is a footnote, so it must not become a digit. */
+const VARIANT_CHARACTER_PATTERN = /[\s\uFF0B-\uFF19]/g;
 const MARKED_DIGIT_PATTERN = /[.,]\d/;
 
 /** The one decimal mark that the unambiguous numbers in `rows` use, or null. */
@@ -81,7 +83,9 @@ export function isWithinRange(value: number, { min, max }: NumberRange): boolean
 }
 
 function parseDecimal(text: string, mark: DecimalMark): number | null {
-  const asciiText = text.normalize('NFKC').replace(MINUS_SIGN, '-');
+  const asciiText = text
+    .replace(VARIANT_CHARACTER_PATTERN, (character) => character.normalize('NFKC'))
+    .replace(MINUS_SIGN, '-');
   if (!NUMBER_PATTERNS[mark].test(asciiText)) return null;
   // Adding 0 turns negative zero into zero.
   return Number(asciiText.replace(GROUP_SEPARATOR_PATTERNS[mark], '').replace(',', '.')) + 0;

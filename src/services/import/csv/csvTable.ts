@@ -11,9 +11,10 @@ import { formatInteger } from '@utils/text';
 import { isUndecoded } from '../undecodedNames';
 import { findDecimalMark } from './csvNumbers';
 
-const DELIMITERS = [',', ';', '\t', '|'];
+/** The first wins a tie: a comma is the most likely to be part of a cell. */
+const DELIMITERS = ['\t', ';', '|', ','];
 /** A cell that was split correctly holds no delimiter, except a comma between digits. */
-const SINGLE_VALUE_PATTERN = /^[^,;\t|]+(,\d[^,;\t|]*)?$/;
+const SINGLE_VALUE_PATTERN = /^[^,;\t|]*(,\d[^,;\t|]*)?$/;
 const SAMPLE_LENGTH = 20_000;
 const MAX_ROW_COUNT = 20_000;
 const MAX_COLUMN_COUNT = 200;
@@ -31,7 +32,14 @@ export function* parseCsvTable(file: TextFile): Task<CsvTable> {
   const warnings = isUndecoded(text)
     ? ['Some letters could not be read. To keep them, save the sheet as “CSV UTF-8”.']
     : [];
-  return { fileName: file.name, delimiter, decimalMark: findDecimalMark(rows), rows, warnings };
+  return {
+    fileName: file.name,
+    delimiter,
+    decimalMark: findDecimalMark(rows),
+    rows,
+    cellCounts: records.map((record) => record.length),
+    warnings,
+  };
 }
 
 /** Papa Parse's own guess needs rows of equal length, which a title above the table breaks. */

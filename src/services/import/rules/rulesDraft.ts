@@ -17,6 +17,7 @@ import { describeItems } from '../messages';
 import { proposeStyleName } from '../styleName';
 import { formatRecordName } from './rulesTable';
 
+const MIN_POINT_COUNT = 3;
 const FORMAT_WARNING =
   'A rules file holds only points and rules, so every edge is straight. Add curves, notches, seam allowances and sizes after importing.';
 
@@ -27,6 +28,9 @@ export function* createRulesDraft(
 ): Task<PatternDraft> {
   const mmPerFileUnit = options.mmPerFileUnit ?? 1;
   const recordGroups = [...groupBy(records, (record) => getNameKey(record.pieceName)).values()];
+  const openPieceNames = recordGroups
+    .filter((group) => group.length < MIN_POINT_COUNT)
+    .map(([{ pieceName }]) => pieceName);
   const recordsWithoutRule = records.filter((record) => !record.movement);
   return {
     styleName: proposeStyleName(fileName),
@@ -36,6 +40,10 @@ export function* createRulesDraft(
     warnings: [
       FORMAT_WARNING,
       ...warnings,
+      ...describeItems(
+        'Too few points for an outline. Check the spelling of these piece names',
+        openPieceNames,
+      ),
       ...describeItems('Points without a rule', recordsWithoutRule.map(formatRecordName)),
     ],
     mmPerFileUnit,

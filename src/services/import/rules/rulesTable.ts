@@ -11,7 +11,13 @@ import { UserError } from '@services/validation/userError';
 import { groupBy } from '@utils/arrays';
 import { mapAsTask, type Task } from '@utils/task';
 
-import { createCellError, getCell, readCellName, readCellText } from '../csv/cells';
+import {
+  assertRowsAligned,
+  createCellError,
+  getCell,
+  readCellName,
+  readCellText,
+} from '../csv/cells';
 import { isWithinRange, listNumberReadings, requireSingleReading } from '../csv/csvNumbers';
 import { describeItems } from '../messages';
 import { formatBreakHeading, parseRulesHeader, type RulesHeader } from './rulesHeader';
@@ -22,24 +28,28 @@ interface RowContext {
   readonly row: CsvRow;
 }
 
+const UNIT_CELL_PATTERN = /^[([]?(mm|-)[)\]]?$/i;
+const UNIT_SUFFIX_PATTERN = /\s?mm$/i;
+const TOTAL_PATTERN = /^(grand |sub)?(total|sum)/i;
+
 /** Reads every row under `headerRow`. A row that is not a valid point rejects the whole file. */
 export function* parseRulesTable(table: CsvTable, headerRow: CsvRow): Task<RulesTable> {
   const { fileName } = table;
   const header = parseRulesHeader(fileName, headerRow);
-  const rows = table.rows
-    .slice(table.rows.indexOf(headerRow) + 1)
-    .filter((row) => !row.every(({ text }, index) => text === headerRow[index]?.text));
+  const bodyRows = table.rows.slice(table.rows.indexOf(headerRow) + 1);
+  const rowsByKind = groupBy(bodyRows, (row) => classifyRow({ table, header, row }, headerRow));
+  const rows = rowsByKind.get('point') ?? [];
+  const noteRowNumbers = rowsByKind.get('note')?.map(([{ rowIndex }]) => String(rowIndex + 1));
   if (rows.length === 0) throw new UserError(`${fileName} has headings but no points.`);
 
-  const records = yield* mapAsTask(rows, (row) => {
-    assertRowFitsHeader(row, headerRow);
-    return readRecord({ table, header, row });
-  });
+  assertRowsAligned(table, headerRow, rows);
+  const records = yield* mapAsTask(rows, (row) => readRecord({ table, header, row }));
   assertUniqueInPiece(records, 'point name', (record) => getNameKey(record.pointName));
   assertUniqueInPiece(records, 'order', (record) => record.order);
 
   const warnings = [
     ...table.warnings,
+    ...describeItems('Rows not read as points', noteRowNumbers ?? []),
     ...describeItems('Columns left out', header.unknownHeadings),
     ...describeItems(
       `Check the rules that move more than ${INPUT_RANGE.incrementMm.max} mm per step`,
@@ -54,14 +64,16 @@ export function formatRecordName({ pieceName, pointName }: RuleRecord): string {
   return `${pieceName} ${pointName}`;
 }
 
-/** An unquoted delimiter in a cell shifts every later cell of its row. */
-function assertRowFitsHeader(row: CsvRow, headerRow: CsvRow): void {
-  if (row.length <= headerRow.length) return;
-  throw createCellError(
-    row[row.length - 1],
-    'no heading',
-    'Give its column a heading, or put quotation marks around a value that contains the separator',
+/** A heading is a repeated header or a row of units. A note is a total or a single cell of text. */
+function classifyRow(context: RowContext, headerRow: CsvRow): 'heading' | 'note' | 'point' {
+  const cells = context.row.filter(({ text }) => text !== '');
+  const isHeading = cells.every(
+    ({ text, columnIndex }) =>
+      text === headerRow[columnIndex]?.text || UNIT_CELL_PATTERN.test(text),
   );
+  if (isHeading) return 'heading';
+  const isNote = cells.length === 1 || TOTAL_PATTERN.test(cells[0].text);
+  return isNote && findCell(context, 'point').text === '' ? 'note' : 'point';
 }
 
 function readRecord(context: RowContext): RuleRecord {
@@ -107,7 +119,11 @@ function readMovement(context: RowContext): Movement | null {
 
 function readNumber(context: RowContext, heading: string, typicalRange: NumberRange): number {
   const cell = findCell(context, heading);
-  const readings = listNumberReadings(cell.text, context.table, typicalRange);
+  const readings = listNumberReadings(
+    cell.text.replace(UNIT_SUFFIX_PATTERN, ''),
+    context.table,
+    typicalRange,
+  );
   const value = requireSingleReading(readings, cell, heading);
   if (Math.abs(value) > MAX_STORED_LENGTH_MM)
     throw createCellError(cell, heading, 'That is too large');

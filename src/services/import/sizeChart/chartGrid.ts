@@ -10,8 +10,8 @@ import { formatLetterName } from '@services/validation/names';
 import { findMinimumBy, groupBy } from '@utils/arrays';
 import { memoizeByIdentity } from '@utils/memoize';
 
-import { abbreviateText, getCell } from '../csv/cells';
 import { isTypicalSizeName, recognizeField } from './headings';
+import { abbreviateText, getCell } from '../csv/cells';
 
 const MAX_PREAMBLE_ROW_COUNT = 50;
 /** Enough records to tell size names from other text. */
@@ -21,7 +21,7 @@ export const createChartGrid = memoizeByIdentity(
   ({ rows }: CsvTable, orientation: ChartOrientation): ChartGrid => {
     const columnCount = rows.reduce((count, row) => Math.max(count, row.length), 0);
     const columnIndexes = Array.from({ length: columnCount }, (_, index) => index);
-    const lines =
+    const lines: CsvRow[] =
       orientation === 'rows'
         ? rows.map((row) => columnIndexes.map((index) => getCell(row, index)))
         : columnIndexes.map((index) => rows.map((row) => getCell(row, index)));
@@ -44,22 +44,19 @@ export function detectOrientation(table: CsvTable): ChartOrientation {
 }
 
 export function proposeMapping(grid: ChartGrid): FieldMapping {
-  const mapping = {
-    step: findFieldIndex(grid, 'step'),
-    bustMm: findFieldIndex(grid, 'bustMm'),
-    waistMm: findFieldIndex(grid, 'waistMm'),
-    hipMm: findFieldIndex(grid, 'hipMm'),
-    backLengthMm: findFieldIndex(grid, 'backLengthMm'),
-  };
-  // Without a known heading only the first column can hold the names: any other may be a measurement.
-  const [firstIndex] = listFilledIndexes(grid);
-  const hasLeadingNames =
-    firstIndex !== undefined &&
-    !Object.values(mapping).includes(firstIndex) &&
-    (grid.header[firstIndex].text === '' || computeSizeNameFraction(grid, firstIndex) > 0.5);
+  const nameIndex = findFieldIndex(grid, 'name') ?? guessNameIndex(grid);
+  const endIndex = nameIndex === null ? Infinity : findNextChartIndex(grid, nameIndex);
+  function findIndex(field: ChartField): number | null {
+    const index = findFieldIndex(grid, field);
+    return index !== null && index < endIndex ? index : null;
+  }
   return {
-    ...mapping,
-    name: findFieldIndex(grid, 'name') ?? (hasLeadingNames ? firstIndex : null),
+    name: nameIndex,
+    step: findIndex('step'),
+    bustMm: findIndex('bustMm'),
+    waistMm: findIndex('waistMm'),
+    hipMm: findIndex('hipMm'),
+    backLengthMm: findIndex('backLengthMm'),
   };
 }
 
@@ -116,18 +113,41 @@ const listFields = memoizeByIdentity((line: CsvRow) =>
 
 function findFieldIndex(grid: ChartGrid, field: ChartField): number | null {
   const fields = listFields(grid.header);
-  return listFirstChartIndexes(grid).find((index) => fields[index] === field) ?? null;
+  return listFilledIndexes(grid).find((index) => fields[index] === field) ?? null;
 }
 
-/** A repeated size heading starts another chart beside the first. */
-function listFirstChartIndexes(grid: ChartGrid): number[] {
+/** The first field before the measurements that is as full as they are and looks like size names. */
+function guessNameIndex(grid: ChartGrid): number | null {
   const fields = listFields(grid.header);
   const indexes = listFilledIndexes(grid);
-  const [firstIndex, ...laterIndexes] = indexes.filter((index) => fields[index] === 'name');
-  const endIndex = laterIndexes.find(
-    (index) => grid.header[index].text === grid.header[firstIndex].text,
+  const measurementIndex = indexes.find((index) => fields[index]);
+  const candidates =
+    measurementIndex === undefined
+      ? indexes.slice(0, 1)
+      : indexes.filter(
+          (index) => index < measurementIndex && isAsFullAs(grid, index, measurementIndex),
+        );
+  return (
+    candidates.find(
+      (index) => grid.header[index].text === '' || computeSizeNameFraction(grid, index) > 0.5,
+    ) ?? null
   );
-  return indexes.filter((index) => index < (endIndex ?? Infinity));
+}
+
+function isAsFullAs({ records }: ChartGrid, index: number, measurementIndex: number): boolean {
+  return records.every(
+    (record) => record[index].text !== '' || !/\d/.test(record[measurementIndex].text),
+  );
+}
+
+/** A repeat of the size heading starts another chart, whose measurements belong to other sizes. */
+function findNextChartIndex(grid: ChartGrid, nameIndex: number): number {
+  const { text } = grid.header[nameIndex];
+  return (
+    listFilledIndexes(grid).find(
+      (index) => index > nameIndex && grid.header[index].text === text,
+    ) ?? Infinity
+  );
 }
 
 function computeSizeNameFraction({ records }: ChartGrid, index: number): number {

@@ -4,8 +4,8 @@ import { getNameKey } from '@services/validation/names';
 import { UserError } from '@services/validation/userError';
 import { joinCaption } from '@utils/text';
 
-import { abbreviateText, formatCellAddress } from '../csv/cells';
 import { isTypicalSizeName, parseUnit, recognizeField } from './headings';
+import { abbreviateText, formatCellAddress } from '../csv/cells';
 
 /** The records of one size chart. A file may hold several, one after another. */
 export interface Chart {
@@ -16,7 +16,7 @@ export interface Chart {
 const BLANK_PATTERN = /^([-–—]*|n\/?a)$/i;
 /** Spec sheets put these among the sizes. */
 const SUMMARY_NAME_PATTERN =
-  /^(\+\/?-|±|((grand |sub)?totals?|sum|average|mean|tol|tolerance|grade|grading|increment|notes?|comments?|remarks?|description)\b)/i;
+  /^(\+\/?-|±|(grand |sub)?totals?|sum|tol|tolerance|grade|grading|increment|notes?|comments?|remarks?|description)[^\p{L}\d]*$/iu;
 const MAX_DESCRIPTOR_LENGTH = 24;
 
 export function isBlankValue(text: string): boolean {
@@ -38,7 +38,9 @@ export function listSizeRecords(
     const values = valueIndexes
       .map((index) => record[index].text)
       .filter((text) => !isBlankValue(text));
-    const isHeader = recognizeField(name) === 'name' || values.some(recognizeField);
+    const isHeader =
+      values.some(recognizeField) ||
+      (recognizeField(name) === 'name' && !values.some(startsWithDigit));
     if (
       isHeader &&
       [nameIndex, ...valueIndexes].some((index) => !isSameHeading(grid, record, index))
@@ -85,6 +87,10 @@ export function splitCharts(
   });
 }
 
+function startsWithDigit(text: string): boolean {
+  return /^[+-]?\d/.test(text);
+}
+
 function isSameHeading({ header }: ChartGrid, record: CsvRow, index: number): boolean {
   return getNameKey(record[index].text) === getNameKey(header[index].text);
 }
@@ -92,7 +98,7 @@ function isSameHeading({ header }: ChartGrid, record: CsvRow, index: number): bo
 /** Tells a size whose measurements are blank or not mapped from a line of notes. */
 function isSizeWithoutValues(record: CsvRow, nameIndex: number): boolean {
   const name = record[nameIndex].text;
-  const hasNumber = record.some(({ text }, index) => index !== nameIndex && /^\d/.test(text));
+  const hasNumber = record.some(({ text }, index) => index !== nameIndex && startsWithDigit(text));
   return name !== '' && (hasNumber || record.length === 1 || isTypicalSizeName(name));
 }
 

@@ -51,8 +51,7 @@ export function readChartSizes(
   values.forEach((value) => assertNumeric(table, value));
 
   const unitlessValues = values.filter((value) => !value.statedUnit);
-  const knownUnit = unitlessValues.length === 0 ? 'mm' : findNoteUnit(table);
-  const defaultUnit = knownUnit ?? inferUnit(table, unitlessValues);
+  const defaultUnit = unitlessValues.length === 0 ? 'mm' : inferUnit(table, unitlessValues);
   if (!defaultUnit) return null;
 
   const listedSizes = records.map((record, index) =>
@@ -62,12 +61,13 @@ export function readChartSizes(
     mapping.step === null
       ? assignConsecutiveSteps(sortByMeasurements(listedSizes))
       : sortSizes(listedSizes);
+  const isUnitGuessed = unitlessValues.length > 0 && !findNoteUnit(table);
   const unitWarning = `The file does not name its unit. Only ${UNIT_NAMES[defaultUnit].toLowerCase()} fit these measurements.`;
   return {
     unit: values.length === 0 ? null : (values[0].statedUnit ?? defaultUnit),
     sizes: shiftToBase(sizes, options.baseSizeName),
     warnings: [
-      ...(knownUnit ? [] : [unitWarning]),
+      ...(isUnitGuessed ? [unitWarning] : []),
       ...describeOrder(listedSizes, sizes),
       ...describeAtypicalValues(sizes),
     ],

@@ -14,11 +14,11 @@ import { INPUT_RANGE, type NumberRange } from '@services/validation/limits';
 import { parseLength } from '@services/validation/parseNumber';
 import { removeRoundingError } from '@utils/numbers';
 
-import { createCellError } from '../csv/cells';
-import { isWithinRange, listNumberReadings, requireSingleReading } from '../csv/csvNumbers';
 import { countFilledCells } from './chartGrid';
 import { isBlankValue } from './chartRecords';
 import { findMentionedUnit, getOnlyUnit, parseUnit } from './headings';
+import { createCellError } from '../csv/cells';
+import { isWithinRange, listNumberReadings, requireSingleReading } from '../csv/csvNumbers';
 
 /** One measurement of one size, before its conversion to mm. */
 export interface ChartValue {
@@ -71,7 +71,7 @@ export function listChartValues(
   );
 }
 
-/** The only unit in which all `values` fit a human body. */
+/** The unit of a note unless `values` contradict it, or else the only unit in which they fit a body. */
 export function inferUnit(table: CsvTable, values: readonly ChartValue[]): LengthUnit | undefined {
   const fittingUnits = LENGTH_UNITS.filter((unit) =>
     values.every((value) =>
@@ -80,7 +80,9 @@ export function inferUnit(table: CsvTable, values: readonly ChartValue[]): Lengt
       ),
     ),
   );
-  return getOnlyUnit(fittingUnits);
+  const noteUnit = findNoteUnit(table);
+  if (!noteUnit) return getOnlyUnit(fittingUnits);
+  return fittingUnits.length === 0 || fittingUnits.includes(noteUnit) ? noteUnit : undefined;
 }
 
 /** The one unit that the short rows of `table` mention, as in "All measurements in cm". */

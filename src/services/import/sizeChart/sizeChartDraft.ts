@@ -1,16 +1,17 @@
 import type {
-  CsvRow,
   CsvTable,
+  FieldMapping,
   SizeChartDraft,
   SizeChartOptions,
   SizeChartProblem,
 } from '@app-types/csvImport';
+import type { ChartColumn } from '@app-types/style';
 import { CHART_COLUMNS } from '@services/records/labels';
 import { MAX_TEXT_LENGTH } from '@services/validation/limits';
 import { formatLetterName } from '@services/validation/names';
 import { UserError } from '@services/validation/userError';
 
-import { createCellError, readCellName } from '../csv/cells';
+import { assertRowsAligned, readCellName } from '../csv/cells';
 import { describeItems } from '../messages';
 import {
   createChartGrid,
@@ -66,8 +67,8 @@ export function createSizeChartDraft(table: CsvTable, options: SizeChartOptions)
   return { ...emptyDraft, ...fields };
 }
 
-export function hasMeasurements({ mapping }: Pick<SizeChartDraft, 'mapping'>): boolean {
-  return CHART_COLUMNS.some((column) => mapping[column] !== null);
+export function listMappedColumns(mapping: FieldMapping): ChartColumn[] {
+  return CHART_COLUMNS.filter((column) => mapping[column] !== null);
 }
 
 function captureProblem(readFields: () => DraftFields): DraftFields {
@@ -98,28 +99,14 @@ function readCharts(context: ChartContext, options: SizeChartOptions): DraftFiel
   return { chartLabels, ...fields };
 }
 
-function listCharts(context: ChartContext): Chart[] {
-  const { table, grid, mapping, nameIndex } = context;
+function listCharts({ table, grid, mapping, nameIndex }: ChartContext): Chart[] {
   const records = listSizeRecords(grid, mapping, nameIndex);
   if (records.length === 0) throw createNoSizesError(table);
+  if (grid.orientation === 'rows') assertRowsAligned(table, grid.header, records);
   for (const record of records) {
     readCellName(record[nameIndex], CHART_FIELD_LABELS.name, MAX_TEXT_LENGTH.sizeName);
-    assertCellsAligned(context, record);
   }
   return splitCharts(records, mapping, nameIndex);
-}
-
-/** An unquoted decimal comma splits a number in two, and pushes a number past the last heading. */
-function assertCellsAligned({ table, grid }: ChartContext, record: CsvRow): void {
-  if (table.delimiter !== ',' || grid.orientation !== 'rows') return;
-  const headingCount = grid.header.findLastIndex(({ text }) => text !== '') + 1;
-  const surplusCell = record.slice(headingCount).find(({ text }) => /^\d+$/.test(text));
-  if (!surplusCell) return;
-  throw createCellError(
-    surplusCell,
-    'no heading',
-    'Give its column a heading, or write decimals with a point',
-  );
 }
 
 function createNoSizesError({ fileName }: CsvTable): UserError {
@@ -142,7 +129,7 @@ function describeOmissions(context: ChartContext, charts: readonly Chart[]): str
     );
   return [
     ...table.warnings,
-    ...(hasMeasurements(context) ? [] : [NO_MEASUREMENT_WARNING]),
+    ...(listMappedColumns(mapping).length > 0 ? [] : [NO_MEASUREMENT_WARNING]),
     ...describeItems(
       'Left out',
       unusedIndexes.map((index) => formatHeading(grid, index)),

@@ -1,3 +1,4 @@
+import { crc32 } from '@exodus/bytes/crc.js';
 import { type UnzipFileFilter, type UnzipFileInfo, type Unzipped, unzipSync } from 'fflate';
 
 import type { InputFile } from '@app-types/files';
@@ -6,6 +7,7 @@ import { UserError } from '@services/validation/userError';
 import { sumBy } from '@utils/arrays';
 
 import { hasSupportedExtension } from './formats';
+import { listStoredChecksums } from './zipChecksums';
 
 export interface ZipContent {
   readonly files: readonly InputFile[];
@@ -23,6 +25,7 @@ export function isZipFile({ name }: InputFile): boolean {
 
 /** Checks the expanded size before it inflates any entry. */
 export function extractZip(zip: InputFile): ZipContent {
+  if (zip.bytes.length === 0) throw new UserError(`${zip.name} is empty.`);
   const entries = listEntries(zip);
   if (sumBy(entries, (entry) => entry.originalSize) > MAX_IMPORT_BYTE_COUNT) {
     throw new UserError(
@@ -35,6 +38,10 @@ export function extractZip(zip: InputFile): ZipContent {
     throw new UserError(`${zip.name} has no DXF, SVG, CSV or Sizerun style file in it.`);
   }
   const bytesByPath = unzipEntries(zip, ({ name }) => supportedPaths.has(name));
+  const checksums = listStoredChecksums(zip.bytes, entries.length);
+  if (!Object.values(bytesByPath).every((bytes) => checksums.includes(crc32(bytes)))) {
+    throw createDamageError(zip);
+  }
   return {
     files: Object.entries(bytesByPath).map(([path, bytes]) => ({ name: getBaseName(path), bytes })),
     skippedNames: paths.filter((path) => !supportedPaths.has(path)).map(getBaseName),
@@ -54,10 +61,14 @@ function unzipEntries(zip: InputFile, filter: UnzipFileFilter): Unzipped {
   try {
     return unzipSync(zip.bytes, { filter });
   } catch {
-    throw new UserError(
-      `${zip.name} cannot be unzipped. It is empty, cut off, damaged or protected by a password.`,
-    );
+    throw createDamageError(zip);
   }
+}
+
+function createDamageError({ name }: InputFile): UserError {
+  return new UserError(
+    `${name} cannot be unzipped. It is cut off, damaged or protected by a password.`,
+  );
 }
 
 function getBaseName(path: string): string {

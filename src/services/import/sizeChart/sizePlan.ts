@@ -9,7 +9,7 @@ import { isWithinRange } from '../csv/csvNumbers';
 import { describeItems } from '../messages';
 import { findSizeByName } from './chartSteps';
 
-export interface SizePlan {
+interface SizeChanges {
   /** All sizes of the style after the import, ascending by step. */
   readonly sizes: readonly Size[];
   readonly warnings: readonly string[];
@@ -17,11 +17,52 @@ export interface SizePlan {
   readonly problem: string | null;
 }
 
+export interface SizePlan extends SizeChanges {
+  /** 'fixed' when shared names decide the steps, and 'missing' while the user has to choose. */
+  readonly baseChoice: 'fixed' | 'missing' | 'free';
+}
+
+export interface SizePlanOptions {
+  readonly isReplacing: boolean;
+  readonly baseSizeName: string | null;
+}
+
+/** What importing `chartSizes` would do to `tree`, or to a new style when `tree` is null. */
+export function planSizes(
+  tree: StyleTree | null,
+  chartSizes: readonly Size[],
+  options: SizePlanOptions,
+): SizePlan {
+  const planChanges = options.isReplacing ? planReplacement : planMerge;
+  const changes = planChanges(tree?.sizes ?? [], chartSizes);
+  const baseChoice = tree ? getBaseChoice(tree, chartSizes, options) : 'free';
+  if (chartSizes.length === 0)
+    return { ...changes, baseChoice, problem: 'Select at least one size.' };
+  if (baseChoice === 'missing') {
+    return {
+      ...changes,
+      baseChoice,
+      problem: 'Choose the base size: the one the pieces are drawn in.',
+    };
+  }
+  return { ...changes, baseChoice };
+}
+
+/** A guessed base size would put the wrong name on every outline of a style that has pieces. */
+function getBaseChoice(
+  { pieces, sizes }: StyleTree,
+  chartSizes: readonly Size[],
+  { isReplacing, baseSizeName }: SizePlanOptions,
+): SizePlan['baseChoice'] {
+  if (!isReplacing && sizes.some(({ name }) => findSizeByName(chartSizes, name))) return 'fixed';
+  return pieces.length > 0 && !findSizeByName(chartSizes, baseSizeName) ? 'missing' : 'free';
+}
+
 /**
  * Adds `chartSizes` to `styleSizes`. A size of the same name keeps its step, so no outline changes.
  * A new size keeps its distance from the nearest size that both have.
  */
-export function planSizeMerge(styleSizes: readonly Size[], chartSizes: readonly Size[]): SizePlan {
+function planMerge(styleSizes: readonly Size[], chartSizes: readonly Size[]): SizeChanges {
   const anchors = styleSizes.flatMap((styleSize) => {
     const chartSize = findSizeByName(chartSizes, styleSize.name);
     return chartSize
@@ -46,10 +87,7 @@ export function planSizeMerge(styleSizes: readonly Size[], chartSizes: readonly 
 }
 
 /** The style gets exactly `chartSizes`, at their steps. */
-export function planSizeReplacement(
-  styleSizes: readonly Size[],
-  chartSizes: readonly Size[],
-): SizePlan {
+function planReplacement(styleSizes: readonly Size[], chartSizes: readonly Size[]): SizeChanges {
   const sizes = chartSizes.map((chartSize) => {
     const styleSize = findSizeByName(styleSizes, chartSize.name);
     return styleSize

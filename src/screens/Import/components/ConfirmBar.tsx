@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import Button from '@components/shared/Button';
+import Text from '@components/shared/Text';
+import { layout } from '@theme/layout';
+import { colors, dimensions, spacing } from '@theme/theme';
+
+export interface ConfirmBarProps {
+  confirmLabel: string;
+  /** What the user has to answer or fix first. It disables the button. */
+  problem: string | null;
+  onConfirm(): void;
+}
+
+export default function ConfirmBar({
+  confirmLabel,
+  problem,
+  onConfirm,
+}: ConfirmBarProps): ReactElement {
+  const navigation = useNavigation();
+  const { bottom } = useSafeAreaInsets();
+
+  // A stored import leaves the screen, so a second tap finds it out of focus.
+  function confirmOnce(): void {
+    if (navigation.isFocused()) onConfirm();
+  }
+
+  return (
+    <View style={[layout.topDivider, styles.bar, { paddingBottom: bottom }]}>
+      <View style={styles.content}>
+        {problem && (
+          <Text aria-live="polite" variant="caption" color="warning" align="center">
+            {problem}
+          </Text>
+        )}
+        <Button
+          label={confirmLabel}
+          icon={Check}
+          disabled={problem !== null}
+          onPress={confirmOnce}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { alignItems: 'center', backgroundColor: colors.card },
+  content: {
+    width: '100%',
+    maxWidth: dimensions.maxContentWidth,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+});

@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import Button from '@components/shared/Button';
+import Card from '@components/shared/Card';
+import FormSheet from '@components/shared/FormSheet';
+import ListRow from '@components/shared/ListRow';
+import NumberField from '@components/shared/NumberField';
+import SegmentedControl, { type Option } from '@components/shared/SegmentedControl';
+import TitleBlock from '@components/shared/TitleBlock';
+import { useForm } from '@hooks/useForm';
+import { useLayer, useOpenOverlay } from '@hooks/useOverlay';
+import { useUnit } from '@hooks/useUnit';
+import { formatLengthWithUnit } from '@services/units/formatLength';
+import { createOptionalLengthField } from '@services/validation/fields';
+import { INPUT_RANGE } from '@services/validation/limits';
+import { layout } from '@theme/layout';
+
+import type { PatternController } from '../../hooks/usePatternDraft';
+
+interface AllowanceProps {
+  allowanceMm: number | null;
+  onAllowanceChange(allowanceMm: number | null): void;
+}
+
+interface Props extends AllowanceProps {
+  controller: PatternController;
+}
+
+const QUESTION = 'Do the outlines include seam allowance?';
+const ANSWER_OPTIONS: readonly Option<boolean | null>[] = [
+  { value: true, label: 'Yes, cut lines' },
+  { value: false, label: 'No, sew lines' },
+];
+
+export default function AllowanceCard({ controller, ...allowanceProps }: Props): ReactElement {
+  const openOverlay = useOpenOverlay();
+  const unit = useUnit();
+  const { isAllowanceIncluded } = controller.options;
+  const { allowanceMm } = allowanceProps;
+  return (
+    <Card>
+      <View style={layout.row}>
+        <TitleBlock
+          title={QUESTION}
+          caption="For the pieces drawn with only one line"
+          variant="strong"
+          color={isAllowanceIncluded === null ? 'warning' : 'text'}
+        />
+      </View>
+      <SegmentedControl
+        label={QUESTION}
+        options={ANSWER_OPTIONS}
+        value={isAllowanceIncluded}
+        onChange={(answer) => controller.changeOptions({ isAllowanceIncluded: answer })}
+      />
+      {isAllowanceIncluded === false && (
+        <ListRow
+          label="Seam allowance to add"
+          caption={allowanceMm === null ? 'Not set yet' : formatLengthWithUnit(allowanceMm, unit)}
+          onPress={() => openOverlay(<AllowanceSheet {...allowanceProps} />)}
+        />
+      )}
+    </Card>
+  );
+}
+
+function AllowanceSheet({ allowanceMm, onAllowanceChange }: AllowanceProps): ReactElement {
+  const { closeLayer } = useLayer();
+  const unit = useUnit();
+  const form = useForm({
+    allowanceMm: createOptionalLengthField(allowanceMm, unit, INPUT_RANGE.seamAllowanceMm),
+  });
+
+  function submitAllowance(): void {
+    const values = form.validateForm();
+    if (!values) return;
+    closeLayer();
+    onAllowanceChange(values.allowanceMm);
+  }
+
+  return (
+    <FormSheet
+      title="Seam allowance to add"
+      isDirty={form.isDirty}
+      footer={<Button label="Set allowance" onPress={submitAllowance} style={layout.grow} />}
+    >
+      <NumberField
+        label={`Seam allowance (${unit})`}
+        hint="You can change it later for each piece and edge."
+        unit={unit}
+        autoFocus
+        {...form.getFieldProps('allowanceMm')}
+      />
+    </FormSheet>
+  );
+}

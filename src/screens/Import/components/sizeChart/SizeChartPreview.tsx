@@ -1,0 +1,122 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+
+import type { CsvTable } from '@app-types/csvImport';
+import type { ImportSource } from '@app-types/import';
+import type { Size, StyleTree } from '@app-types/style';
+import Card from '@components/shared/Card';
+import SwitchRow from '@components/shared/SwitchRow';
+import TextField from '@components/shared/TextField';
+import { useAppContext } from '@hooks/useAppContext';
+import { findBaseSize } from '@services/grading/steps';
+import { createImportedStyle } from '@services/import/importedStyle';
+import { findSizeByName } from '@services/import/sizeChart/chartSteps';
+import { listMappedColumns } from '@services/import/sizeChart/sizeChartDraft';
+import { applySizePlan, planSizes } from '@services/import/sizeChart/sizePlan';
+import { proposeStyleName } from '@services/import/styleName';
+import { formatCount } from '@utils/text';
+
+import { useImportEdit } from '../../hooks/useImportEdit';
+import { useImportStyles } from '../../hooks/useImportStyles';
+import { useSelection } from '../../hooks/useSelection';
+import { useSizeChart } from '../../hooks/useSizeChart';
+import { useStyleName } from '../../hooks/useStyleName';
+import PickerRow from '../PickerRow';
+import PreviewLayout from '../PreviewLayout';
+import SelectionHeader from '../SelectionHeader';
+import WarningCard from '../WarningCard';
+import ChartSettings from './ChartSettings';
+import ChartSizeCard from './ChartSizeCard';
+import ColumnChooser from './ColumnChooser';
+
+interface Props {
+  source: ImportSource;
+  table: CsvTable;
+  /** The style that receives the sizes, or null for a new style. */
+  tree: StyleTree | null;
+  destinationControl: ReactNode;
+}
+
+export default function SizeChartPreview({
+  source,
+  table,
+  tree,
+  destinationControl,
+}: Props): ReactElement {
+  const { dependencies } = useAppContext();
+  const importStyles = useImportStyles();
+  const importEdit = useImportEdit();
+  const styleSizes = tree?.sizes ?? [];
+  const { draft, options, changeOptions } = useSizeChart(table, styleSizes);
+  const styleName = useStyleName(proposeStyleName(table.fileName));
+  const [isReplacing, setIsReplacing] = useState(false);
+  const selection = useSelection(draft.sizes);
+  const plan = planSizes(tree, selection.selectedItems, {
+    isReplacing,
+    baseSizeName: options.baseSizeName,
+  });
+  const countText = formatCount(selection.selectedItems.length, 'size');
+
+  function importSizes(): void {
+    if (tree) {
+      importEdit((currentTree, createId) => applySizePlan(currentTree, plan, createId), {
+        successMessage: `Imported ${countText}`,
+        tab: { screen: 'Sizes', params: { section: 'chart' } },
+      });
+      return;
+    }
+    const records = { pieces: [], sizes: plan.sizes };
+    importStyles([createImportedStyle(styleName.name, records, dependencies.getCurrentDate())]);
+  }
+
+  function renderSize(size: Size): ReactElement {
+    return (
+      <ChartSizeCard
+        size={(selection.isSelected(size) && findSizeByName(plan.sizes, size.name)) || size}
+        columns={listMappedColumns(draft.mapping)}
+        isAddition={styleSizes.length > 0 && !findSizeByName(styleSizes, size.name)}
+        value={selection.isSelected(size)}
+        onChange={(isSelected) => selection.setSelected([size], isSelected)}
+      />
+    );
+  }
+
+  return (
+    <PreviewLayout
+      source={source}
+      isDirty={!tree && styleName.isDirty}
+      items={draft.sizes}
+      renderItem={renderSize}
+      confirmLabel={`Import ${draft.problem ? 'sizes' : countText}`}
+      problem={draft.problem?.message ?? plan.problem ?? (tree ? null : styleName.problem)}
+      onConfirm={importSizes}
+    >
+      {destinationControl}
+      <Card>
+        {tree ? (
+          <SwitchRow
+            label="Replace the current sizes"
+            caption="When off, sizes are matched by name and keep their steps"
+            value={isReplacing}
+            onChange={setIsReplacing}
+          />
+        ) : (
+          <TextField {...styleName.fieldProps} />
+        )}
+        <ChartSettings draft={draft} options={options} onChange={changeOptions} />
+        {draft.sizes.length > 0 && plan.baseChoice !== 'fixed' && (
+          <PickerRow
+            label="Base size"
+            options={draft.sizes.map(({ name }) => ({ value: name, label: name }))}
+            value={plan.baseChoice === 'missing' ? undefined : findBaseSize(draft.sizes)?.name}
+            onChange={(baseSizeName) => changeOptions({ baseSizeName })}
+          />
+        )}
+      </Card>
+      <ColumnChooser draft={draft} onChange={changeOptions} />
+      <WarningCard
+        warnings={[...(draft.problem ? [] : plan.warnings), ...draft.warnings, ...source.warnings]}
+      />
+      <SelectionHeader noun="size" selection={selection} />
+    </PreviewLayout>
+  );
+}

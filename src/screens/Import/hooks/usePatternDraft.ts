@@ -1,0 +1,69 @@
+import { useState } from 'react';
+
+import type { ImportSource } from '@app-types/import';
+import type { PatternDraft, PatternImportOptions } from '@app-types/patternImport';
+import { type RunTask, useOperation } from '@hooks/useOperation';
+import { usePickFiles } from '@hooks/usePickFiles';
+import { DEFAULT_PATTERN_OPTIONS, readPatternDraft } from '@services/import/readImport';
+import { attachRuleTable } from '@services/import/source/importSource';
+import { readPickedFiles } from '@services/import/source/pickedFiles';
+
+import { READ_FAILURE_MESSAGE } from './useParsedImport';
+
+interface PatternState {
+  readonly source: ImportSource;
+  readonly options: PatternImportOptions;
+  readonly draft: PatternDraft;
+}
+
+export interface PatternController extends PatternState {
+  changeOptions(changes: Partial<PatternImportOptions>): void;
+  addRuleTable(): void;
+}
+
+const READ_OPERATION = {
+  title: 'Reading the file',
+  failureMessage: READ_FAILURE_MESSAGE,
+  isCancelable: true,
+};
+
+/** The draft always matches its source and options: a failed or canceled read changes none. */
+export function usePatternDraft(
+  initialSource: ImportSource,
+  initialDraft: PatternDraft,
+): PatternController {
+  const runOperation = useOperation();
+  const pickFiles = usePickFiles();
+  const [state, setState] = useState<PatternState>({
+    source: initialSource,
+    options: DEFAULT_PATTERN_OPTIONS,
+    draft: initialDraft,
+  });
+
+  async function readDraft(
+    runTask: RunTask,
+    source: ImportSource,
+    options: PatternImportOptions,
+  ): Promise<void> {
+    setState({ source, options, draft: await runTask(readPatternDraft(source, options)) });
+  }
+
+  return {
+    ...state,
+    changeOptions(changes) {
+      runOperation(READ_OPERATION, (runTask) =>
+        readDraft(runTask, state.source, { ...state.options, ...changes }),
+      );
+    },
+    addRuleTable() {
+      pickFiles((pickedFiles) =>
+        runOperation(READ_OPERATION, async (runTask) => {
+          const source = await runTask(
+            attachRuleTable(state.source, await readPickedFiles(pickedFiles)),
+          );
+          await readDraft(runTask, source, state.options);
+        }),
+      );
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import type { LengthUnit } from '@app-types/settings';
+import type { Increment, Movement } from '@app-types/style';
+import { formatSignedLength, formatStep } from '@services/units/formatLength';
+
+import type { RuleUpdate } from './ruleUpdates';
+
+const AXES = [
+  ['dx', 'dxPerStepMm'],
+  ['dy', 'dyPerStepMm'],
+] as const;
+
+/** One line for the user per changed value: "dx +6 mm, was +5". */
+export function describeRuleUpdate({ point, rule }: RuleUpdate, unit: LengthUnit): string[] {
+  const storedRule = point.rule;
+  const breakSteps = new Set(
+    [...(storedRule?.breaks ?? []), ...rule.breaks].map(({ fromStep }) => fromStep),
+  );
+  const breakLines = [...breakSteps].flatMap((step) =>
+    describeIncrement(findBreak(rule, step), findBreak(storedRule, step), unit).map(
+      (line) => `From step ${formatStep(step)}: ${line}`,
+    ),
+  );
+  return [
+    ...describeIncrement(rule, storedRule, unit),
+    ...breakLines,
+    ...(rule.name === storedRule?.name ? [] : [`Rule name: ${rule.name}`]),
+    ...(rule.rationale === (storedRule?.rationale ?? '')
+      ? []
+      : [`Rationale: ${rule.rationale || 'removed'}`]),
+  ];
+}
+
+function findBreak(movement: Movement | null, step: number): Increment | null {
+  return movement?.breaks.find(({ fromStep }) => fromStep === step) ?? null;
+}
+
+function describeIncrement(
+  increment: Increment | null,
+  storedIncrement: Increment | null,
+  unit: LengthUnit,
+): string[] {
+  if (!increment) return ['size break removed'];
+  return AXES.filter(([, key]) => increment[key] !== storedIncrement?.[key]).map(([axis, key]) => {
+    const valueText = `${axis} ${formatSignedLength(increment[key], unit)} ${unit}`;
+    return storedIncrement
+      ? `${valueText}, was ${formatSignedLength(storedIncrement[key], unit)}`
+      : valueText;
+  });
+}
