@@ -1,3 +1,5 @@
+import { addMinutes } from 'date-fns/addMinutes';
+
 import type { Position } from '@app-types/geometry';
 import type { OutlineRange, Piece, Point, StyleTree } from '@app-types/style';
 import { mapPiecePoints, updateStyle } from '@services/editing/treeUpdates';
@@ -10,10 +12,10 @@ import { createLimitsStyle } from './generatedStyles';
 
 export const CHECK_SEEDS: Record<string, () => StyleTree[]> = {
   mistakes: () => [createMistakenRevision(), loadExampleStyle()],
-  checkLimits: () => [
-    createShiftedRevision(createCheckedLimitsStyle()),
-    createCheckedLimitsStyle(),
-  ],
+  checkLimits: () => {
+    const parent = createCheckedLimitsStyle();
+    return [createShiftedRevision(parent), parent];
+  },
 };
 
 /** Updates the points named `pointName` in every piece. */
@@ -88,7 +90,7 @@ function markAsRevision(tree: StyleTree): StyleTree {
     id: 'revision',
     parentStyleId: tree.style.id,
     revisionLabel: 'Rev 2',
-    updatedAt: new Date().toISOString(),
+    updatedAt: addMinutes(tree.style.updatedAt, 1).toISOString(),
   });
 }
 

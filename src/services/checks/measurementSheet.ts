@@ -3,6 +3,7 @@ import { computePerimeterMm } from '@services/grading/perimeter';
 import { CHART_COLUMN_LABELS, CHART_COLUMNS } from '@services/records/labels';
 
 import { computeMeasurementValues } from './measurementValues';
+import { isMeasuredOnCutLine } from './outlineRanges';
 import { computeSeamLengths } from './seamLengths';
 
 export interface MeasurementSheetRow {
@@ -61,14 +62,18 @@ function createLengthRow(label: string, valuesMm: (number | null)[]): Measuremen
   return { label, valuesMm, isDifference: false, toleranceMm: null };
 }
 
+function formatRecordLabel(tree: StyleTree, record: SeamPair | Measurement): string {
+  return isMeasuredOnCutLine(tree, record) ? `${record.name} (on the cut line)` : record.name;
+}
+
 function createFinishedRow(tree: StyleTree, measurement: Measurement): MeasurementSheetRow {
   const valuesMm = computeMeasurementValues(tree, measurement).map((value) => value.finishedMm);
-  return createLengthRow(measurement.name, valuesMm);
+  return createLengthRow(formatRecordLabel(tree, measurement), valuesMm);
 }
 
 function createEaseRow(tree: StyleTree, measurement: Measurement): MeasurementSheetRow {
   return {
-    label: measurement.name,
+    label: formatRecordLabel(tree, measurement),
     valuesMm: computeMeasurementValues(tree, measurement).map((value) => value.easeMm),
     isDifference: true,
     toleranceMm: measurement.toleranceMm,
@@ -76,7 +81,8 @@ function createEaseRow(tree: StyleTree, measurement: Measurement): MeasurementSh
 }
 
 function listSeamRows(tree: StyleTree, seamPair: SeamPair): MeasurementSheetRow[] {
-  const { name, toleranceMm } = seamPair;
+  const { toleranceMm } = seamPair;
+  const name = formatRecordLabel(tree, seamPair);
   const lengths = computeSeamLengths(tree, seamPair);
   const differencesMm = lengths.map(({ differenceMm }) => differenceMm);
   return [

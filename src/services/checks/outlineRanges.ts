@@ -1,5 +1,5 @@
 import type { Path } from '@app-types/geometry';
-import type { OutlineRange, Piece, StyleTree } from '@app-types/style';
+import type { Measurement, OutlineRange, Piece, SeamPair, StyleTree } from '@app-types/style';
 import { computePathLengthMm } from '@services/geometry/paths';
 import { findPieceDarts } from '@services/grading/findDarts';
 import { sliceOutline } from '@services/grading/outline';
@@ -27,6 +27,12 @@ export function getRangePiece(tree: StyleTree, { pieceId }: OutlineRange): Piece
 /** The piece that a form shows first: that of the first range, or else the first measurable one. */
 export function getInitialPiece(tree: StyleTree, ranges: readonly OutlineRange[]): Piece {
   return ranges.length > 0 ? getRangePiece(tree, ranges[0]) : listMeasurablePieces(tree)[0];
+}
+
+/** The outline of a piece that includes its allowance is its cut line, which has other lengths. */
+export function isMeasuredOnCutLine(tree: StyleTree, record: SeamPair | Measurement): boolean {
+  const ranges = 'spans' in record ? record.spans : [...record.sideA, ...record.sideB];
+  return ranges.some((range) => getRangePiece(tree, range).isAllowanceIncluded);
 }
 
 /** The edge indexes of both legs, for each dart. */

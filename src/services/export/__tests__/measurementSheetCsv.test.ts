@@ -34,6 +34,13 @@ describe('exportMeasurementSheetCsv', () => {
     expect(sections).toEqual(['Section', 'Finished measurements', 'Perimeters', 'Perimeters']);
   });
 
+  it('labels a measurement of a piece that includes its allowance', () => {
+    const tree = addWidthMeasurement(buildSkirtStyle());
+    const pieces = tree.pieces.map((piece) => ({ ...piece, isAllowanceIncluded: true }));
+
+    expect(exportLines({ ...tree, pieces })[1]).toContain(',Width (on the cut line),');
+  });
+
   it('keeps a measurement name that looks like a formula as text', () => {
     const lines = exportLines(addWidthMeasurement(buildSkirtStyle(), { name: '=1+1,"x"' }));
 

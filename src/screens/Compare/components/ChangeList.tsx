@@ -1,0 +1,63 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import type { StyleChange } from '@app-types/comparison';
+import Card from '@components/shared/Card';
+import IconCircle from '@components/shared/IconCircle';
+import Text from '@components/shared/Text';
+import TitleBlock from '@components/shared/TitleBlock';
+import { layout } from '@theme/layout';
+import { spacing } from '@theme/theme';
+import { formatCount } from '@utils/text';
+
+import ChangeRow from './ChangeRow';
+
+interface Props {
+  changes: readonly StyleChange[];
+  selectedChange?: StyleChange;
+  onPress(change: StyleChange): void;
+}
+
+export default function ChangeList({ changes, selectedChange, onPress }: Props): ReactElement {
+  if (changes.length === 0) {
+    return (
+      <Card style={styles.noChangesCard}>
+        <IconCircle icon={CircleCheck} tone="success" />
+        <TitleBlock
+          title="No differences"
+          caption="The pieces, points, rules and sizes are the same."
+        />
+      </Card>
+    );
+  }
+  return (
+    <Card isFlush style={styles.listCard}>
+      <FlatList
+        data={changes}
+        extraData={selectedChange}
+        initialNumToRender={8}
+        windowSize={7}
+        ListHeaderComponent={
+          <View style={[layout.wrappingRow, styles.header]}>
+            <Text variant="heading" role="heading" style={layout.grow}>
+              {formatCount(changes.length, 'change')}
+            </Text>
+            <Text variant="caption" color="mutedText">
+              Largest movement first
+            </Text>
+          </View>
+        }
+        renderItem={({ item }) => (
+          <ChangeRow change={item} isSelected={item === selectedChange} onPress={onPress} />
+        )}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  noChangesCard: { flexDirection: 'row', alignItems: 'center' },
+  listCard: { maxHeight: '46%', flexShrink: 1 },
+  header: { rowGap: 0, paddingHorizontal: spacing.md, paddingVertical: 10 },
+});

@@ -1,0 +1,23 @@
+import { type ReactElement, useEffect, useRef } from 'react';
+import { View } from 'react-native';
+
+import Text from '@components/shared/Text';
+import { useFormScope } from '@hooks/useFormScope';
+
+interface Props {
+  message: string;
+}
+
+/** The error of a field that is filled on the canvas. It scrolls itself into view. */
+export default function SelectionError({ message }: Props): ReactElement {
+  const scope = useFormScope();
+  const frameRef = useRef<View>(null);
+  useEffect(() => scope?.scrollIntoView(frameRef), [scope, message]);
+  return (
+    <View ref={frameRef} collapsable={false}>
+      <Text role="alert" aria-live="polite" variant="caption" color="danger">
+        {message}
+      </Text>
+    </View>
+  );
+}
