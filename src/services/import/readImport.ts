@@ -9,6 +9,7 @@ import { importDxf } from './dxf/importDxf';
 import { createRulesDraft } from './rules/rulesDraft';
 import { findRulesHeaderRow } from './rules/rulesHeader';
 import { parseRulesTable } from './rules/rulesTable';
+import { assertChartSize } from './sizeChart/chartGrid';
 import { openImportSource } from './source/importSource';
 import { importSvg } from './svg/importSvg';
 
@@ -59,7 +60,10 @@ function* readContent(
 function* readCsvContent(file: TextFile, options: PatternImportOptions): Task<ImportContent> {
   const csvTable = yield* scaleProgress(parseCsvTable(file), 0, 0.3);
   const headerRow = findRulesHeaderRow(csvTable);
-  if (!headerRow) return { kind: 'sizeChart', table: csvTable };
+  if (!headerRow) {
+    assertChartSize(csvTable);
+    return { kind: 'sizeChart', table: csvTable };
+  }
   const table = yield* scaleProgress(parseRulesTable(csvTable, headerRow), 0.3, 0.9);
   return {
     kind: 'rules',

@@ -5,7 +5,7 @@ import { normalizeName } from '@services/validation/names';
 
 type NamedRecords = Pick<StyleTree, 'pieces' | 'sizes'>;
 
-/** Typed text by the id of a piece or a size. */
+/** Typed text by the `getRetypeKey` of a piece or a size. */
 export type RetypedNames = ReadonlyMap<string, string>;
 
 const REPLACEMENT_CHARACTER = '\uFFFD';
@@ -19,9 +19,14 @@ export function countUndecodedNames({ pieces, sizes }: NamedRecords): number {
   return [...pieces, ...sizes].filter(({ name }) => isUndecoded(name)).length;
 }
 
+/** Adding a RUL file changes the ids of the sizes, but the sample size keeps its step. */
+export function getRetypeKey(record: Piece | Size): string {
+  return 'step' in record ? `step ${record.step}` : record.id;
+}
+
 export function renameRecords({ pieces, sizes }: NamedRecords, names: RetypedNames): NamedRecords {
   function renameRecord<Item extends Piece | Size>(record: Item): Item {
-    const text = names.get(record.id);
+    const text = isUndecoded(record.name) ? names.get(getRetypeKey(record)) : undefined;
     return text === undefined ? record : { ...record, name: normalizeName(text) };
   }
   return { pieces: pieces.map(renameRecord), sizes: sizes.map(renameRecord) };
@@ -40,4 +45,15 @@ export function findNameError(
   });
   return schema.safeParse(siblings.find(({ id }) => id === recordId)?.name).error?.issues[0]
     .message;
+}
+
+/** A name that was valid when it was retyped can repeat one that a RUL file adds later. */
+export function findRetypeProblem(
+  renamedRecords: NamedRecords,
+  names: RetypedNames,
+): string | null {
+  const hasError = [...renamedRecords.pieces, ...renamedRecords.sizes].some(
+    (record) => names.has(getRetypeKey(record)) && findNameError(renamedRecords, record.id),
+  );
+  return hasError ? 'A retyped name is already in use. Retype it.' : null;
 }

@@ -7,15 +7,26 @@ import type {
   FieldMapping,
 } from '@app-types/csvImport';
 import { formatLetterName } from '@services/validation/names';
+import { UserError } from '@services/validation/userError';
 import { findMinimumBy, groupBy } from '@utils/arrays';
 import { memoizeByIdentity } from '@utils/memoize';
+import { formatInteger } from '@utils/text';
 
 import { isTypicalSizeName, recognizeField } from './headings';
 import { abbreviateText, getCell } from '../csv/cells';
 
+const MAX_ROW_COUNT = 2000;
 const MAX_PREAMBLE_ROW_COUNT = 50;
 /** Enough records to tell size names from other text. */
 const SAMPLE_RECORD_COUNT = 50;
+
+/** The preview reads a chart again on each choice, in one synchronous step. */
+export function assertChartSize({ fileName, rows }: CsvTable): void {
+  if (rows.length <= MAX_ROW_COUNT) return;
+  throw new UserError(
+    `${fileName} lacks the headings of a rules file, and has over ${formatInteger(MAX_ROW_COUNT)} rows, too many for a size chart.`,
+  );
+}
 
 export const createChartGrid = memoizeByIdentity(
   ({ rows }: CsvTable, orientation: ChartOrientation): ChartGrid => {

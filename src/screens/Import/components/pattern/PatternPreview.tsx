@@ -9,7 +9,11 @@ import TextField from '@components/shared/TextField';
 import { useAppContext } from '@hooks/useAppContext';
 import { createImportedStyle, fillAllowances } from '@services/import/importedStyle';
 import { findOpenQuestion, findPieceCountProblem } from '@services/import/patternProblems';
-import { renameRecords, type RetypedNames } from '@services/import/undecodedNames';
+import {
+  findRetypeProblem,
+  renameRecords,
+  type RetypedNames,
+} from '@services/import/undecodedNames';
 import { formatCount } from '@utils/text';
 
 import { useImportStyles } from '../../hooks/useImportStyles';
@@ -67,6 +71,7 @@ export default function PatternPreview({
       confirmLabel={`Import ${formatCount(selectedPieces.length, 'piece')}`}
       problem={
         styleName.problem ??
+        findRetypeProblem({ pieces, sizes }, retypedNames) ??
         findOpenQuestion(draft, options) ??
         findPieceCountProblem(selectedPieces.length)
       }

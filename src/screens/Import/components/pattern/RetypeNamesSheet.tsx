@@ -9,6 +9,7 @@ import TextField from '@components/shared/TextField';
 import { useLayer } from '@hooks/useOverlay';
 import {
   findNameError,
+  getRetypeKey,
   isUndecoded,
   renameRecords,
   type RetypedNames,
@@ -44,7 +45,7 @@ export default function RetypeNamesSheet({ draft, initialNames, onSubmit }: Prop
   return (
     <FormSheet
       title="Retype names"
-      caption="The file spells them in an encoding that Sizerun cannot read"
+      caption="Some letters could not be read"
       isDirty={names !== initialNames}
       footer={
         <Button
@@ -60,8 +61,8 @@ export default function RetypeNamesSheet({ draft, initialNames, onSubmit }: Prop
           {'points' in record && <PieceThumbnail piece={record} size={71} />}
           <TextField
             label={formatLabel(record)}
-            value={names.get(record.id) ?? record.name}
-            onChange={(text) => setNames(new Map(names).set(record.id, text))}
+            value={names.get(getRetypeKey(record)) ?? record.name}
+            onChange={(text) => setNames(new Map(names).set(getRetypeKey(record), text))}
             error={errors[index]}
             selectTextOnFocus
             style={layout.fill}

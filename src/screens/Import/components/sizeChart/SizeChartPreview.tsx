@@ -27,6 +27,7 @@ import WarningCard from '../WarningCard';
 import ChartSettings from './ChartSettings';
 import ChartSizeCard from './ChartSizeCard';
 import ColumnChooser from './ColumnChooser';
+import FileExcerpt from './FileExcerpt';
 
 interface Props {
   source: ImportSource;
@@ -113,6 +114,7 @@ export default function SizeChartPreview({
         )}
       </Card>
       <ColumnChooser draft={draft} onChange={changeOptions} />
+      {draft.problem && <FileExcerpt table={table} />}
       <WarningCard
         warnings={[...(draft.problem ? [] : plan.warnings), ...draft.warnings, ...source.warnings]}
       />

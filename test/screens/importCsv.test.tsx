@@ -1,0 +1,116 @@
+import { screen } from '@testing-library/react-native';
+
+import type { StyleTree } from '@app-types/style';
+import { buildTriangleStyle } from '@test/builders';
+import { chooseFiles, confirmImport, renderImport } from '@test/importActions';
+import { buildInputFile, joinLines, RULES_HEADER } from '@test/importFiles';
+import { renderWorkspace } from '@test/renderApp';
+import { chooseOption, pickOption, pressButton, pressControl } from '@test/userActions';
+
+const RULES_LINES = [
+  RULES_HEADER,
+  'Front,A,1,0,0,Rule,1,0,',
+  'Front,B,2,200,0,Rule,7,0,',
+  'Front,C,3,200,300,Rule,0,0,',
+];
+
+function buildCsv(...lines: string[]) {
+  return buildInputFile('Table.csv', joinLines(...lines));
+}
+
+async function renderOpenStyleImport(tree: StyleTree, ...lines: string[]) {
+  const environment = await renderWorkspace(tree);
+  await pressButton('Style menu');
+  await chooseFiles(environment.files, 'Import rules or sizes', buildCsv(...lines));
+  return environment;
+}
+
+function listSizes({ sizes }: StyleTree) {
+  return sizes.map(({ name, step, bustMm }) => [name, step, bustMm]);
+}
+
+test('a rules file updates the rules of the open style', async () => {
+  const { repositories } = await renderOpenStyleImport(buildTriangleStyle(), ...RULES_LINES);
+  await screen.findByText('dx +7 mm, was +5');
+  const { pieces } = await confirmImport(repositories, 'Update 2 rules');
+  expect(pieces[0].points.map(({ rule }) => rule?.dxPerStepMm)).toEqual([1, 7, 0]);
+});
+
+test('one undo reverts all updated rules', async () => {
+  const tree = buildTriangleStyle();
+  const { repositories, loadStoredTree } = await renderOpenStyleImport(tree, ...RULES_LINES);
+  await confirmImport(repositories, 'Update 2 rules');
+  await pressButton('Undo');
+  expect(loadStoredTree().pieces).toEqual(tree.pieces);
+});
+
+test('a rules file as a new style leaves the open style unchanged', async () => {
+  const tree = buildTriangleStyle();
+  const { repositories, loadStoredTree } = await renderOpenStyleImport(tree, ...RULES_LINES);
+  await chooseOption('New style');
+  expect((await confirmImport(repositories, 'Import 1 piece')).style.name).toBe('Table');
+  expect(loadStoredTree()).toEqual(tree);
+});
+
+test('a size chart updates and extends the sizes of the open style', async () => {
+  const { repositories } = await renderOpenStyleImport(
+    buildTriangleStyle(),
+    'Size,L,XL',
+    'Bust,96,102',
+  );
+  expect(listSizes(await confirmImport(repositories, 'Import 2 sizes'))).toEqual([
+    ['S', -1, null],
+    ['M', 0, null],
+    ['L', 1, 960],
+    ['XL', 2, 1020],
+  ]);
+});
+
+test('a size chart replaces the sizes around the chosen base size', async () => {
+  const { repositories } = await renderOpenStyleImport(
+    buildTriangleStyle(),
+    'Size,Bust',
+    '10,88',
+    '12,92',
+  );
+  await pressControl('switch', 'Replace the current sizes');
+  await pickOption('Base size', '12');
+  expect(listSizes(await confirmImport(repositories, 'Import 2 sizes'))).toEqual([
+    ['10', -1, 880],
+    ['12', 0, 920],
+  ]);
+});
+
+test('a chart and a unit are chosen where the file leaves them open', async () => {
+  const { repositories } = await renderImport(
+    buildCsv('Fit,Size,Chest', 'Slim,S,44', 'Slim,M,46', 'Wide,S,48', 'Wide,M,50'),
+  );
+  await screen.findByText(/The file holds 2 size charts/);
+  await pickOption('Size chart', 'Wide · S–M');
+  await pickOption('Units in the file', 'Inches');
+  expect(listSizes(await confirmImport(repositories, 'Import 2 sizes'))).toEqual([
+    ['S', -1, 1219.2],
+    ['M', 0, 1270],
+  ]);
+});
+
+test('the column chooser maps unknown headings', async () => {
+  const { repositories } = await renderImport(buildCsv('Koko;Rinta', 'Pieni;88', 'Suuri;96'));
+  await screen.findByText(/Which one holds them/);
+  await pickOption('Size name', 'Koko');
+  await pickOption('Bust', 'Rinta');
+  expect(listSizes(await confirmImport(repositories, 'Import 2 sizes'))).toEqual([
+    ['Pieni', 0, 880],
+    ['Suuri', 1, 960],
+  ]);
+});
+
+test('a UTF-16 file is decoded without a native decoder', async () => {
+  await renderImport(
+    buildInputFile(
+      'Table.txt',
+      new Uint8Array(Buffer.from('\uFEFFGröße\tBrust\nGroß\t96\n', 'utf16le')),
+    ),
+  );
+  expect(await screen.findByRole('checkbox', { name: 'Size Groß' })).toBeOnTheScreen();
+});
