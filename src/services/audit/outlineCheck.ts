@@ -1,12 +1,12 @@
 import type { Piece } from '@app-types/style';
 import { computeSignedLineDistanceMm } from '@services/geometry/lines';
 import { flattenPath } from '@services/geometry/paths';
-import { areCollinear, computeWinding, findRepeatedVertexIndex } from '@services/geometry/polygons';
+import { areCollinear, findRepeatedVertexIndex } from '@services/geometry/polygons';
 import { type ContactKind, findSelfContact } from '@services/geometry/selfContact';
 import { CONTACT_TOLERANCE_MM } from '@services/geometry/tolerance';
 import { findFolds, getFoldLines } from '@services/grading/folds';
 import { gradePiece } from '@services/grading/gradePiece';
-import { flattenOutline, sliceOutline } from '@services/grading/outline';
+import { flattenOutline, getOutlineWinding, sliceOutline } from '@services/grading/outline';
 import { BASE_STEP } from '@services/grading/steps';
 import { formatEdgeName } from '@services/records/labels';
 import { getCyclicItem, listCyclicIndexes } from '@utils/arrays';
@@ -81,10 +81,6 @@ function findContact(piece: Piece, step: number): OutlineProblem | null {
   const message = isSameEdge ? `Edge ${first} runs over itself.` : messages[contact.kind];
   return { kind: contact.kind, message, edgeIndexes };
 }
-
-const getOutlineWinding = memoizeByIdentity((piece: Piece, step: number): number =>
-  computeWinding(flattenOutline(piece, step).vertices),
-);
 
 function findInversion(piece: Piece, step: number): OutlineProblem | null {
   if (getOutlineWinding(piece, step) === getOutlineWinding(piece, BASE_STEP)) return null;

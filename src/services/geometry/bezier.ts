@@ -59,5 +59,7 @@ export function countFlatteningIntervals(curve: CubicBezier, toleranceMm: number
 }
 
 function computeSecondDifferenceMm(first: Position, middle: Position, last: Position): number {
-  return Math.hypot(first.xMm - 2 * middle.xMm + last.xMm, first.yMm - 2 * middle.yMm + last.yMm);
+  const dxMm = first.xMm - 2 * middle.xMm + last.xMm;
+  const dyMm = first.yMm - 2 * middle.yMm + last.yMm;
+  return Math.sqrt(dxMm * dxMm + dyMm * dyMm);
 }

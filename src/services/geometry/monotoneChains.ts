@@ -65,9 +65,12 @@ export function visitNearbySegmentPairs(
 
   for (let index = 0; index < chains.length; index += 1) {
     const chain = chains[index];
+    const { maxXMm, minYMm, maxYMm } = chain;
     for (let otherIndex = index + 1; otherIndex < chains.length; otherIndex += 1) {
-      if (chains[otherIndex].minXMm > chain.maxXMm) break;
-      if (visitChainPair(chain, chains[otherIndex])) return;
+      const other = chains[otherIndex];
+      if (other.minXMm > maxXMm) break;
+      if (other.minYMm > maxYMm || other.maxYMm < minYMm) continue;
+      if (visitChainPair(chain, other)) return;
     }
   }
 }

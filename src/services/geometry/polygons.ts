@@ -1,14 +1,15 @@
 import type { LineSegment, Position } from '@app-types/geometry';
 import { findMinimumBy } from '@utils/arrays';
 
-import {
-  computeIntersectionFraction,
-  computeProjectionFraction,
-  computeSegmentDistanceMm,
-  computeSignedLineDistanceMm,
-} from './lines';
+import { computeSegmentDistanceMm, computeSignedLineDistanceMm } from './lines';
 import { CONTACT_TOLERANCE_MM } from './tolerance';
-import { addVectors, computeSquaredDistance, interpolatePositions } from './vectors';
+import {
+  computeDotProduct,
+  computeSquaredDistance,
+  interpolatePositions,
+  moveAlong,
+  subtractVectors,
+} from './vectors';
 
 const SQUARED_CONTACT_TOLERANCE = CONTACT_TOLERANCE_MM ** 2;
 
@@ -81,35 +82,44 @@ export function findNearestSegment(
 
 /** The first position at which the ray from `origin` along the unit `direction` meets the boundary. */
 export function castRay(origin: Position, direction: Position, polygon: Polygon): Position | null {
-  const ray = { start: origin, end: addVectors(origin, direction) };
+  function computeSideDistanceMm({ xMm, yMm }: Position): number {
+    return direction.xMm * (yMm - origin.yMm) - direction.yMm * (xMm - origin.xMm);
+  }
+
   let nearestMm = Infinity;
-  polygon.forEach((vertex, index) => {
-    const segment = getPolygonSegment(polygon, index);
-    const isVertexOnRay = Math.abs(computeSignedLineDistanceMm(vertex, ray)) < CONTACT_TOLERANCE_MM;
-    const fraction = isVertexOnRay ? 0 : computeIntersectionFraction(segment, ray);
-    if (fraction === null || fraction < 0 || fraction > 1) return;
-    const distanceMm = computeProjectionFraction(
-      interpolatePositions(vertex, segment.end, fraction),
-      ray,
-    );
-    if (distanceMm > -CONTACT_TOLERANCE_MM) nearestMm = Math.min(nearestMm, distanceMm);
-  });
-  return nearestMm === Infinity ? null : interpolatePositions(ray.start, ray.end, nearestMm);
+  let start = polygon[polygon.length - 1] ?? origin;
+  let startSideMm = computeSideDistanceMm(start);
+  for (let index = 0; index < polygon.length; index += 1) {
+    const end = polygon[index];
+    const endSideMm = computeSideDistanceMm(end);
+    const isEndOnLine = endSideMm * endSideMm < SQUARED_CONTACT_TOLERANCE;
+    if (isEndOnLine || startSideMm * endSideMm < 0) {
+      const fraction = isEndOnLine ? 1 : startSideMm / (startSideMm - endSideMm);
+      const crossing = interpolatePositions(start, end, fraction);
+      const distanceMm = computeDotProduct(subtractVectors(crossing, origin), direction);
+      if (distanceMm > -CONTACT_TOLERANCE_MM && distanceMm < nearestMm) nearestMm = distanceMm;
+    }
+    start = end;
+    startSideMm = endSideMm;
+  }
+  return nearestMm === Infinity ? null : moveAlong(origin, direction, nearestMm);
 }
 
 /** Keeps the part on the clockwise side of `line` (Sutherland-Hodgman). */
 export function clipToHalfPlane(polygon: Polygon, line: LineSegment): Position[] {
   const distancesMm = polygon.map((vertex) => computeSignedLineDistanceMm(vertex, line));
-  return polygon.flatMap((vertex, index) => {
+  const keptVertices: Position[] = [];
+  polygon.forEach((vertex, index) => {
     const nextIndex = (index + 1) % polygon.length;
     const isInside = distancesMm[index] > -CONTACT_TOLERANCE_MM;
     const isNextInside = distancesMm[nextIndex] > -CONTACT_TOLERANCE_MM;
-    const keptVertices = isInside ? [vertex] : [];
-    if (isInside === isNextInside) return keptVertices;
+    if (isInside) keptVertices.push(vertex);
+    if (isInside === isNextInside) return;
     const fraction = distancesMm[index] / (distancesMm[index] - distancesMm[nextIndex]);
     const clampedFraction = Math.min(1, Math.max(0, fraction));
-    return [...keptVertices, interpolatePositions(vertex, polygon[nextIndex], clampedFraction)];
+    keptVertices.push(interpolatePositions(vertex, polygon[nextIndex], clampedFraction));
   });
+  return keptVertices;
 }
 
 function isRepeatedByNext(vertex: Position, index: number, polygon: Polygon): boolean {

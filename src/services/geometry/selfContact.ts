@@ -4,6 +4,7 @@ import { computeSegmentDistanceMm, computeSignedLineDistanceMm } from './lines';
 import { visitNearbySegmentPairs } from './monotoneChains';
 import { getPolygonSegment, type Polygon } from './polygons';
 import { CONTACT_TOLERANCE_MM } from './tolerance';
+import { computeSquaredDistance } from './vectors';
 
 export type ContactKind = 'doublesBack' | 'crosses' | 'touches';
 
@@ -49,11 +50,7 @@ function findReversal(polygon: Polygon): SelfContact | null {
       (previous.xMm - vertex.xMm) * (next.xMm - vertex.xMm) +
         (previous.yMm - vertex.yMm) * (next.yMm - vertex.yMm) >
       0;
-    if (
-      isAcute &&
-      (isOnSegment(next, { start: previous, end: vertex }) ||
-        isOnSegment(previous, { start: vertex, end: next }))
-    ) {
+    if (isAcute && doLegsCoincide(previous, vertex, next)) {
       return createContact('doublesBack', (index + vertexCount - 1) % vertexCount, index);
     }
     previous = vertex;
@@ -61,9 +58,28 @@ function findReversal(polygon: Polygon): SelfContact | null {
   return null;
 }
 
-function classifyContact(first: LineSegment, second: LineSegment): ContactKind | null {
+/** True when the shorter leg of the acute corner at `vertex` ends on the longer one. */
+function doLegsCoincide(previous: Position, vertex: Position, next: Position): boolean {
+  const isNextShorter =
+    computeSquaredDistance(vertex, next) < computeSquaredDistance(vertex, previous);
+  const longerLeg = { start: vertex, end: isNextShorter ? previous : next };
+  const distanceMm = computeSignedLineDistanceMm(isNextShorter ? next : previous, longerLeg);
+  return Math.abs(distanceMm) <= CONTACT_TOLERANCE_MM;
+}
+
+export function classifyContact(first: LineSegment, second: LineSegment): ContactKind | null {
+  if (isOnOneSide(first, second) || isOnOneSide(second, first)) return null;
   if (hasEndOnSegment(first, second) || hasEndOnSegment(second, first)) return 'touches';
   return hasEndsOnBothSides(first, second) && hasEndsOnBothSides(second, first) ? 'crosses' : null;
+}
+
+function isOnOneSide({ start, end }: LineSegment, line: LineSegment): boolean {
+  const startMm = computeSignedLineDistanceMm(start, line);
+  const endMm = computeSignedLineDistanceMm(end, line);
+  return (
+    (startMm > CONTACT_TOLERANCE_MM && endMm > CONTACT_TOLERANCE_MM) ||
+    (startMm < -CONTACT_TOLERANCE_MM && endMm < -CONTACT_TOLERANCE_MM)
+  );
 }
 
 function isOnSegment(position: Position, segment: LineSegment): boolean {

@@ -20,7 +20,10 @@ export function moveAlong(start: Position, direction: Position, factor: number):
 }
 
 export function interpolatePositions(start: Position, end: Position, fraction: number): Position {
-  return moveAlong(start, subtractVectors(end, start), fraction);
+  return {
+    xMm: start.xMm + (end.xMm - start.xMm) * fraction,
+    yMm: start.yMm + (end.yMm - start.yMm) * fraction,
+  };
 }
 
 export function computeDotProduct(first: Position, second: Position): number {

@@ -8,19 +8,23 @@ export const NO_MOVEMENT: Movement = { dxPerStepMm: 0, dyPerStepMm: 0, breaks: [
 export function computeOffset(movement: Movement, step: number): Position {
   const { breaks } = movement;
   const sign = step < 0 ? -1 : 1;
-  let xMm = step * movement.dxPerStepMm;
-  let yMm = step * movement.dyPerStepMm;
-  let previous: Increment = movement;
+  let xMm = 0;
+  let yMm = 0;
+  // Walks from `step` back to the base, one run of steps with the same increment at a time.
+  let runEndStep = step;
   for (let index = 0; index < breaks.length; index += 1) {
-    const sizeBreak = breaks[sign > 0 ? index : breaks.length - 1 - index];
-    const breakDistance = sign * sizeBreak.fromStep;
-    if (breakDistance < 0 || breakDistance > sign * step) continue;
-    const signedStepCount = step - sizeBreak.fromStep + sign;
-    xMm += signedStepCount * (sizeBreak.dxPerStepMm - previous.dxPerStepMm);
-    yMm += signedStepCount * (sizeBreak.dyPerStepMm - previous.dyPerStepMm);
-    previous = sizeBreak;
+    const sizeBreak = breaks[sign < 0 ? index : breaks.length - 1 - index];
+    if (sign * sizeBreak.fromStep < 0) break;
+    const signedStepCount = runEndStep - sizeBreak.fromStep + sign;
+    if (sign * signedStepCount <= 0) continue;
+    xMm += signedStepCount * sizeBreak.dxPerStepMm;
+    yMm += signedStepCount * sizeBreak.dyPerStepMm;
+    runEndStep -= signedStepCount;
   }
-  return { xMm, yMm };
+  return {
+    xMm: xMm + runEndStep * movement.dxPerStepMm,
+    yMm: yMm + runEndStep * movement.dyPerStepMm,
+  };
 }
 
 /** The movement fields of a rule, without its id, name and rationale. */

@@ -1,8 +1,13 @@
 import type { Path, Position } from '@app-types/geometry';
 import type { Piece } from '@app-types/style';
 import { flattenPath } from '@services/geometry/paths';
-import { findNearestSegment, type Polygon } from '@services/geometry/polygons';
-import { listCyclicIndexes } from '@utils/arrays';
+import { computeWinding, findNearestSegment, type Polygon } from '@services/geometry/polygons';
+import {
+  computeCrossProduct,
+  computeDirection,
+  computeDotProduct,
+} from '@services/geometry/vectors';
+import { getCyclicItem, listCyclicIndexes } from '@utils/arrays';
 import { memoizeByIdentity } from '@utils/memoize';
 
 import { gradePiece } from './gradePiece';
@@ -27,6 +32,38 @@ export const flattenOutline = memoizeByIdentity((piece: Piece, step: number): Fl
       ),
   };
 });
+
+/** 1 when the points run clockwise on a screen, -1 when they run counterclockwise. */
+export const getOutlineWinding = memoizeByIdentity((piece: Piece, step: number): number =>
+  computeWinding(flattenOutline(piece, step).vertices),
+);
+
+/** The unit directions, in point order, in which the outline reaches and leaves a point. */
+export interface PointTangents {
+  readonly incoming: Position;
+  readonly outgoing: Position;
+  /** The angle between them: positive at a convex corner and negative at a concave one. */
+  readonly turnDegrees: number;
+}
+
+export function computePointTangents(
+  piece: Piece,
+  step: number,
+  pointIndex: number,
+): PointTangents {
+  const { nodes, pointNodeIndexes } = gradePiece(piece, step).outline;
+  const nodeIndex = pointNodeIndexes[pointIndex];
+  const node = nodes[nodeIndex];
+  const previous = getCyclicItem(nodes, nodeIndex - 1);
+  const next = getCyclicItem(nodes, nodeIndex + 1);
+  const incoming = computeDirection(previous.controlsToNext?.[1] ?? previous, node);
+  const outgoing = computeDirection(node, node.controlsToNext?.[0] ?? next);
+  const turnRadians = Math.atan2(
+    getOutlineWinding(piece, step) * computeCrossProduct(incoming, outgoing),
+    computeDotProduct(incoming, outgoing),
+  );
+  return { incoming, outgoing, turnDegrees: (turnRadians * 180) / Math.PI };
+}
 
 /** The open path along the outline, in point order, between two point indexes. */
 export function sliceOutline(piece: Piece, step: number, fromIndex: number, toIndex: number): Path {
