@@ -1,17 +1,17 @@
 import type { LineSegment, Path, Position } from '@app-types/geometry';
 import type { Piece } from '@app-types/style';
+import { removeInnerLoops } from '@services/geometry/innerLoops';
 import { computeSignedLineDistanceMm } from '@services/geometry/lines';
 import { clipToHalfPlane, removeRepeatedVertices } from '@services/geometry/polygons';
-import { findSelfContact } from '@services/geometry/selfContact';
 import { CONTACT_TOLERANCE_MM } from '@services/geometry/tolerance';
 import { computeOuterUnion } from '@services/geometry/union';
+import { findDarts } from '@services/grading/findDarts';
 import { getFoldLines } from '@services/grading/folds';
 import { gradePiece } from '@services/grading/gradePiece';
 import { getCyclicItem } from '@utils/arrays';
 import { memoizeByIdentity } from '@utils/memoize';
 
 import { hasSeparateCutLine } from './allowance';
-import { capDarts } from './darts';
 import { computeJoin } from './joins';
 import { buildOffsetSegments } from './offsetSegments';
 import { buildSeamRing, type SeamVertex } from './seamRing';
@@ -21,10 +21,13 @@ import { buildSeamRing, type SeamVertex } from './seamRing';
  * the piece adds no allowance.
  */
 export const computeCutLine = memoizeByIdentity((piece: Piece, step: number): Path => {
-  const seamRing = hasSeparateCutLine(piece) ? buildSeamRing(piece, step) : [];
+  const seamRing = hasSeparateCutLine(piece) ? buildSeamRing(piece, step, []) : [];
   if (seamRing.length < 3) return gradePiece(piece, step).outline;
 
-  const offsetRing = offsetSeamRing(removeRepeatedVertices(capDarts(seamRing)));
+  const darts = findDarts(piece, step);
+  const offsetRing = offsetSeamRing(
+    darts.length > 0 ? buildSeamRing(piece, step, darts) : seamRing,
+  );
   const foldBoundaries = getFoldLines(piece, step)
     .flatMap(({ start, end }) => [
       { start, end },
@@ -33,9 +36,9 @@ export const computeCutLine = memoizeByIdentity((piece: Piece, step: number): Pa
     .filter((line) => isFoldBoundary(line, seamRing));
   const polygon = removeRepeatedVertices(foldBoundaries.reduce(clipToHalfPlane, offsetRing));
 
-  // The clipper is slow, so it runs only on an offset that meets itself.
-  const hasLoop = polygon.length >= 3 && findSelfContact(polygon) !== null;
-  return { nodes: hasLoop ? computeOuterUnion(polygon, seamRing) : polygon, isClosed: true };
+  // The clipper is slow, so it runs only on the loops that cannot simply be skipped.
+  const vertices = removeInnerLoops(polygon) ?? computeOuterUnion(polygon, seamRing);
+  return { nodes: vertices, isClosed: true };
 });
 
 function offsetSeamRing(ring: readonly SeamVertex[]): Position[] {
@@ -47,7 +50,8 @@ function offsetSeamRing(ring: readonly SeamVertex[]): Position[] {
   }
   const positions: Position[] = [];
   joins.forEach((join, index) => {
-    if (!trimmedVertices.has(ring[index])) positions.push(...join.positions);
+    if (trimmedVertices.has(ring[index])) return;
+    for (const position of join.positions) positions.push(position);
   });
   return positions;
 }

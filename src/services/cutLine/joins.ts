@@ -1,28 +1,20 @@
 import type { Position } from '@app-types/geometry';
-import { reflectAcrossLine } from '@services/geometry/lines';
+import { CONTACT_TOLERANCE_MM } from '@services/geometry/tolerance';
 import {
-  addVectors,
   computeCrossProduct,
   computeDirection,
-  computeDistanceMm,
   computeDotProduct,
+  computeSquaredDistance,
   moveAlong,
   subtractVectors,
 } from '@services/geometry/vectors';
 import { getCyclicItem } from '@utils/arrays';
 
-import { type OffsetSegment, trimOffsetToLine } from './offsetSegments';
-import type { SeamVertex } from './seamRing';
-
-/** The part of the cut line that connects the two offset segments at a vertex of the sew line. */
-export interface Join {
-  readonly positions: readonly Position[];
-  /** Neighboring vertices whose own joins this one replaces. */
-  readonly trimmedVertices?: readonly SeamVertex[];
-}
+import { computeHemJoin } from './hemJoin';
+import { type Join, type OffsetSegment, trimOffsetToLine } from './offsetSegments';
 
 /** A corner is cut square at this multiple of its larger allowance. */
-const MITER_LIMIT = 2;
+export const MITER_LIMIT = 2;
 const PARALLEL_SINE = 1e-9;
 /** Unequal allowances meet in a step when the outline turns by less than about 6 degrees. */
 const STEP_SINE = 0.1;
@@ -37,25 +29,25 @@ export function computeJoin(segments: readonly OffsetSegment[], vertexIndex: num
   const outgoingMm = corner.allowanceMm;
   const sine = computeCrossProduct(incoming.direction, outgoing.direction);
   const cosine = computeDotProduct(incoming.direction, outgoing.direction);
-  const stepJoin = { positions: [incoming.end, outgoing.start] };
 
   const straightSine = incomingMm === outgoingMm ? PARALLEL_SINE : STEP_SINE;
-  if (cosine > 0 && Math.abs(sine) < straightSine) return stepJoin;
+  if (cosine > 0 && Math.abs(sine) < straightSine) return createStepJoin(incoming, outgoing);
 
-  const limitMm = MITER_LIMIT * Math.max(incomingMm, outgoingMm);
+  const widerMm = Math.max(incomingMm, outgoingMm);
+  const limitMm = MITER_LIMIT * widerMm;
   if (Math.abs(sine) < PARALLEL_SINE) return computeSquareJoin(incoming, outgoing, limitMm);
 
   // The distance by which each offset must be extended to meet the other; negative means trimmed.
   const incomingExtensionMm = (outgoingMm - incomingMm * cosine) / sine;
   const outgoingExtensionMm = (incomingMm - outgoingMm * cosine) / sine;
   const miter = moveAlong(incoming.end, incoming.direction, incomingExtensionMm);
-  const isMiterWithinLimit = computeDistanceMm(corner, miter) <= limitMm;
+  const isMiterWithinLimit = computeSquaredDistance(corner, miter) <= limitMm * limitMm;
 
   if (sine < 0) {
     const canTrim =
       -incomingExtensionMm <= incoming.lengthMm / 2 &&
       -outgoingExtensionMm <= outgoing.lengthMm / 2;
-    // Routing through the corner makes a loop that the union in computeCutLine removes exactly.
+    // Routing through the corner makes a loop that computeCutLine removes exactly.
     return {
       positions: canTrim && isMiterWithinLimit ? [miter] : [incoming.end, corner, outgoing.start],
     };
@@ -70,12 +62,19 @@ export function computeJoin(segments: readonly OffsetSegment[], vertexIndex: num
     return isSpike ? computeSquareJoin(incoming, outgoing, limitMm) : { positions: [miter] };
   }
 
+  // The narrower offset cuts into the wider allowance, along no more than that allowance's width.
+  const trimMm = -Math.min(incomingExtensionMm, outgoingExtensionMm);
   const trimmedEnd =
     incomingExtensionMm < 0
       ? trimOffsetToLine(segments, vertexIndex, 'incoming', outgoing)
       : trimOffsetToLine(segments, vertexIndex, 'outgoing', incoming);
-  if (!isMiterWithinLimit || !trimmedEnd) return stepJoin;
+  if (trimMm > widerMm + CONTACT_TOLERANCE_MM || !trimmedEnd)
+    return createStepJoin(incoming, outgoing);
   return { positions: [trimmedEnd.position], trimmedVertices: trimmedEnd.trimmedVertices };
+}
+
+function createStepJoin(incoming: OffsetSegment, outgoing: OffsetSegment): Join {
+  return { positions: [incoming.end, outgoing.start] };
 }
 
 /** The distance of `position` from a convex corner, measured along the corner's bisector. */
@@ -104,44 +103,4 @@ function computeSquareJoin(
       extendToLimit(outgoing.start, outgoing.direction),
     ],
   };
-}
-
-/**
- * Past the hem line, the cut line of the adjoining seam continues as its own mirror image, so the
- * hem lies flat when it is turned up. Returns null unless exactly one of the two edges is a hem.
- */
-function computeHemJoin(segments: readonly OffsetSegment[], vertexIndex: number): Join | null {
-  const sides = {
-    incoming: getCyclicItem(segments, vertexIndex - 1),
-    outgoing: segments[vertexIndex],
-  };
-  if (isHem(sides.incoming) === isHem(sides.outgoing)) return null;
-  const hemSide = isHem(sides.incoming) ? 'incoming' : 'outgoing';
-  const seamSide = hemSide === 'incoming' ? 'outgoing' : 'incoming';
-  const hem = sides[hemSide];
-  const corner = sides.outgoing.seamVertex;
-  const hemLine = { start: corner, end: addVectors(corner, hem.direction) };
-
-  const seamEnd = trimOffsetToLine(segments, vertexIndex, seamSide, hemLine);
-  if (!seamEnd) return null;
-  const turnedUpEdge = {
-    start: reflectAcrossLine(hem.start, hemLine),
-    end: reflectAcrossLine(hem.end, hemLine),
-  };
-  const turnedUpEnd =
-    trimOffsetToLine(segments, vertexIndex, seamSide, turnedUpEdge)?.position ??
-    addVectors(seamEnd.position, sides[seamSide].direction);
-  const mirroredSeam = { start: seamEnd.position, end: reflectAcrossLine(turnedUpEnd, hemLine) };
-  const hemEnd = trimOffsetToLine(segments, vertexIndex, hemSide, mirroredSeam);
-  if (!hemEnd) return null;
-
-  const ends = hemSide === 'incoming' ? [hemEnd, seamEnd] : [seamEnd, hemEnd];
-  return {
-    positions: ends.map((end) => end.position),
-    trimmedVertices: ends.flatMap((end) => end.trimmedVertices),
-  };
-}
-
-function isHem({ seamVertex }: OffsetSegment): boolean {
-  return seamVertex.finish === 'hem' && seamVertex.allowanceMm > 0;
 }

@@ -1,7 +1,6 @@
 import type { Path, Position } from '@app-types/geometry';
 import type { Piece } from '@app-types/style';
 import { createOpenPath } from '@services/geometry/paths';
-import { computeWinding } from '@services/geometry/polygons';
 import {
   computeDirection,
   computeDistanceMm,
@@ -10,7 +9,7 @@ import {
   rotateQuarterTurn,
 } from '@services/geometry/vectors';
 import { getFoldLines } from '@services/grading/folds';
-import { flattenOutline } from '@services/grading/outline';
+import { getOutlineWinding } from '@services/grading/outline';
 
 const GRAINLINE_ARROWHEAD_MM = 9;
 const FOLD_MARK_DEPTH_MM = 14;
@@ -32,7 +31,7 @@ export function drawGrainline({ grainline }: Piece): Path[] {
 /** For each fold, a bracket inside the piece whose two arrows point at the fold. */
 export function drawFoldMarks(piece: Piece, step: number): Path[] {
   return getFoldLines(piece, step).flatMap(({ start, end }) => {
-    const winding = computeWinding(flattenOutline(piece, step).vertices);
+    const winding = getOutlineWinding(piece, step);
     const normal = rotateQuarterTurn(computeDirection(start, end));
     const [first, second] = [0.3, 0.7].map((fraction) => {
       const foldPosition = interpolatePositions(start, end, fraction);
