@@ -22,7 +22,7 @@ export function createStyleRepository(database: Database): StyleRepository {
       pieceCount: database.$count(pieces, eq(pieces.styleId, styles.id)),
     })
     .from(styles)
-    .orderBy(desc(styles.updatedAt))
+    .orderBy(desc(styles.updatedAt), styles.id)
     .prepare();
 
   return {
@@ -37,6 +37,8 @@ export function createStyleRepository(database: Database): StyleRepository {
     applyChanges(changes) {
       // The callback must be synchronous: drizzle commits as soon as it returns.
       database.transaction(() => {
+        // A backup can list a revision before its parent style.
+        database.run(sql`PRAGMA defer_foreign_keys = ON`);
         changes.forEach((tableChanges) => writers[tableChanges.tableName](tableChanges));
       });
     },

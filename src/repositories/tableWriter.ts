@@ -1,4 +1,4 @@
-import { eq, getTableColumns, type Placeholder, sql } from 'drizzle-orm';
+import { eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { TableChanges } from '@app-types/rows';
@@ -21,12 +21,15 @@ export function createTableWriter(
 ): (changes: TableChanges) => void {
   const columns = Object.entries(getTableColumns(table));
 
-  /** Each placeholder is named by its index among all values of the statement. */
-  function createPlaceholders(rowIndex: number): Record<string, Placeholder> {
+  /**
+   * Each placeholder is named by its index among all values of the statement. Wrapping it in `sql`
+   * turns off drizzle's encoding, which stores null in a JSON column as the text "null".
+   */
+  function createPlaceholders(rowIndex: number): Record<string, SQL> {
     return Object.fromEntries(
       columns.map(([field], columnIndex) => [
         field,
-        sql.placeholder(String(rowIndex * columns.length + columnIndex)),
+        sql`${sql.placeholder(String(rowIndex * columns.length + columnIndex))}`,
       ]),
     );
   }
@@ -54,8 +57,10 @@ export function createTableWriter(
     upsertsByRowCount.set(rows.length, statement);
     const values: Record<number, unknown> = {};
     rows.forEach((row, rowIndex) => {
-      columns.forEach(([field], columnIndex) => {
-        values[rowIndex * columns.length + columnIndex] = Reflect.get(row, field);
+      columns.forEach(([field, column], columnIndex) => {
+        const value: unknown = Reflect.get(row, field);
+        values[rowIndex * columns.length + columnIndex] =
+          value === null ? null : column.mapToDriverValue(value);
       });
     });
     statement.run(values);

@@ -6,6 +6,7 @@ import type { AuditStatus, CreateId, StyleTree } from '@app-types/style';
 import { diffStyleTrees } from '@services/editing/diffStyleTrees';
 import { updateStyle } from '@services/editing/treeUpdates';
 import { assertStyleWithinLimits } from '@services/validation/recordLimits';
+import { evictCachedResults } from '@utils/memoize';
 
 export const MAX_UNDO_DEPTH = 100;
 
@@ -44,8 +45,14 @@ export function createOpenStyleStore(
     }
 
     function commitTree(tree: StyleTree, history?: History): void {
-      repository.applyChanges(diffStyleTrees(getTree(), tree));
+      const previousTree = getTree();
+      repository.applyChanges(diffStyleTrees(previousTree, tree));
       set({ tree, ...history });
+      // The history keeps replaced pieces, whose graded sizes are far larger than they are.
+      previousTree.pieces
+        .filter((piece) => !tree.pieces.includes(piece))
+        .forEach(evictCachedResults);
+      evictCachedResults(previousTree);
     }
 
     function commitEdit(tree: StyleTree, history: History): void {

@@ -6,6 +6,7 @@ import type { StyleSummary, StyleTree } from '@app-types/style';
 import { copyImportedStyles, createRevision } from '@services/editing/copies';
 import { diffStyleTrees } from '@services/editing/diffStyleTrees';
 import { createStyleTree } from '@services/records/factories';
+import { sortByLastEdit, summarizeStyle } from '@services/records/summaries';
 import { assertStyleWithinLimits } from '@services/validation/recordLimits';
 
 import type { OpenStyleState } from './openStyleStore';
@@ -30,10 +31,12 @@ export function createStyleListStore(
   { createId, getCurrentDate }: Pick<AppDependencies, 'createId' | 'getCurrentDate'>,
 ): StoreApi<StyleListState> {
   return createStore((set, get) => {
+    // Each action reads before it writes, so that a failed read cannot hide a committed write.
     function addStyles(trees: readonly StyleTree[]): string[] {
       trees.forEach(assertStyleWithinLimits);
+      const summaries = [...trees.map(summarizeStyle), ...repository.listSummaries()];
       repository.applyChanges(trees.flatMap((tree) => diffStyleTrees(null, tree)));
-      get().refreshSummaries();
+      set({ summaries: sortByLastEdit(summaries) });
       return trees.map((tree) => tree.style.id);
     }
 
@@ -60,11 +63,17 @@ export function createStyleListStore(
       importStyles: (trees) => addStyles(copyImportedStyles(trees, createId)),
 
       deleteStyle(styleId) {
-        // The pieces need not be loaded: the deletion cascades to them.
-        repository.applyChanges(diffStyleTrees(repository.loadStyleTree(styleId, 0), null));
+        const summaries = repository
+          .listSummaries()
+          .filter(({ id }) => id !== styleId)
+          .map((summary) =>
+            summary.parentStyleId === styleId ? { ...summary, parentStyleId: null } : summary,
+          );
+        // The deletion cascades to all records of the style.
+        repository.applyChanges([{ tableName: 'styles', upsertedRows: [], deletedIds: [styleId] }]);
         // The open style may be the deleted one, or name it as its parent.
         openStyle.getState().unloadStyle();
-        get().refreshSummaries();
+        set({ summaries });
       },
     };
   });

@@ -2,6 +2,7 @@ import type { Repositories } from '@app-types/repositories';
 import type { RowSet, TableChanges } from '@app-types/rows';
 import type { Settings } from '@app-types/settings';
 import { assembleStyleTree, TABLE_NAMES } from '@services/records/rows';
+import { sortByLastEdit } from '@services/records/summaries';
 
 export interface FailingRepositories extends Repositories {
   failNextWrite(): void;
@@ -33,12 +34,12 @@ export function createInMemoryRepositories(): FailingRepositories {
     },
     styles: {
       listSummaries: () =>
-        rows.styles
-          .map((style) => ({
+        sortByLastEdit(
+          rows.styles.map((style) => ({
             ...style,
             pieceCount: rows.pieces.filter((piece) => piece.styleId === style.id).length,
-          }))
-          .sort((first, second) => second.updatedAt.localeCompare(first.updatedAt)),
+          })),
+        ),
       loadStyleTree(styleId, maxPieceCount = Infinity) {
         const styles = rows.styles.filter((style) => style.id === styleId);
         if (styles.length === 0) throw new Error(`No style has styleId ${styleId}`);
@@ -47,7 +48,9 @@ export function createInMemoryRepositories(): FailingRepositories {
       },
       applyChanges(changes) {
         beginWrite();
-        rows = cascadeDeletions(changes.reduce(applyTableChanges, rows));
+        const changedRows = cascadeDeletions(changes.reduce(applyTableChanges, rows));
+        assertParentsExist(changes, changedRows);
+        rows = changedRows;
       },
     },
   };
@@ -60,6 +63,15 @@ function applyTableChanges(
   const rowsById = new Map([...rows[tableName], ...upsertedRows].map((row) => [row.id, row]));
   deletedIds.forEach((id) => rowsById.delete(id));
   return { ...rows, [tableName]: [...rowsById.values()] };
+}
+
+/** The cascade drops or rewrites a row whose parent is missing, which SQLite would refuse. */
+function assertParentsExist(changes: readonly TableChanges[], rows: RowSet) {
+  const storedRows = new Set<unknown>(Object.values(rows).flat());
+  const orphan = changes
+    .flatMap(({ upsertedRows }) => upsertedRows)
+    .find((row) => !storedRows.has(row));
+  if (orphan) throw new Error(`FOREIGN KEY constraint failed for the row with id ${orphan.id}`);
 }
 
 function keepChildrenOf<Row>(

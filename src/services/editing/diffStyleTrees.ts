@@ -9,6 +9,7 @@ type Rows = readonly RowByTable[TableName][];
 /**
  * The row changes that turn `before` into `after`, parents first; empty when their content is equal.
  * Null stands for a style that does not exist. Pieces that both trees share are not visited.
+ * A record that moves to another parent needs a new id, because deletions cascade.
  */
 export function diffStyleTrees(before: StyleTree | null, after: StyleTree | null): TableChanges[] {
   const beforeRows = before && flattenStyleTree(before, new Set(after?.pieces));
