@@ -1,7 +1,7 @@
 export type XmlAttributes = Record<string, string | number | undefined>;
 
 /** Characters that XML 1.0 does not allow, even as character references. */
-const FORBIDDEN_CHARACTER_PATTERN = /[\x00-\x08\x0B\x0C\x0E-\x1F\uFFFE\uFFFF]/g;
+const FORBIDDEN_CHARACTER_PATTERN = /[\x00-\x08\x0B\x0C\x0E-\x1F\uFFFE\uFFFF\p{Cs}]/gu;
 const MARKUP_CHARACTER_PATTERN = /[&<>"\t\n\r]/g;
 const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
 

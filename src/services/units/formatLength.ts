@@ -22,6 +22,14 @@ export function formatLengthWithUnit(lengthMm: number, unit: LengthUnit): string
   return `${formatLength(lengthMm, unit)} ${unit}`;
 }
 
+/** "0 to 1.968 in". The ends are rounded inward, so that typing either gives a length in range. */
+export function formatLengthRange(minMm: number, maxMm: number, unit: LengthUnit): string {
+  const resolutionMm = MM_PER_UNIT[unit] / 10 ** MAX_DECIMAL_COUNT[unit];
+  const startMm = Math.ceil(removeRoundingError(minMm / resolutionMm)) * resolutionMm;
+  const endMm = Math.floor(removeRoundingError(maxMm / resolutionMm)) * resolutionMm;
+  return `${formatLength(startMm, unit)} to ${formatLengthWithUnit(endMm, unit)}`;
+}
+
 export function formatSignedLength(lengthMm: number, unit: LengthUnit): string {
   return addPlusSign(formatLength(lengthMm, unit));
 }

@@ -5,7 +5,7 @@ import { formatLength, MINUS_SIGN } from '@services/units/formatLength';
 import { formatCount } from '@utils/text';
 
 import { MAX_TEXT_LENGTH, type NumberRange } from './limits';
-import { countCharacters, getNameKey, normalizeName } from './names';
+import { countCharacters, getNameKey, normalizeName, removeNullCharacters } from './names';
 import { type ParsedNumber, parseInteger, parseLength, parseNumber } from './parseNumber';
 
 /** One form field: what it shows at first, and how its input becomes a stored value. */
@@ -54,6 +54,7 @@ export function createTextField(initialText: string, maxLength: number): Field<s
 export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
+    .overwrite(removeNullCharacters)
     .refine(
       (text) => text.length <= maxLength || countCharacters(text) <= maxLength,
       `Use at most ${formatCount(maxLength, 'character')}`,

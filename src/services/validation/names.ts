@@ -3,8 +3,13 @@ import { MAX_TEXT_LENGTH } from './limits';
 const LETTER_COUNT = 26;
 const FIRST_LETTER_CODE = 'A'.charCodeAt(0);
 
+/** On iOS, expo-sqlite ends a string at its first null character, and would lose the rest. */
+export function removeNullCharacters(text: string): string {
+  return text.replaceAll('\0', '');
+}
+
 export function normalizeName(text: string): string {
-  return text.trim().normalize('NFC');
+  return removeNullCharacters(text).trim().normalize('NFC');
 }
 
 /** Two names are duplicates when their keys are equal. */

@@ -1,5 +1,5 @@
 import type { LengthUnit } from '@app-types/settings';
-import { formatLength, formatLengthWithUnit, MINUS_SIGN } from '@services/units/formatLength';
+import { formatLengthRange, MINUS_SIGN } from '@services/units/formatLength';
 import { MM_PER_UNIT } from '@services/units/units';
 import { removeRoundingError } from '@utils/numbers';
 
@@ -11,7 +11,7 @@ export type ParsedNumber = { readonly value: number } | { readonly error: string
 const DECIMAL_PATTERN = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)$/;
 const THOUSANDS_PATTERN = /^[+-]?[1-9]\d{0,2},\d{3}$/;
 const FRACTION_PATTERN = /^([+-]?)\s*(?:(\d+)[\s-]+)?(\d+)\/(\d+)$/;
-const FRACTION_GLYPH_PATTERN = /[¼-¾⅐-⅞]/;
+const FRACTION_GLYPH_PATTERN = /[¼-¾⅐-⅞](?!\d)/;
 const FRACTION_SLASH = '⁄';
 const NOT_A_NUMBER = 'Enter a number';
 
@@ -33,7 +33,7 @@ export function parseLength(text: string, unit: LengthUnit, rangeMm: NumberRange
     [...listDecimalReadings(text), ...fractionReadings],
     rangeMm,
     MM_PER_UNIT[unit],
-    `Enter ${formatLength(rangeMm.min, unit)} to ${formatLengthWithUnit(rangeMm.max, unit)}`,
+    `Enter ${formatLengthRange(rangeMm.min, rangeMm.max, unit)}`,
   );
 }
 
