@@ -9,7 +9,7 @@ import { loadExampleStyle } from '@services/styleFile/example';
 import { CHECK_SEEDS } from './checkSeeds';
 import { createLimitsStyle } from './generatedStyles';
 
-const POINT_NAMES_WITHOUT_RULE = ['Front pitch', 'Cap top'];
+const POINT_NAMES_WITHOUT_RULE = ['Bust dart upper', 'Cap top'];
 
 const SEEDS: Record<string, () => StyleTree[]> = {
   none: () => [],

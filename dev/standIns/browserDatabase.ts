@@ -39,5 +39,7 @@ export async function openBrowserRepositories(): Promise<Repositories> {
 export async function openSeededRepositories(trees: readonly StyleTree[]): Promise<Repositories> {
   const repositories = await openRepositories(drizzle(await openConnection()));
   repositories.styles.applyChanges(trees.flatMap((tree) => diffStyleTrees(null, tree)));
+  // The screen benchmarks time the style list from this mark.
+  performance.mark('seeded');
   return repositories;
 }

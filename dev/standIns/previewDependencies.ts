@@ -3,10 +3,10 @@ import { Asset } from 'expo-asset';
 import type { AppDependencies, EmbeddedFontWeight } from '@app-types/dependencies';
 import { FONT_ASSETS, fontFamilies } from '@theme/fonts';
 
-import { createSeedStyles } from '../seeds/seeds';
 import { openBrowserRepositories, openSeededRepositories } from './browserDatabase';
 import { browserFiles } from './browserFiles';
 import { injectFault } from './faults';
+import { createSeedStyles } from '../seeds/seeds';
 
 /** `?seed=NAME` starts from a seed and stores nothing; `?fault=NAME` makes one dependency fail. */
 export function createPreviewDependencies(parameters: URLSearchParams): AppDependencies {

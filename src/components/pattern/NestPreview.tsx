@@ -1,10 +1,12 @@
 import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Piece, Size } from '@app-types/style';
 import { listNestSteps } from '@services/grading/steps';
-import { layOutNest } from '@services/nest/layout';
+import { computePieceBounds } from '@services/nest/pieceDrawing';
 import { selectDistinctSteps } from '@services/viewport/levelOfDetail';
-import { runTaskSync } from '@utils/task';
+import { layout } from '@theme/layout';
+import { colors, spacing } from '@theme/theme';
 
 import NestedOutlines from './NestedOutlines';
 import PatternSpace from './PatternSpace';
@@ -18,29 +20,36 @@ interface Props {
   height: number;
 }
 
-/** A small drawing of the first pieces, side by side, with their sizes nested. */
+/** The first pieces side by side, each fitted to its own cell, with their sizes nested. */
 export default memo(function NestPreview({ pieces, sizes, height }: Props): ReactElement {
   const steps = selectDistinctSteps(listNestSteps(sizes), height);
-  const nestLayout = runTaskSync(
-    layOutNest(pieces.slice(0, MAX_PREVIEW_PIECE_COUNT), steps, 'sew'),
-  );
+  const drawnPieces = pieces
+    .filter((piece) => piece.points.length > 1)
+    .slice(0, MAX_PREVIEW_PIECE_COUNT);
   return (
-    <StaticCanvas
-      contentBounds={nestLayout.bounds}
-      padding={Math.min(12, height / 9)}
-      style={{ height }}
-      renderContent={(viewport) =>
-        nestLayout.placements.map(({ piece, translation }) => (
-          <PatternSpace key={piece.id} viewport={viewport} translation={translation}>
-            <NestedOutlines
-              piece={piece}
-              steps={steps}
-              pixelsPerMm={viewport.pixelsPerMm}
-              strokeWidth={0.7}
-            />
-          </PatternSpace>
-        ))
-      }
-    />
+    <View style={[styles.row, { height, padding: Math.min(spacing.sm, height / 16) }]}>
+      {drawnPieces.map((piece) => (
+        <StaticCanvas
+          key={piece.id}
+          contentBounds={computePieceBounds(piece, steps, 'sew')}
+          padding={spacing.xs}
+          style={[layout.fill, drawnPieces.length > 1 && { maxWidth: height }]}
+          renderContent={(viewport) => (
+            <PatternSpace viewport={viewport}>
+              <NestedOutlines
+                piece={piece}
+                steps={steps}
+                pixelsPerMm={viewport.pixelsPerMm}
+                strokeWidth={0.65}
+              />
+            </PatternSpace>
+          )}
+        />
+      ))}
+    </View>
   );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', justifyContent: 'center', backgroundColor: colors.drawingArea },
 });

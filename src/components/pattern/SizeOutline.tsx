@@ -6,6 +6,7 @@ import type { LineKind } from '@app-types/grading';
 import type { Piece } from '@app-types/style';
 import { formatCompoundPathData } from '@services/geometry/pathData';
 import { BASE_STEP } from '@services/grading/steps';
+import { drawDarts } from '@services/nest/dartLegs';
 import { drawBoundary, drawPiece } from '@services/nest/pieceDrawing';
 import { formatScreenPathData } from '@services/viewport/levelOfDetail';
 import { getSizeColor } from '@theme/sizePalette';
@@ -70,5 +71,6 @@ function formatDetailPathData(
   const markingPathData = markings.flatMap(({ paths }) =>
     paths.map((path) => formatScreenPathData(path, pixelsPerMm)),
   );
-  return formatCompoundPathData(notches) + markingPathData.join('');
+  const dartLegs = lineKind === 'cut' ? drawDarts(piece, step).map((dart) => dart.legs) : [];
+  return formatCompoundPathData([...notches, ...dartLegs]) + markingPathData.join('');
 }

@@ -1,6 +1,3 @@
-import Scan from 'lucide-react-native/icons/scan';
-import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import {
   type ReactElement,
   type ReactNode,
@@ -15,16 +12,16 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 
 import type { Bounds, Position } from '@app-types/geometry';
 import type { Camera, ScreenInsets, ScreenPosition, Viewport } from '@app-types/viewport';
-import IconButton from '@components/shared/IconButton';
 import { useMeasuredSize } from '@hooks/useMeasuredSize';
 import { isInsideBounds } from '@services/geometry/bounds';
 import { computeVisibleBounds, fitViewport } from '@services/viewport/viewport';
-import { colors, radius, spacing } from '@theme/theme';
+import { colors, radius } from '@theme/theme';
 
 import CanvasLayer from './CanvasLayer';
 import DotGrid from './DotGrid';
 import ScaleBar from './ScaleBar';
 import { type CanvasHandlers, useCanvasGestures, zoomCamera } from './useCanvasGestures';
+import ZoomButtons from './ZoomButtons';
 
 export interface CanvasHandle {
   /** Null fits the content again. */
@@ -41,6 +38,7 @@ interface SurfaceProps extends CanvasHandlers {
   renderMarkers?(viewport: Viewport): ReactNode;
   surface?: 'card' | 'drawingArea';
   hasScaleBar?: boolean;
+  zoomButtonDirection?: 'row' | 'column';
 }
 
 interface Props extends SurfaceProps {
@@ -55,7 +53,6 @@ interface Props extends SurfaceProps {
 /** The fitted content stays clear of the zoom buttons and the scale bar. */
 const DEFAULT_INSETS: ScreenInsets = { top: 20, right: 60, bottom: 30, left: 20 };
 const CANVAS_CENTER: ScreenPosition = { x: 0, y: 0 };
-const ZOOM_BUTTON_FACTOR = 1.6;
 const MAX_PIXELS_PER_MM = 40;
 
 /** A drawing that fills its parent, with pinch, pan, tap and drag, and buttons to zoom and fit. */
@@ -94,6 +91,7 @@ function CanvasSurface({
   renderMarkers,
   surface = 'card',
   hasScaleBar = false,
+  zoomButtonDirection = 'column',
   ...handlers
 }: SurfaceProps & { fittedViewport: Viewport }): ReactElement {
   const [camera, setCamera] = useState<Camera | null>(null);
@@ -153,15 +151,11 @@ function CanvasSurface({
         </View>
       </GestureDetector>
       {hasScaleBar && <ScaleBar pixelsPerMm={pixelsPerMm} />}
-      <View style={styles.zoomControls}>
-        <IconButton icon={ZoomIn} label="Zoom in" onPress={() => changeZoom(ZOOM_BUTTON_FACTOR)} />
-        <IconButton
-          icon={ZoomOut}
-          label="Zoom out"
-          onPress={() => changeZoom(1 / ZOOM_BUTTON_FACTOR)}
-        />
-        <IconButton icon={Scan} label="Fit to view" onPress={() => setCamera(null)} />
-      </View>
+      <ZoomButtons
+        direction={zoomButtonDirection}
+        onZoom={changeZoom}
+        onFit={() => setCamera(null)}
+      />
     </>
   );
 }
@@ -169,5 +163,4 @@ function CanvasSurface({
 const styles = StyleSheet.create({
   canvas: { flex: 1, overflow: 'hidden', borderRadius: radius.card },
   layers: { flex: 1, pointerEvents: 'none' },
-  zoomControls: { position: 'absolute', top: spacing.sm, right: spacing.sm, gap: 6 },
 });

@@ -1,20 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import Button from '@components/shared/Button';
-import MessageCard from '@components/shared/MessageCard';
+import MessageCard, { type MessageCardProps } from '@components/shared/MessageCard';
 import { layout } from '@theme/layout';
 
-interface Props {
-  icon: LucideIcon;
-  title: string;
-  message: string;
-}
-
 /** The empty state of a tab that needs a drawn piece first. */
-export default function NoPointsMessage(props: Props): ReactElement {
+export default function NoPointsMessage(props: MessageCardProps): ReactElement {
   const navigation = useNavigation();
   return (
     <ScrollView contentContainerStyle={layout.scrollContent}>

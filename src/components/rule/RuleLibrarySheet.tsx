@@ -1,5 +1,6 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import type { StyleSummary, StyleTree } from '@app-types/style';
 import PieceThumbnail from '@components/pattern/PieceThumbnail';
@@ -48,7 +49,7 @@ export default function RuleLibrarySheet({
   onSave,
 }: Props): ReactElement {
   const tree = useStyleTree();
-  const { summaries, readStyle } = useAppContext().styleListStore.getState();
+  const { summaries, readStyle } = useStore(useAppContext().styleListStore);
   const { closeLayer } = useLayer();
   const [styleId, setStyleId] = useState(initialStyleId ?? findDefaultStyleId(tree, summaries));
   const [query, setQuery] = useState('');

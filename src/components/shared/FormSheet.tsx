@@ -100,7 +100,7 @@ export default function FormSheet({
           </View>
         </KeyboardToolbar.Group>
       </ScrollView>
-      {footer && <View style={layout.footer}>{footer}</View>}
+      {footer && <View style={[layout.footer, layout.topDivider]}>{footer}</View>}
       {focusedField && (
         <KeyboardBar onFractionPress={focusedField.appendFraction} onDone={finishTyping} />
       )}

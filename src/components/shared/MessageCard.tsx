@@ -8,7 +8,7 @@ import Card from './Card';
 import IconCircle from './IconCircle';
 import Text from './Text';
 
-interface Props {
+export interface MessageCardProps {
   title: string;
   message: string;
   icon?: LucideIcon;
@@ -27,7 +27,7 @@ export default function MessageCard({
   tone,
   artwork,
   children,
-}: Props): ReactElement {
+}: MessageCardProps): ReactElement {
   return (
     <Card isFlush>
       {artwork}

@@ -1,8 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Path, Svg } from 'react-native-svg';
+import { Defs, LinearGradient as SvgGradient, Path, Stop, Svg } from 'react-native-svg';
 
 import { layout } from '@theme/layout';
 import { backdrop, colors } from '@theme/theme';
@@ -23,6 +23,7 @@ const SLEEVE_CAP_PATH_DATA = [0, 1, 2, 3, 4, 5]
 
 /** The opaque backdrop of a stack screen, with its content in a column inside the safe area. */
 export default function Screen({ children, isEdgeToEdge = false }: Props): ReactElement {
+  const gradientId = useId();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <LinearGradient
@@ -31,11 +32,16 @@ export default function Screen({ children, isEdgeToEdge = false }: Props): React
       style={[layout.fill, { paddingTop: top }]}
     >
       <Svg width={300} height={200} style={styles.artwork}>
+        <Defs>
+          <SvgGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={colors.card} stopOpacity={0.55} />
+            <Stop offset="0.85" stopColor={colors.card} stopOpacity={0} />
+          </SvgGradient>
+        </Defs>
         <Path
           d={SLEEVE_CAP_PATH_DATA}
           fill="none"
-          stroke={colors.card}
-          strokeOpacity={0.4}
+          stroke={`url(#${gradientId})`}
           strokeWidth={1.25}
         />
       </Svg>

@@ -123,7 +123,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
   },
   multilineInput: {
-    minHeight: 80,
+    minHeight: 64,
     maxHeight: 140,
     paddingVertical: 10,
     fontFamily: fontFamilies.regular,

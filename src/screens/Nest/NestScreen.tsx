@@ -1,9 +1,9 @@
-import Layers from 'lucide-react-native/icons/layers';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import ExampleArtwork from '@components/pattern/ExampleArtwork';
 import SizeLegend from '@components/pattern/SizeLegend';
 import NoPointsMessage from '@components/piece/NoPointsMessage';
 import PieceFilter from '@components/piece/PieceFilter';
@@ -30,7 +30,7 @@ export default function NestScreen(): ReactElement {
   if (pieces.every((piece) => piece.points.length === 0)) {
     return (
       <NoPointsMessage
-        icon={Layers}
+        artwork={<ExampleArtwork pieceName="Sleeve" isGraded />}
         title="Nothing to nest yet"
         message="Draw a piece, add sizes and give its points rules. Every size then appears here in its own color."
       />

@@ -1,15 +1,23 @@
-import type { Position } from '@app-types/geometry';
+import type { Bounds, Position } from '@app-types/geometry';
 import type { Point } from '@app-types/style';
 import type { Viewport } from '@app-types/viewport';
-import { doBoundsOverlap, expandBounds, getHeightMm, getWidthMm } from '@services/geometry/bounds';
+import {
+  doBoundsOverlap,
+  expandBounds,
+  getHeightMm,
+  getWidthMm,
+  mergeBounds,
+  translateBounds,
+} from '@services/geometry/bounds';
 import { addVectors, ORIGIN, subtractVectors } from '@services/geometry/vectors';
 import { gradePoint } from '@services/grading/gradePiece';
 import type { PiecePlacement } from '@services/nest/layout';
+import { computePieceBounds } from '@services/nest/pieceDrawing';
 import { listPiecePoints } from '@services/records/lookup';
 import { getTouchRadiusMm } from '@services/viewport/hitTesting';
 import { computeVisibleBounds } from '@services/viewport/viewport';
 
-import type { LineMode } from './nestViewStore';
+import { getOutermostLineKind, type LineMode } from './nestViewStore';
 
 /** A point with its base position in nest coordinates. */
 export interface PlacedPoint extends Position {
@@ -74,4 +82,19 @@ export function getStackOffset(
   return stack?.placement === placement
     ? subtractVectors(stack.point, gradePoint(stack.point, step))
     : ORIGIN;
+}
+
+export function computeSceneBounds(scene: NestScene): Bounds {
+  const { placements, visibleSteps, lineMode, stack } = scene;
+  const placedBounds = placements.map((placement) => placement.bounds);
+  if (!stack) return mergeBounds(placedBounds);
+
+  const { piece, translation } = stack.placement;
+  const stackedBounds = visibleSteps.map((step) =>
+    translateBounds(
+      computePieceBounds(piece, [step], getOutermostLineKind(lineMode)),
+      addVectors(translation, getStackOffset(scene, stack.placement, step)),
+    ),
+  );
+  return mergeBounds([...placedBounds, ...stackedBounds]);
 }

@@ -5,12 +5,14 @@ import Shapes from 'lucide-react-native/icons/shapes';
 import type { ReactElement } from 'react';
 import { FlatList, ScrollView, View } from 'react-native';
 
+import ExampleArtwork from '@components/pattern/ExampleArtwork';
 import PieceSheet from '@components/piece/PieceSheet';
 import Banner from '@components/shared/Banner';
 import Button from '@components/shared/Button';
 import FloatingButton from '@components/shared/FloatingButton';
 import MessageCard from '@components/shared/MessageCard';
 import SummaryTiles from '@components/shared/SummaryTiles';
+import NextStepBanner from '@components/style/NextStepBanner';
 import { useOpenOverlay } from '@hooks/useOverlay';
 import { useStyleTree } from '@hooks/useStyleTree';
 import { findOutlineProblem } from '@services/audit/outlineCheck';
@@ -20,7 +22,6 @@ import { layout } from '@theme/layout';
 import { sumBy } from '@utils/arrays';
 import { formatInteger } from '@utils/text';
 
-import NextStepBanner from '@components/style/NextStepBanner';
 import PieceCard from './components/PieceCard';
 
 export default function PiecesScreen(): ReactElement {
@@ -36,7 +37,7 @@ export default function PiecesScreen(): ReactElement {
     return (
       <ScrollView contentContainerStyle={layout.scrollContent}>
         <MessageCard
-          icon={Shapes}
+          artwork={<ExampleArtwork pieceName="Bodice front" isGraded={false} />}
           title="No pieces yet"
           message="Add a piece such as a front or a sleeve, then draw its outline in your base size."
         >

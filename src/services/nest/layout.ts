@@ -8,6 +8,8 @@ import { mapAsTask, type Task } from '@utils/task';
 import { computePieceBounds } from './pieceDrawing';
 
 export const PIECE_GAP_MM = 20;
+/** Leaves room for a name under each piece. */
+export const ROW_GAP_MM = 80;
 
 export interface PiecePlacement {
   readonly piece: Piece;
@@ -63,7 +65,7 @@ function arrangeInRows(
     const translation = { xMm: xMm - pieceBounds.minXMm, yMm: yMm - pieceBounds.minYMm };
     const bounds = translateBounds(pieceBounds, translation);
     xMm = bounds.maxXMm + PIECE_GAP_MM;
-    nextRowTopMm = Math.max(nextRowTopMm, bounds.maxYMm + PIECE_GAP_MM);
+    nextRowTopMm = Math.max(nextRowTopMm, bounds.maxYMm + ROW_GAP_MM);
     return { piece, translation, bounds };
   });
   return { placements, bounds: mergeBounds(placements.map((placement) => placement.bounds)) };

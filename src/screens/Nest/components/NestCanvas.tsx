@@ -21,6 +21,7 @@ import { spacing } from '@theme/theme';
 import { getCyclicItem } from '@utils/arrays';
 
 import {
+  computeSceneBounds,
   findPlacedPoint,
   listPlacedPoints,
   listVisiblePlacements,
@@ -37,7 +38,8 @@ interface Props {
 }
 
 /** The window's size less the header, controls, legend, tab bar and canvas insets. */
-const SURROUNDING_SIZE = { width: 100, height: 300 };
+const SURROUNDING_SIZE = { width: 64, height: 370 };
+const INSETS = { top: 60, right: 16, bottom: 46, left: 16 };
 const POINT_CARD_HEIGHT = 230;
 
 export default function NestCanvas({ viewStore }: Props): ReactElement {
@@ -69,7 +71,7 @@ export default function NestCanvas({ viewStore }: Props): ReactElement {
     );
   }
 
-  const { placements, bounds } = nestLayout;
+  const { placements } = nestLayout;
   const visibleSizes = sizes.filter(({ id }) => !hiddenSizeIds.has(id));
   const visibleSteps = hasBaseSize
     ? [...new Set(visibleSizes.map(({ step }) => step))]
@@ -105,7 +107,9 @@ export default function NestCanvas({ viewStore }: Props): ReactElement {
       key={pieceId}
       ref={canvasRef}
       label="Nest drawing"
-      contentBounds={bounds}
+      contentBounds={computeSceneBounds(scene)}
+      insets={INSETS}
+      zoomButtonDirection="row"
       hasScaleBar={!selection}
       renderContent={(viewport) => <NestPieces scene={scene} viewport={viewport} />}
       renderMarkers={(viewport) => <NestMarkers scene={scene} viewport={viewport} />}
@@ -113,8 +117,7 @@ export default function NestCanvas({ viewStore }: Props): ReactElement {
     >
       {stack && (
         <Button
-          label={`Stacked on ${stack.point.name}`}
-          accessibilityLabel="Unstack"
+          label="Unstack"
           icon={X}
           variant="tinted"
           isCompact
@@ -136,5 +139,5 @@ export default function NestCanvas({ viewStore }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  unstackButton: { position: 'absolute', top: spacing.sm, left: spacing.sm, maxWidth: '75%' },
+  unstackButton: { position: 'absolute', top: spacing.sm, left: spacing.sm },
 });

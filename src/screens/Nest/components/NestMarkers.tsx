@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Path, Text } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 
 import type { Viewport } from '@app-types/viewport';
 import PatternSpace from '@components/pattern/PatternSpace';
@@ -9,12 +9,9 @@ import { isInsideBounds } from '@services/geometry/bounds';
 import { addVectors } from '@services/geometry/vectors';
 import { gradePoint } from '@services/grading/gradePiece';
 import { BASE_STEP } from '@services/grading/steps';
-import { findLabelArea } from '@services/nest/labelArea';
-import type { PiecePlacement } from '@services/nest/layout';
 import { listPointsWithoutRule } from '@services/records/lookup';
 import { selectSpacedItems } from '@services/viewport/levelOfDetail';
 import { computeVisibleBounds, toScreenPosition } from '@services/viewport/viewport';
-import { fontFamilies } from '@theme/fonts';
 import { colors } from '@theme/theme';
 
 import {
@@ -26,6 +23,7 @@ import {
   type PlacedPoint,
   placePoint,
 } from '../nestScene';
+import PieceName from './PieceName';
 
 interface Props {
   scene: NestScene;
@@ -36,8 +34,6 @@ const MIN_MARKED_PIXELS = 90;
 const MIN_LARGE_DOT_PIXELS_PER_MM = 0.5;
 const DOT_SPACING_PIXELS = 9;
 const WARNING_SPACING_PIXELS = 18;
-const NAME_FONT_SIZE = 11;
-const NAME_CHARACTER_WIDTH = 6.2;
 
 /** A triangle with an exclamation mark, relative to its center. */
 const WARNING_PATH_DATA = 'm0 -9 l9 15.5 h-18 z m0 5.5 v4 m0 3 v0.1';
@@ -115,36 +111,4 @@ export default function NestMarkers({ scene, viewport }: Props): ReactElement {
       )}
     </>
   );
-}
-
-/** One line if the name fits inside the piece, else one word per line, else nothing. */
-function PieceName({
-  placement,
-  viewport,
-}: {
-  placement: PiecePlacement;
-  viewport: Viewport;
-}): ReactElement[] {
-  const { piece, translation } = placement;
-  const area = findLabelArea(piece, BASE_STEP);
-  const { x, y } = toScreenPosition(addVectors(area.center, translation), viewport);
-  const maxLineLength = (area.widthMm * viewport.pixelsPerMm) / NAME_CHARACTER_WIDTH;
-  const lines =
-    [[piece.name], piece.name.split(' ')].find(
-      (candidate) =>
-        candidate.length <= 2 && candidate.every((line) => line.length <= maxLineLength),
-    ) ?? [];
-  return lines.map((line, index) => (
-    <Text
-      key={index}
-      x={x}
-      y={y + (index + 0.8 - lines.length / 2) * (NAME_FONT_SIZE + 1)}
-      textAnchor="middle"
-      fontFamily={fontFamilies.semibold}
-      fontSize={NAME_FONT_SIZE}
-      fill={colors.mutedText}
-    >
-      {line}
-    </Text>
-  ));
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
 import FoldHorizontal from 'lucide-react-native/icons/fold-horizontal';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -51,7 +51,7 @@ export default memo(function PieceCard({ piece }: Props): ReactElement {
           </Text>
           <View style={[layout.wrappingRow, styles.badges]}>
             <OutlineBadge isClosed={!problem} />
-            {piece.mirrored && <Badge label="Mirrored" tone="neutral" icon={FlipHorizontal2} />}
+            {piece.mirrored && <Badge label="Mirrored" tone="neutral" icon={ArrowLeftRight} />}
             {isCutOnFold(piece) && <Badge label="On fold" tone="neutral" icon={FoldHorizontal} />}
             {problem && (
               <Text variant="caption" color="warning">

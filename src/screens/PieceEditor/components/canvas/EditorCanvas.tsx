@@ -24,14 +24,14 @@ import { proposePointName } from '@services/validation/names';
 import { findTouchedItem, getTouchRadiusMm } from '@services/viewport/hitTesting';
 import { spacing } from '@theme/theme';
 
+import BaseDrawing, { computeDrawingBounds } from './BaseDrawing';
+import CanvasStatus from './CanvasStatus';
+import EditorMarkers from './EditorMarkers';
 import { useEditPiece } from '../../hooks/useEditPiece';
 import { usePieceDrag } from '../../hooks/usePieceDrag';
 import type { SelectionProps } from '../../selection';
 import EdgeSheet from '../sheets/EdgeSheet';
 import PointSheet from '../sheets/PointSheet';
-import BaseDrawing, { computeDrawingBounds } from './BaseDrawing';
-import CanvasStatus from './CanvasStatus';
-import EditorMarkers from './EditorMarkers';
 
 interface Props extends SelectionProps {
   isFullScreen: boolean;

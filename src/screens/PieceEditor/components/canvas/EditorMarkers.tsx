@@ -25,6 +25,8 @@ interface Props {
 }
 
 const NUMBER_RADIUS = 9;
+/** When fewer of the points have room for a number, the numbers would hide the outline. */
+const MIN_NUMBERED_FRACTION = 0.6;
 const DOT_SPACING_PIXELS = 8;
 
 /** The handles of the drawing. A point shows its number where there is room, and when selected. */
@@ -49,10 +51,12 @@ export default function EditorMarkers({
 
   const allPoints = listPiecePoints(piece);
   const selectedPoints = allPoints.filter(({ id }) => id === selectedPointId);
-  const numberedPoints = selectVisible(
-    [...selectedPoints, ...piece.points],
-    2 * NUMBER_RADIUS + 1,
-  ).filter((point) => piece.points.includes(point));
+  const visiblePoints = piece.points.filter((point) => isInsideBounds(point, visibleBounds));
+  const spacedPoints = selectVisible([...selectedPoints, ...piece.points], 2 * NUMBER_RADIUS + 1);
+  const isCrowded = spacedPoints.length < MIN_NUMBERED_FRACTION * visiblePoints.length;
+  const numberedPoints = (isCrowded ? selectedPoints : spacedPoints).filter((point) =>
+    piece.points.includes(point),
+  );
   const curvePoints = piece.points.flatMap((point) => point.edgeToNext.curvePoints);
   const guides =
     activeDrag?.alignedAnchors.map((anchor) => createOpenPath(anchor, activeDrag.position)) ?? [];

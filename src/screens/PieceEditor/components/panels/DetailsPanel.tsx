@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Copy from 'lucide-react-native/icons/copy';
-import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
-import FlipVertical2 from 'lucide-react-native/icons/flip-vertical-2';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactElement } from 'react';
@@ -31,16 +31,16 @@ import { layout } from '@theme/layout';
 import { spacing } from '@theme/theme';
 import { joinCaption } from '@utils/text';
 
-import { useEditPiece } from '../../hooks/useEditPiece';
 import MarkingsCard from './MarkingsCard';
+import { useEditPiece } from '../../hooks/useEditPiece';
 
 interface Props {
   piece: Piece;
 }
 
 const TRANSFORMS = [
-  { label: 'Flip X', icon: FlipHorizontal2, transform: flipX },
-  { label: 'Flip Y', icon: FlipVertical2, transform: flipY },
+  { label: 'Flip X', icon: ArrowLeftRight, transform: flipX },
+  { label: 'Flip Y', icon: ArrowUpDown, transform: flipY },
   { label: 'Quarter turn', icon: RotateCw, transform: rotateQuarterTurn },
 ];
 

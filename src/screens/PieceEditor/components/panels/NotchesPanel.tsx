@@ -12,10 +12,10 @@ import { layout } from '@theme/layout';
 import { spacing } from '@theme/theme';
 import { joinCaption } from '@utils/text';
 
-import type { SelectionProps } from '../../selection';
-import NotchSheet from '../sheets/NotchSheet';
 import PanelMessage from './PanelMessage';
 import { panelStyles } from './panelStyles';
+import type { SelectionProps } from '../../selection';
+import NotchSheet from '../sheets/NotchSheet';
 
 export default function NotchesPanel({
   piece,

@@ -32,5 +32,10 @@ export default function PanelMessage({ title, message, children }: Props): React
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: 6, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
+  content: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.sm,
+  },
 });

@@ -12,9 +12,9 @@ import { formatLength } from '@services/units/formatLength';
 import { layout } from '@theme/layout';
 import { colors, radius } from '@theme/theme';
 
+import { panelStyles, POINT_ROW_HEIGHT } from './panelStyles';
 import { formatPosition } from '../../formatPosition';
 import PointSheet from '../sheets/PointSheet';
-import { panelStyles, POINT_ROW_HEIGHT } from './panelStyles';
 
 interface Props {
   point: Point;

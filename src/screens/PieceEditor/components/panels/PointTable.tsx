@@ -10,10 +10,10 @@ import { useUnit } from '@hooks/useUnit';
 import { layout } from '@theme/layout';
 import { colors, dimensions } from '@theme/theme';
 
-import { useReorderPoint } from '../../hooks/useReorderPoint';
-import type { SelectionProps } from '../../selection';
 import { panelStyles, POINT_ROW_HEIGHT } from './panelStyles';
 import PointRow from './PointRow';
+import { useReorderPoint } from '../../hooks/useReorderPoint';
+import type { SelectionProps } from '../../selection';
 
 export default function PointTable({
   piece,

@@ -10,11 +10,11 @@ import { useOpenOverlay } from '@hooks/useOverlay';
 import { LIMIT_MESSAGES, MAX_COUNT } from '@services/validation/limits';
 import { layout } from '@theme/layout';
 
+import PanelMessage from './PanelMessage';
+import PointTable from './PointTable';
 import type { SelectionProps } from '../../selection';
 import NewPointSheet from '../sheets/NewPointSheet';
 import RectangleSheet from '../sheets/RectangleSheet';
-import PanelMessage from './PanelMessage';
-import PointTable from './PointTable';
 
 export default function PointsPanel(props: SelectionProps): ReactElement {
   const { piece, selectedPoint, onSelectPoint } = props;

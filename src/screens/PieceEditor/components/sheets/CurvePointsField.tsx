@@ -18,8 +18,8 @@ import { interpolatePositions } from '@services/geometry/vectors';
 import { layout } from '@theme/layout';
 import { getCyclicItem, removeItem, replaceItem } from '@utils/arrays';
 
-import { formatPosition } from '../../formatPosition';
 import PositionsSheet from './PositionsSheet';
+import { formatPosition } from '../../formatPosition';
 
 interface Props {
   /** The piece as the edge form would save it. */

@@ -20,9 +20,9 @@ import { createChoiceField, createOptionalLengthField } from '@services/validati
 import { INPUT_RANGE } from '@services/validation/limits';
 import { layout } from '@theme/layout';
 
-import { useEditPiece } from '../../hooks/useEditPiece';
 import CurvePointsField from './CurvePointsField';
 import SheetDrawing from './SheetDrawing';
+import { useEditPiece } from '../../hooks/useEditPiece';
 
 interface Props {
   pieceId: string;

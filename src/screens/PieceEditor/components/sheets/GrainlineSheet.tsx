@@ -9,8 +9,8 @@ import { proposeGrainline } from '@services/editing/markings';
 import { savePiece } from '@services/editing/pieces';
 import { layout } from '@theme/layout';
 
-import { useEditPiece } from '../../hooks/useEditPiece';
 import PositionsSheet from './PositionsSheet';
+import { useEditPiece } from '../../hooks/useEditPiece';
 
 interface Props {
   pieceId: string;

@@ -23,11 +23,11 @@ import { MARKING_KIND_LABELS } from '@services/records/labels';
 import { createChoiceField, createNameField } from '@services/validation/fields';
 import { layout } from '@theme/layout';
 
-import { formatPosition } from '../../formatPosition';
-import { useEditPiece } from '../../hooks/useEditPiece';
 import NewPointSheet from './NewPointSheet';
 import PointSheet from './PointSheet';
 import SheetDrawing from './SheetDrawing';
+import { formatPosition } from '../../formatPosition';
+import { useEditPiece } from '../../hooks/useEditPiece';
 
 interface Props {
   pieceId: string;

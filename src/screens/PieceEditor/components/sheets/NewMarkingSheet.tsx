@@ -6,8 +6,8 @@ import { usePiece } from '@hooks/useStyleTree';
 import { createMarking, proposeMarkingLine, saveMarking } from '@services/editing/markings';
 import { MARKING_KIND_LABELS } from '@services/records/labels';
 
-import { useEditPiece } from '../../hooks/useEditPiece';
 import PositionsSheet from './PositionsSheet';
+import { useEditPiece } from '../../hooks/useEditPiece';
 
 interface Props {
   pieceId: string;

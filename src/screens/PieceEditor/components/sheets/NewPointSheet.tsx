@@ -23,11 +23,11 @@ import { proposePointName } from '@services/validation/names';
 import { layout } from '@theme/layout';
 import { removeRoundingError } from '@utils/numbers';
 
-import { formatPosition } from '../../formatPosition';
-import { useEditPiece } from '../../hooks/useEditPiece';
 import PointKindField from './PointKindField';
 import PositionFields, { createCoordinateField } from './PositionFields';
 import SheetDrawing from './SheetDrawing';
+import { formatPosition } from '../../formatPosition';
+import { useEditPiece } from '../../hooks/useEditPiece';
 
 interface Props {
   pieceId: string;

@@ -19,8 +19,8 @@ import { MAX_TEXT_LENGTH } from '@services/validation/limits';
 import { normalizeName } from '@services/validation/names';
 import { layout } from '@theme/layout';
 
-import { useEditPiece } from '../../hooks/useEditPiece';
 import SheetDrawing from './SheetDrawing';
+import { useEditPiece } from '../../hooks/useEditPiece';
 
 interface Props {
   /** The point whose notch is edited, or the point proposed for a new notch. */

@@ -24,12 +24,12 @@ import { createChoiceField, createNameField } from '@services/validation/fields'
 import { layout } from '@theme/layout';
 import { getCyclicItem } from '@utils/arrays';
 
-import { useEditPiece } from '../../hooks/useEditPiece';
-import { useReorderPoint } from '../../hooks/useReorderPoint';
 import EdgeSheet from './EdgeSheet';
 import PointKindField from './PointKindField';
 import PositionFields, { createCoordinateField } from './PositionFields';
 import SheetDrawing from './SheetDrawing';
+import { useEditPiece } from '../../hooks/useEditPiece';
+import { useReorderPoint } from '../../hooks/useReorderPoint';
 
 interface Props {
   pointId: string;

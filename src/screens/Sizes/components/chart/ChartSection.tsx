@@ -24,9 +24,9 @@ import { spacing } from '@theme/theme';
 
 import PerimeterBody from './PerimeterBody';
 import PerimeterHeader from './PerimeterHeader';
-import { usePerimeterColumns } from './usePerimeterColumns';
 import SizeChartCard from './SizeChartCard';
 import SizeRunSheet from './SizeRunSheet';
+import { usePerimeterColumns } from './usePerimeterColumns';
 import { useReplaceSizes } from './useReplaceSizes';
 
 const PERIMETER_HEADER_INDEXES = [1];
