@@ -15,7 +15,7 @@ function createPlatformProject(platform) {
     testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/setupNativeMocks.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/setupNativeMocks.ts', '<rootDir>/test/networkGuard.ts'],
     transformIgnorePatterns: [
       '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|sonner-native|@exodus/bytes|clipper2-ts))',
       '/node_modules/react-native-reanimated/plugin/',

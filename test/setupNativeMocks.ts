@@ -8,4 +8,13 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// A phone has no Buffer. Where it exists, this library takes Expo's UTF-8-only TextDecoder for Node's.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer } = globalThis;
+  Object.assign(globalThis, { Buffer: undefined });
+  const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  Object.assign(globalThis, { Buffer });
+  return library;
+});
+
 configure({ asyncUtilTimeout: 20_000 });

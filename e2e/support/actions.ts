@@ -55,3 +55,13 @@ export async function downloadSharedFile(page: Page, buttonName: string | RegExp
   await download.saveAs(path);
   return { name, path };
 }
+
+/** From the style list to the editor of a new piece with a 10 mm allowance. */
+export async function addStyleWithPiece(page: Page, styleName: string, pieceName: string) {
+  await tapButton(page, 'New style');
+  await fillFields(page, { 'Style name': styleName });
+  await tapButton(page, 'Create style');
+  await tapButton(page, 'Add piece');
+  await fillFields(page, { 'Piece name': pieceName, 'Seam allowance (mm)': 10 });
+  await tapButton(page, 'Create piece');
+}

@@ -23,3 +23,8 @@ export async function tapCanvasAt(page: Page, label: string, xMm: number, yMm: n
   const { x, y } = await locateOnCanvas(page, label, xMm, yMm);
   await page.touchscreen.tap(x, y);
 }
+
+export async function measurePixelsPerMm(page: Page, label: string) {
+  const origin = await locateOnCanvas(page, label, 0, 0);
+  return (await locateOnCanvas(page, label, 1, 0)).x - origin.x;
+}

@@ -26,7 +26,7 @@ function describeChildRecords(points: readonly Point[], pointCount: number): str
     ruleCount > 0 && formatCount(ruleCount, 'rule'),
     notchCount > 0 && formatCount(notchCount, 'notch', 'notches'),
   ].filter((count) => count !== false);
-  return counts.length === 0 ? '' : `You will lose its ${formatList(counts)}.`;
+  return counts.length === 0 ? '' : `It will be deleted with ${formatList(counts)}.`;
 }
 
 function appendDependentRecords(

@@ -4,21 +4,16 @@ import { subtractVectors } from '@services/geometry/vectors';
 import { fitMovement } from '@services/grading/fitMovement';
 import { gradePiece } from '@services/grading/gradePiece';
 import { computeOffset } from '@services/grading/movement';
-import { formatStep } from '@services/units/formatLength';
+import { findStepRangeProblem } from '@services/sizes/stepRange';
 import { INPUT_RANGE } from '@services/validation/limits';
 import { UserError } from '@services/validation/userError';
 import { removeRoundingError } from '@utils/numbers';
 
 /** Moves the points to the positions of `baseSize`, and rewrites steps and rules to match. */
 export function makeBaseSize(tree: StyleTree, baseSize: Size): StyleTree {
-  const { min, max } = INPUT_RANGE.step;
   const sizes = tree.sizes.map((size) => ({ ...size, step: size.step - baseSize.step }));
-  const distantSize = sizes.find(({ step }) => step < min || step > max);
-  if (distantSize) {
-    throw new UserError(
-      `${distantSize.name} would be at step ${formatStep(distantSize.step)}. Steps run from ${formatStep(min)} to ${max}.`,
-    );
-  }
+  const problem = findStepRangeProblem(sizes);
+  if (problem) throw new UserError(problem);
   return { ...tree, sizes, pieces: tree.pieces.map((piece) => rebasePiece(piece, baseSize.step)) };
 }
 

@@ -5,7 +5,7 @@ import { INPUT_RANGE } from '@services/validation/limits';
 import { findMinimumBy } from '@utils/arrays';
 import { removeRoundingError } from '@utils/numbers';
 
-const ALIGNMENT_PIXELS = 5;
+const ALIGNMENT_PIXELS = 4;
 const MIN_GRID_PIXELS = 2;
 
 export interface SnappedPosition {

@@ -3,6 +3,8 @@ import type { SizeFields } from '@services/editing/sizes';
 import { CHART_COLUMN_LABELS, CHART_COLUMNS } from '@services/records/labels';
 import { removeRoundingError } from '@utils/numbers';
 
+import { findStepRangeProblem } from './stepRange';
+
 export type SizeSystem = 'letters' | 'uk' | 'us' | 'eu';
 
 /** Indexes into a system's names, with `firstIndex <= baseIndex <= lastIndex`. */
@@ -74,9 +76,10 @@ function gradeColumn({ baseMm, incrementMm }: ColumnGrade, step: number): number
   return incrementMm === null ? null : removeRoundingError(baseMm + step * incrementMm);
 }
 
-/** A sentence for the user when the increments leave the smallest size with no length, or null. */
-export function findSizeRunProblem([smallestSize]: readonly SizeFields[]): string | null {
+/** A sentence for the user about why a run cannot be added, or null. */
+export function findSizeRunProblem(sizes: readonly SizeFields[]): string | null {
+  const [smallestSize] = sizes;
   const column = CHART_COLUMNS.find((candidate) => (smallestSize[candidate] ?? Infinity) <= 0);
-  if (!column) return null;
+  if (!column) return findStepRangeProblem(sizes);
   return `${CHART_COLUMN_LABELS[column]} would be zero or less in size ${smallestSize.name}. Use a smaller step.`;
 }
