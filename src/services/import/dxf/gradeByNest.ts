@@ -10,7 +10,7 @@ import { mapAsTask, type Task } from '@utils/task';
 import { formatShortList } from '../messages';
 import { followOutline } from './followGrade';
 import { createMismatchError } from './gradeByRules';
-import { getBlockSizeKey, listNestSizeNames, type NestGroup } from './groupNest';
+import { getBlockSizeKey, getGroupName, listNestSizeNames, type NestGroup } from './groupNest';
 import { matchNestLine, type NestLine } from './matchNestLine';
 import { findSizeIndex, getSizeKey, type RuleTable } from './parseRuleTable';
 import type { PieceBlock } from './readBlock';
@@ -47,7 +47,7 @@ export function* gradeByNest(
     gradeGroup(group, sizeRun, sampleIndex),
   );
 
-  const deviationMm = Math.max(0.01, ...builtPieces.map((piece) => piece.deviationMm));
+  const deviationMm = Math.max(...builtPieces.map((piece) => piece.deviationMm));
   const warnings = [
     ...(declaredIndex === -1
       ? [
@@ -116,7 +116,8 @@ function* gradeGroup(
   const lines = markings.map(
     (line, index) => line ?? followOutline(piece.markings[index], outline),
   );
-  const builtPiece = buildPiece({ ...piece, warnings }, [outline, ...lines], baseIndex);
+  const name = getGroupName(group, blocks[sampleIndex]);
+  const builtPiece = buildPiece({ ...piece, name, warnings }, [outline, ...lines], baseIndex);
   const deviationsMm = sizes.map((size, index) =>
     computeDeviationMm(builtPiece, index - baseIndex, size),
   );

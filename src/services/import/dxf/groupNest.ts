@@ -24,6 +24,14 @@ function removeSizeFromName({ name, sizeName }: PieceBlock): string {
   return index === -1 ? name : name.slice(0, index) + name.slice(index + sizeName.length);
 }
 
+/** The name of `sample`, without its size when the names in `group` differ only by their sizes. */
+export function getGroupName(group: NestGroup, sample: PieceBlock): string {
+  const hasSizeInName =
+    group.some(({ name }) => name !== sample.name) &&
+    new Set(group.map(removeSizeFromName)).size === 1;
+  return hasSizeInName ? removeSizeFromName(sample).replace(/^[\s_.-]|[\s_.-]$/g, '') : sample.name;
+}
+
 function countSizes(blocks: readonly PieceBlock[]): number {
   return new Set(blocks.map((block) => getBlockSizeKey(block))).size;
 }

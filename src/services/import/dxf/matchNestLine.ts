@@ -30,20 +30,22 @@ export function matchNestLine(
   sample: NestLine,
   sizes: readonly NestLine[],
 ): GradedPolyline {
-  const gradedLine = sizes.every((size) => hasSameVertexOrder(sample, size))
-    ? followGradedVertices(
-        line,
-        sizes.map(({ fileLine }) =>
-          line.vertices.map(({ fileIndex }) =>
-            fileIndex === undefined ? undefined : fileLine.vertices[fileIndex],
+  const hasFileIndexes = line.vertices.some(({ fileIndex }) => fileIndex !== undefined);
+  const gradedLine =
+    hasFileIndexes && sizes.every((size) => hasSameVertexOrder(sample, size))
+      ? followGradedVertices(
+          line,
+          sizes.map(({ fileLine }) =>
+            line.vertices.map(({ fileIndex }) =>
+              fileIndex === undefined ? undefined : fileLine.vertices[fileIndex],
+            ),
           ),
-        ),
-      )
-    : matchSizes(
-        line,
-        sizes.map((size) => (size === sample ? line : size.normalizedLine)),
-        RESAMPLED_TOLERANCE_MM,
-      );
+        )
+      : matchSizes(
+          line,
+          sizes.map((size) => (size === sample ? line : size.normalizedLine)),
+          RESAMPLED_TOLERANCE_MM,
+        );
   const positionsBySize = gradedLine.positionsBySize.map((positions, sizeIndex) =>
     positions.map((position) => addVectors(position, sizes[sizeIndex].translation)),
   );

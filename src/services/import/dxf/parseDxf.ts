@@ -38,8 +38,12 @@ const Y_CODE_OFFSET = 10;
 const LINES_PER_YIELD = 20_000;
 const MAX_QUOTED_LENGTH = 20;
 
+/** Drops the end-of-file character that DOS programs append. */
 export function splitLines(text: string): string[] {
-  return text.split(text.includes('\n') ? '\n' : '\r');
+  return text
+    .replace('\x1A', '')
+    .trimEnd()
+    .split(text.includes('\n') ? '\n' : '\r');
 }
 
 export function* parseDxf(file: TextFile): Task<DxfDocument> {
@@ -76,7 +80,7 @@ export function* parseDxf(file: TextFile): Task<DxfDocument> {
 }
 
 function* readRecords({ name, text }: TextFile): Task<Entity[]> {
-  const lines = splitLines(text.trimEnd());
+  const lines = splitLines(text);
   const records: Entity[] = [];
   let record: Entity | undefined;
   const firstIndex = Math.max(

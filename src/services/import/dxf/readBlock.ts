@@ -19,6 +19,8 @@ import type { Polyline, SourceMarking, SourcePiece } from '../outline/types';
 export interface PieceBlock extends SourcePiece, PieceText {
   /** Its direction is the x axis of the rules, and its start aligns the sizes of a nest. */
   readonly gradeReference: LineSegment | null;
+  /** Absent in a plain DXF. */
+  readonly blockName?: string;
   readonly isPageElement?: boolean;
 }
 
@@ -48,6 +50,7 @@ export function readBlock(id: string, blockName: string, content: DxfContent): P
   return {
     ...text,
     id,
+    blockName,
     outline,
     notches,
     markings: readMarkings(listLines, boundary.otherLines, outline, markers),

@@ -6,7 +6,7 @@ import { detectScale, type FileScale, parseUnit } from './detectScale';
 import { LAYER } from './layers';
 import { type DxfDocument, getString, GROUP_CODE } from './parseDxf';
 import { readPieceText } from './pieceText';
-import { readBlock } from './readBlock';
+import { type PieceBlock, readBlock } from './readBlock';
 import {
   convertToPatternSpace,
   type DxfContent,
@@ -63,18 +63,33 @@ export function* readPieces(
     1,
   );
   const hasLooseLines = hasPieceBlocks && sheet.paths.some(({ nodes }) => nodes.length > 1);
+  const sampleSizeName = styleValues.get('sample size');
   return {
-    blocks,
+    blocks: hasPieceBlocks ? inferSizeNames(blocks, sampleSizeName) : blocks,
     fileUnit: scale.fileUnit,
     mmPerFileUnit,
     styleName: styleValues.get('style name'),
-    sampleSizeName: styleValues.get('sample size'),
+    sampleSizeName,
     warnings: [
       ...(chosenMmPerFileUnit === null ? scale.warnings : []),
       ...(hasLooseLines ? ['Left out: lines on the sheet that belong to no piece.'] : []),
       ...warnings,
     ],
   };
+}
+
+/** A file without size texts may still end each block name with the size, as in FRONT_M. */
+function inferSizeNames(
+  blocks: readonly PieceBlock[],
+  sampleSizeName: string | undefined,
+): readonly PieceBlock[] {
+  const suffixes = blocks.map(({ blockName = '' }) => /_([^_]+)$/.exec(blockName)?.[1] ?? '');
+  const canInfer =
+    blocks.every(({ sizeName }) => sizeName === '') &&
+    suffixes.some((suffix) => suffix === sampleSizeName);
+  return canInfer
+    ? blocks.map((block, index) => ({ ...block, sizeName: suffixes[index] }))
+    : blocks;
 }
 
 function hasBoundary({ paths }: DxfContent): boolean {

@@ -17,7 +17,7 @@ interface Landmark {
 }
 
 /** Ascending arc lengths of the same landmarks on two sizes of a line, over its whole length. */
-export interface Alignment {
+interface Alignment {
   readonly sampleDistancesMm: readonly number[];
   readonly sizeDistancesMm: readonly number[];
 }

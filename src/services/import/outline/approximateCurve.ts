@@ -32,7 +32,7 @@ function computeControl(samples: readonly Position[]): Position {
 }
 
 /** The positions `center + firstAxis * cos(angle) + secondAxis * sin(angle)`. */
-export interface Ellipse {
+interface Ellipse {
   readonly center: Position;
   readonly firstAxis: Position;
   readonly secondAxis: Position;

@@ -25,7 +25,7 @@ export interface PointContext {
   createPointName(pointIndex: number): string;
 }
 
-export interface BuiltPoints {
+interface BuiltPoints {
   readonly points: Point[];
   /** The largest distance by which a curve point misses its position in any size. */
   readonly errorMm: number;

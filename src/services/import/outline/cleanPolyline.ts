@@ -1,3 +1,4 @@
+import { findSelfContact } from '@services/geometry/selfContact';
 import { findSignificantIndexes } from '@services/geometry/simplify';
 import { computeDistanceMm } from '@services/geometry/vectors';
 import { getCyclicItem } from '@utils/arrays';
@@ -72,7 +73,23 @@ export function removeBackwardSteps(polyline: Polyline): Polyline {
     vertices.splice(removedIndex, 1);
     index = Math.max(0, index - 2);
   }
-  return { ...polyline, vertices };
+  return { ...polyline, vertices: removeCornerLoops(vertices) };
+}
+
+/** A short step backward at a corner makes the two edges cross just before it. */
+function removeCornerLoops(polygon: readonly Vertex[]): Vertex[] {
+  const vertices = [...polygon];
+  while (vertices.length > 3) {
+    const [firstIndex, secondIndex] = findSelfContact(vertices)?.segmentIndexes ?? [0, 0];
+    const gap = secondIndex - firstIndex;
+    if (gap !== 2 && gap !== vertices.length - 2) break;
+    const index = ((gap === 2 ? firstIndex : secondIndex) + 1) % vertices.length;
+    const nextIndex = (index + 1) % vertices.length;
+    if (computeDistanceMm(vertices[index], vertices[nextIndex]) >= MAX_BACKWARD_STEP_MM) break;
+    vertices[index] = mergeVertices(vertices[index], vertices[nextIndex]);
+    vertices.splice(nextIndex, 1);
+  }
+  return vertices;
 }
 
 /** Sets `isShapeCorner` on the ends of lines and curves, and on turns that are no part of a curve. */

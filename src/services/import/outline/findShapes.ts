@@ -1,6 +1,8 @@
 import type { Bounds, LineSegment } from '@app-types/geometry';
+import { UserError } from '@services/validation/userError';
 import { getCyclicItem } from '@utils/arrays';
 import type { Task } from '@utils/task';
+import { formatInteger } from '@utils/text';
 
 import { computeExtentMm } from './measurePolyline';
 import { isPageFrame } from './pageElements';
@@ -11,6 +13,8 @@ import type { Contour } from './types';
 const MIN_PIECE_EXTENT = { lengthMm: 20, ratio: 0.1 };
 /** A ring that is thinner on average, as a fraction of its extent, is a line drawn there and back. */
 const MIN_THICKNESS_RATIO = 0.002;
+/** Rings are compared in pairs. */
+const MAX_RING_COUNT = 1000;
 
 /** The rings of a drawing that belong to one possible piece. */
 export interface Shape {
@@ -66,8 +70,15 @@ function listPieceSizedRings(contours: readonly Contour[]): Contour[] {
     MIN_PIECE_EXTENT.ratio * computeExtentMm(rings[0].vertices),
   );
 
+  const largeRings = rings.filter(({ vertices }) => computeExtentMm(vertices) >= minExtentMm);
+  if (largeRings.length > MAX_RING_COUNT) {
+    throw new UserError(
+      `This drawing has over ${formatInteger(MAX_RING_COUNT)} closed shapes. Save a copy with only the pieces you need.`,
+    );
+  }
+
   const distinctRings: Contour[] = [];
-  for (const ring of rings.filter(({ vertices }) => computeExtentMm(vertices) >= minExtentMm)) {
+  for (const ring of largeRings) {
     if (!distinctRings.some((other) => isAlongLine(ring, other) && isAlongLine(other, ring)))
       distinctRings.push(ring);
   }

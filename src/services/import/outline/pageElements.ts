@@ -32,7 +32,7 @@ const FRAME_PATTERN = /\b(frame|artboard|background)\b/i;
 const MIN_RECTANGLE_FILL_RATIO = 0.995;
 const MIN_PAGE_FILL_RATIO = 0.98;
 /** The pieces in a frame cover at least this much of it; the markings in a piece cover less. */
-const MIN_FRAME_CONTENT_RATIO = 0.12;
+const MIN_FRAME_CONTENT_RATIO = 0.15;
 
 /** True for a rectangle with sides parallel to the page. */
 function isRectangle(ring: Contour): boolean {
@@ -75,7 +75,8 @@ export function isPageFrame(
   if (others.some((other) => isSewLineOf(other, ring) || isSewLineOf(ring, other))) return false;
   return (
     hasDimensions(ring, PAPER_DIMENSIONS_MM) ||
-    (others.every((other) => containsLine(ring, other)) &&
+    (!(others.length === 1 && isRectangle(others[0])) &&
+      others.every((other) => containsLine(ring, other)) &&
       sumBy(others, (other) => getArea(other)) >= MIN_FRAME_CONTENT_RATIO * getArea(ring))
   );
 }

@@ -1,7 +1,7 @@
 import type { Position } from '@app-types/geometry';
 import { computeSquaredDistance } from '@services/geometry/vectors';
 
-export interface PositionIndex<Item> {
+interface PositionIndex<Item> {
   addItem(item: Item): void;
   /** The items within the index's tolerance of `position`, in the order in which they were added. */
   findItems(position: Position): Item[];

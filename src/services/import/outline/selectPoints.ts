@@ -22,7 +22,7 @@ interface Span {
   readonly errorMm: number;
 }
 
-export interface PointSelection {
+interface PointSelection {
   /** Ascending vertex indexes. */
   readonly indexes: readonly number[];
   /** The largest error of a vertex that is not selected. */

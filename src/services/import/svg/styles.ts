@@ -4,7 +4,7 @@ import { getTextContent, type SvgElement } from './parseSvg';
 export type Properties = SvgElement['attributes'];
 
 /** The properties of the last element of `lineage`, which lists its ancestors before it. */
-export type ResolveProperties = (lineage: readonly SvgElement[]) => Properties;
+type ResolveProperties = (lineage: readonly SvgElement[]) => Properties;
 
 interface StyleRule {
   /** Each compound selector as its parts, such as ["path", ".cut"], outermost first. */

@@ -9,7 +9,7 @@ export interface Dimensions {
   readonly height: number;
 }
 
-export interface SvgViewport {
+interface SvgViewport {
   /** In the user units of the parent. */
   readonly outerDimensions: Dimensions;
   /** In the viewport's own user units; percentages inside it refer to these. */

@@ -1,0 +1,161 @@
+import type { PatternDraft } from '@app-types/patternImport';
+import { exportNestSvg } from '@services/export/nestSvg';
+import { isCutOnFold } from '@services/grading/folds';
+import { buildTriangleStyle } from '@test/builders';
+import {
+  importSvgContent,
+  importSvgText,
+  listNames,
+  listNotchCoordinates,
+  measureOutline,
+} from '@test/patternImports';
+import { runTaskSync } from '@utils/task';
+
+const PANEL = '<path d="M100 100h200v300h-200z"/>';
+
+function drawPaths(...pathData: string[]): string {
+  return pathData.map((data) => `<path d="${data}"/>`).join('');
+}
+
+function measureSelectedPieces({ pieces, unselectedPieceIds }: PatternDraft): number[][] {
+  return pieces
+    .filter(({ id }) => !unselectedPieceIds.includes(id))
+    .map((piece) => measureOutline(piece));
+}
+
+describe('open paths', () => {
+  it('are joined in any direction across small gaps', () => {
+    const draft = importSvgContent(
+      drawPaths('M0 0H200', 'M200 300V0', 'M0 0V149.9', 'M200 300H0V150.1'),
+    );
+    expect(measureSelectedPieces(draft)).toEqual([[200, 300]]);
+  });
+
+  it('form one piece around a line that divides it', () => {
+    const { pieces } = importSvgContent(
+      drawPaths('M0 150H200', 'M0 150V0H200V150', 'M0 150V300H200V150'),
+    );
+    expect(pieces.map((piece) => [measureOutline(piece), piece.markings.length])).toEqual([
+      [[200, 300], 1],
+    ]);
+  });
+
+  it('form two pieces that touch at a corner', () => {
+    const draft = importSvgContent(
+      drawPaths('M0 0H200V300', 'M0 0V300H200', 'M200 300H350V550', 'M200 300V550H350'),
+    );
+    expect(measureSelectedPieces(draft)).toEqual([
+      [200, 300],
+      [150, 250],
+    ]);
+  });
+
+  it('are reported when they do not close', () => {
+    expect(importSvgContent(PANEL + drawPaths('M500 0h200v300h-200v-290')).warnings).toEqual([
+      expect.stringContaining('Left out: 1 other line'),
+    ]);
+  });
+
+  it('form no piece inside a dart', () => {
+    const draft = importSvgContent(
+      drawPaths('M0 0H90L100 120L110 0H200V300H0Z', 'M90 0L100 120L110 0', 'M90 0H110'),
+    );
+    expect(draft.pieces).toHaveLength(1);
+  });
+});
+
+describe('a sew line', () => {
+  it('is paired with the cut line around it', () => {
+    const { pieces, isAllowanceUnknown } = importSvgContent(
+      PANEL + drawPaths('M90 90h220v350h-220z'),
+    );
+    expect(pieces).toMatchObject([{ isAllowanceIncluded: true, markings: [{ kind: 'sewLine' }] }]);
+    expect([measureOutline(pieces[0]), isAllowanceUnknown]).toEqual([[220, 350], false]);
+  });
+
+  it('is paired with a cut line that is open along a labeled fold', () => {
+    const { pieces } = importSvgContent(
+      `${PANEL}${drawPaths('M100 100v-10h210v320h-210v-10')}<text x="150" y="200">Cut 1 on fold</text>`,
+    );
+    expect(pieces.map((piece) => [measureOutline(piece), isCutOnFold(piece)])).toEqual([
+      [[210, 320], true],
+    ]);
+  });
+
+  it('is not a second copy of the outline', () => {
+    expect(importSvgContent(PANEL + PANEL).pieces).toMatchObject([
+      { isAllowanceIncluded: false, markings: [] },
+    ]);
+  });
+
+  it('is not a pocket position', () => {
+    expect(importSvgContent(PANEL + drawPaths('M150 150h110v120h-110z')).pieces).toMatchObject([
+      { markings: [{ kind: 'internalLine' }] },
+    ]);
+  });
+
+  it('is not a smaller size in another layer', () => {
+    const { content } = runTaskSync(exportNestSvg(buildTriangleStyle()));
+    expect(listNames(importSvgText(String(content)).pieces)).toEqual([
+      'Front S',
+      'Front L',
+      'Front M',
+    ]);
+  });
+});
+
+it.each([
+  ['a background', '<rect width="100%" height="100%" fill="white"/>'],
+  ['a border around several pieces', '<rect width="900" height="700"/>'],
+  ['an A4 tile', '<rect x="200" y="250" width="210" height="297"/>'],
+  ['a 10 cm square', '<rect x="800" width="100" height="100"/>'],
+  [
+    'a labeled box',
+    '<rect x="800" width="120" height="70"/><text x="810" y="30">Test print</text>',
+  ],
+])('lists %s without selecting it', (_, content) => {
+  const draft = importSvgContent(content + PANEL + drawPaths('M500 100h250v400z'));
+  expect([draft.pieces.length, measureSelectedPieces(draft)]).toEqual([
+    3,
+    [
+      [200, 300],
+      [250, 400],
+    ],
+  ]);
+});
+
+it('reads a short line on the outline as a notch', () => {
+  expect(
+    listNotchCoordinates(importSvgContent(PANEL + drawPaths('M300 180h-6')).pieces[0]),
+  ).toEqual([[200, 80]]);
+});
+
+it('reads no notch from a short link of a longer line', () => {
+  expect(
+    listNotchCoordinates(
+      importSvgContent(PANEL + drawPaths('M300 180h-6', 'M294 180l-60 5')).pieces[0],
+    ),
+  ).toEqual([]);
+});
+
+it('reads an arrow as the grainline', () => {
+  expect(
+    importSvgContent(PANEL + drawPaths('M200 150V350l-3 -8h6l-3 8')).pieces[0].grainline,
+  ).toEqual({
+    start: { xMm: 100, yMm: 50 },
+    end: { xMm: 100, yMm: 250 },
+  });
+});
+
+it.each([
+  ['a layer label', `<g inkscape:label="Side &amp; back">${PANEL}</g>`, 'Side & back'],
+  ['an Illustrator id', `<g id="Front_x2F_back_yoke">${PANEL}</g>`, 'Front/back yoke'],
+  [
+    'the text inside it',
+    `<g id="layer1">${PANEL}</g><text x="150" y="200">&#196;rmel</text>`,
+    'Ärmel',
+  ],
+  ['its number', `<g id="g12">${PANEL}</g>`, 'Piece 1'],
+])('names a piece by %s', (_, content, expectedName) => {
+  expect(listNames(importSvgContent(content).pieces)).toEqual([expectedName]);
+});
