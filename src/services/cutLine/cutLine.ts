@@ -13,8 +13,8 @@ import { memoizeByIdentity } from '@utils/memoize';
 
 import { hasSeparateCutLine } from './allowance';
 import { computeJoin } from './joins';
-import { buildOffsetSegments } from './offsetSegments';
 import { buildSeamRing, type SeamVertex } from './seamRing';
+import { buildSeamSegments } from './seamSegments';
 
 /**
  * The boundary with seam allowance at `step`, as a clockwise polygon. It is the outline itself when
@@ -42,7 +42,7 @@ export const computeCutLine = memoizeByIdentity((piece: Piece, step: number): Pa
 });
 
 function offsetSeamRing(ring: readonly SeamVertex[]): Position[] {
-  const segments = buildOffsetSegments(ring);
+  const segments = buildSeamSegments(ring);
   const joins = ring.map((_, index) => computeJoin(segments, index));
   const trimmedVertices = new Set<SeamVertex>();
   for (const join of joins) {

@@ -1,18 +1,19 @@
 import { reflectAcrossLine, reflectSegment } from '@services/geometry/lines';
-import { addVectors } from '@services/geometry/vectors';
 import { getCyclicItem } from '@utils/arrays';
 
-import { type Join, type OffsetSegment, trimOffsetToLine } from './offsetSegments';
+import {
+  computeOffsetSegment,
+  type Join,
+  type SeamSegment,
+  trimOffsetToLine,
+} from './seamSegments';
 
 /**
  * Past the hem line, the cut line of the adjoining seam continues as its own mirror image, so the
  * hem lies flat when it is turned up. Returns null unless a hem meets a seam; beside a fold, the
  * mirror image would cut a wedge out of the middle of the hem.
  */
-export function computeHemJoin(
-  segments: readonly OffsetSegment[],
-  vertexIndex: number,
-): Join | null {
+export function computeHemJoin(segments: readonly SeamSegment[], vertexIndex: number): Join | null {
   const sides = {
     incoming: getCyclicItem(segments, vertexIndex - 1),
     outgoing: segments[vertexIndex],
@@ -20,16 +21,14 @@ export function computeHemJoin(
   if (isHem(sides.incoming) === isHem(sides.outgoing)) return null;
   const hemSide = isHem(sides.incoming) ? 'incoming' : 'outgoing';
   const seamSide = hemSide === 'incoming' ? 'outgoing' : 'incoming';
-  if (sides[seamSide].seamVertex.finish === 'fold') return null;
+  if (sides[seamSide].start.finish === 'fold') return null;
 
-  const hem = sides[hemSide];
-  const corner = sides.outgoing.seamVertex;
-  const hemLine = { start: corner, end: addVectors(corner, hem.direction) };
+  const hemLine = sides[hemSide];
   const seamEnd = trimOffsetToLine(segments, vertexIndex, seamSide, hemLine);
   if (!seamEnd) return null;
 
-  const turnedUpEnd =
-    trimOffsetToLine(segments, vertexIndex, seamSide, reflectSegment(hem, hemLine)) ?? seamEnd;
+  const turnedUpEdge = reflectSegment(computeOffsetSegment(hemLine), hemLine);
+  const turnedUpEnd = trimOffsetToLine(segments, vertexIndex, seamSide, turnedUpEdge) ?? seamEnd;
   const mirroredSeam = reflectSegment(turnedUpEnd.segment, hemLine);
   const hemEnd = trimOffsetToLine(segments, vertexIndex, hemSide, mirroredSeam);
   if (!hemEnd) return null;
@@ -44,6 +43,6 @@ export function computeHemJoin(
   };
 }
 
-function isHem({ seamVertex }: OffsetSegment): boolean {
-  return seamVertex.finish === 'hem' && seamVertex.allowanceMm > 0;
+function isHem({ start }: SeamSegment): boolean {
+  return start.finish === 'hem' && start.allowanceMm > 0;
 }

@@ -1,6 +1,6 @@
 import type { Position } from '@app-types/geometry';
 
-import { computeDistanceMm } from './vectors';
+import { computeDistanceMm, moveAlong, ORIGIN } from './vectors';
 
 export type ControlPair = readonly [Position, Position];
 
@@ -18,24 +18,10 @@ export function fitNaturalSpline(knots: readonly Position[]): ControlPair[] {
   const chordsMm = knots
     .slice(1)
     .map((knot, index) => Math.max(MIN_CHORD_MM, computeDistanceMm(knots[index], knot)));
-  const xSlopes = solveSlopes(
-    knots.map((knot) => knot.xMm),
-    chordsMm,
-  );
-  const ySlopes = solveSlopes(
-    knots.map((knot) => knot.yMm),
-    chordsMm,
-  );
-
-  function getControl(knotIndex: number, handleMm: number): Position {
-    return {
-      xMm: knots[knotIndex].xMm + xSlopes[knotIndex] * handleMm,
-      yMm: knots[knotIndex].yMm + ySlopes[knotIndex] * handleMm,
-    };
-  }
+  const slopes = solveSlopes(knots, chordsMm);
   return chordsMm.map((chordMm, index) => [
-    getControl(index, chordMm / 3),
-    getControl(index + 1, -chordMm / 3),
+    moveAlong(knots[index], slopes[index], chordMm / 3),
+    moveAlong(knots[index + 1], slopes[index + 1], -chordMm / 3),
   ]);
 }
 
@@ -50,27 +36,36 @@ export function fitPeriodicSpline(knots: readonly Position[]): ControlPair[] {
   return fitNaturalSpline(paddedKnots).slice(PERIODIC_PADDING_COUNT, -PERIODIC_PADDING_COUNT);
 }
 
-/** Solves the tridiagonal system for one coordinate's first derivatives (Thomas algorithm). */
-function solveSlopes(values: readonly number[], chordsMm: readonly number[]): number[] {
+/**
+ * Solves the tridiagonal system for the first derivative at each knot (Thomas algorithm). A knot's
+ * equation weighs each neighbor by the inverse of the chord to it; an end has only one neighbor.
+ */
+function solveSlopes(knots: readonly Position[], chordsMm: readonly number[]): Position[] {
   const lastIndex = chordsMm.length;
-  const secants = chordsMm.map((chordMm, index) => (values[index + 1] - values[index]) / chordMm);
-
-  const upperFactors = [0.5];
-  const slopes = [1.5 * secants[0]];
-  for (let index = 1; index < lastIndex; index += 1) {
-    const lower = chordsMm[index];
-    const upper = chordsMm[index - 1];
-    const pivot = 2 * (lower + upper) - lower * upperFactors[index - 1];
-    const rightSide = 3 * (lower * secants[index - 1] + upper * secants[index]);
-    upperFactors.push(upper / pivot);
-    slopes.push((rightSide - lower * slopes[index - 1]) / pivot);
+  const upperFactors: number[] = [];
+  const slopes: Position[] = [];
+  let upperFactor = 0;
+  let slope = ORIGIN;
+  for (let index = 0; index <= lastIndex; index += 1) {
+    const knot = knots[index];
+    const previous = index > 0 ? knots[index - 1] : knot;
+    const next = index < lastIndex ? knots[index + 1] : knot;
+    const lower = index > 0 ? 1 / chordsMm[index - 1] : 0;
+    const upper = index < lastIndex ? 1 / chordsMm[index] : 0;
+    const xSum = lower * lower * (knot.xMm - previous.xMm) + upper * upper * (next.xMm - knot.xMm);
+    const ySum = lower * lower * (knot.yMm - previous.yMm) + upper * upper * (next.yMm - knot.yMm);
+    const pivot = 2 * (lower + upper) - lower * upperFactor;
+    upperFactor = upper / pivot;
+    slope = {
+      xMm: (3 * xSum - lower * slope.xMm) / pivot,
+      yMm: (3 * ySum - lower * slope.yMm) / pivot,
+    };
+    upperFactors.push(upperFactor);
+    slopes.push(slope);
   }
-  slopes.push(
-    (3 * secants[lastIndex - 1] - slopes[lastIndex - 1]) / (2 - upperFactors[lastIndex - 1]),
-  );
 
   for (let index = lastIndex - 1; index >= 0; index -= 1) {
-    slopes[index] -= upperFactors[index] * slopes[index + 1];
+    slopes[index] = moveAlong(slopes[index], slopes[index + 1], -upperFactors[index]);
   }
   return slopes;
 }

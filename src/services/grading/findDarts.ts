@@ -3,7 +3,7 @@ import type { Piece } from '@app-types/style';
 import { computeSignedLineDistanceMm, reflectSegment } from '@services/geometry/lines';
 import { flattenPath } from '@services/geometry/paths';
 import { CONTACT_TOLERANCE_MM } from '@services/geometry/tolerance';
-import { addVectors, subtractVectors } from '@services/geometry/vectors';
+import { addVectors, interpolatePositions, subtractVectors } from '@services/geometry/vectors';
 import { memoizeByIdentity } from '@utils/memoize';
 
 import { gradePiece } from './gradePiece';
@@ -94,12 +94,18 @@ function hasOpening(piece: Piece, step: number, dart: Dart): boolean {
   const [before, after] = getAdjoiningSeams(piece, step, dart);
   const opening = { start: before.start, end: after.start };
   const winding = getOutlineWinding(piece, step);
-  function computeDepthMm(position: Position): number {
-    return winding * computeSignedLineDistanceMm(position, opening);
-  }
+  if (winding * computeSignedLineDistanceMm(tip, opening) <= CONTACT_TOLERANCE_MM) return false;
+
   const { vertices } = flattenPath(sliceOutline(piece, step, startIndex, endIndex));
-  return (
-    computeDepthMm(tip) > CONTACT_TOLERANCE_MM &&
-    vertices.every((vertex) => computeDepthMm(vertex) > -CONTACT_TOLERANCE_MM)
-  );
+  function areLegsInside(line: LineSegment): boolean {
+    return vertices.every(
+      (vertex) => winding * computeSignedLineDistanceMm(vertex, line) > -CONTACT_TOLERANCE_MM,
+    );
+  }
+  if (!isCenteredOnFold(dart)) return areLegsInside(opening);
+
+  const middle = interpolatePositions(opening.start, opening.end, 0.5);
+  const foldLine =
+    startIndex === tipIndex ? { start: tip, end: middle } : { start: middle, end: tip };
+  return areLegsInside(opening) && areLegsInside(foldLine);
 }

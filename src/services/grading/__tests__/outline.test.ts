@@ -6,10 +6,11 @@ import {
   FOLD_EDGE,
   parsePositions,
   reverseOutline,
+  SMOOTH,
   toPosition,
 } from '@test/shapeBuilders';
 
-import { findPieceDarts } from '../findDarts';
+import { findDarts, findPieceDarts } from '../findDarts';
 import { findFolds } from '../folds';
 import { computePointTangents, findNearestEdge, sliceOutline } from '../outline';
 
@@ -73,4 +74,14 @@ describe('findPieceDarts', () => {
       findPieceDarts(buildShape('0,120 10,0 200,0 200,300 0,300', { A: DART_TIP, E: FOLD_EDGE })),
     ).toEqual([]);
   });
+});
+
+it('findDarts rejects a dart on a fold whose leg crosses the line of the fold', () => {
+  const piece = buildShape('0,120 10,100 -5,60 30,0 200,0 200,300 0,300', {
+    A: DART_TIP,
+    B: SMOOTH,
+    C: SMOOTH,
+    G: FOLD_EDGE,
+  });
+  expect(findDarts(piece, 0)).toEqual([]);
 });

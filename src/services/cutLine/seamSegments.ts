@@ -5,8 +5,6 @@ import {
   computeDistanceMm,
   computeDotProduct,
   interpolatePositions,
-  moveAlong,
-  rotateQuarterTurn,
 } from '@services/geometry/vectors';
 import { getCyclicItem } from '@utils/arrays';
 
@@ -15,10 +13,10 @@ import type { SeamVertex } from './seamRing';
 /** A seam ends where the sew line turns by more than about 20 degrees. */
 const CORNER_COSINE = 0.94;
 
-/** One segment of a clockwise sew line, moved outward by its allowance. */
-export interface OffsetSegment extends LineSegment {
-  /** The start of the segment on the sew line. */
-  readonly seamVertex: SeamVertex;
+/** One segment of a clockwise sew line, to be moved outward by the allowance of its start. */
+export interface SeamSegment {
+  readonly start: SeamVertex;
+  readonly end: SeamVertex;
   readonly direction: Position;
   readonly lengthMm: number;
 }
@@ -30,19 +28,34 @@ export interface Join {
   readonly trimmedVertices?: readonly SeamVertex[];
 }
 
-export function buildOffsetSegments(ring: readonly SeamVertex[]): OffsetSegment[] {
-  return ring.map((seamVertex, index) => {
-    const nextVertex = ring[(index + 1) % ring.length];
-    const direction = computeDirection(seamVertex, nextVertex);
-    const inwardNormal = rotateQuarterTurn(direction);
+export function buildSeamSegments(ring: readonly SeamVertex[]): SeamSegment[] {
+  return ring.map((start, index) => {
+    const end = ring[(index + 1) % ring.length];
     return {
-      start: moveAlong(seamVertex, inwardNormal, -seamVertex.allowanceMm),
-      end: moveAlong(nextVertex, inwardNormal, -seamVertex.allowanceMm),
-      seamVertex,
-      direction,
-      lengthMm: computeDistanceMm(seamVertex, nextVertex),
+      start,
+      end,
+      direction: computeDirection(start, end),
+      lengthMm: computeDistanceMm(start, end),
     };
   });
+}
+
+/** The position on the line of the segment's offset that is `distanceMm` from the offset's start. */
+export function computeOffsetPosition(
+  { start, direction }: SeamSegment,
+  distanceMm: number,
+): Position {
+  return {
+    xMm: start.xMm + direction.xMm * distanceMm + direction.yMm * start.allowanceMm,
+    yMm: start.yMm + direction.yMm * distanceMm - direction.xMm * start.allowanceMm,
+  };
+}
+
+export function computeOffsetSegment(segment: SeamSegment): LineSegment {
+  return {
+    start: computeOffsetPosition(segment, 0),
+    end: computeOffsetPosition(segment, segment.lengthMm),
+  };
 }
 
 export interface TrimmedEnd {
@@ -60,7 +73,7 @@ export interface TrimmedEnd {
  * infinite `line`. Returns null when that would trim past the other end of that seam.
  */
 export function trimOffsetToLine(
-  segments: readonly OffsetSegment[],
+  segments: readonly SeamSegment[],
   vertexIndex: number,
   side: 'incoming' | 'outgoing',
   line: LineSegment,
@@ -70,7 +83,7 @@ export function trimOffsetToLine(
   const trimmedOffsets: Position[] = [];
   for (let count = 0; count < segments.length; count += 1) {
     const segmentIndex = isOutgoing ? vertexIndex + count : vertexIndex - count - 1;
-    const { start, end } = getCyclicItem(segments, segmentIndex);
+    const { start, end } = computeOffsetSegment(getCyclicItem(segments, segmentIndex));
     const awayFromVertex = isOutgoing ? { start, end } : { start: end, end: start };
     const fraction = computeIntersectionFraction(awayFromVertex, line);
     if (fraction === null) return null;
@@ -82,17 +95,17 @@ export function trimOffsetToLine(
     }
     const farVertexIndex = segmentIndex + (isOutgoing ? 1 : 0);
     if (isSeamEnd(segments, farVertexIndex)) return null;
-    trimmedVertices.push(getCyclicItem(segments, farVertexIndex).seamVertex);
+    trimmedVertices.push(getCyclicItem(segments, farVertexIndex).start);
     trimmedOffsets.push(awayFromVertex.end);
   }
   return null;
 }
 
-function isSeamEnd(segments: readonly OffsetSegment[], vertexIndex: number): boolean {
+function isSeamEnd(segments: readonly SeamSegment[], vertexIndex: number): boolean {
   const incoming = getCyclicItem(segments, vertexIndex - 1);
   const outgoing = getCyclicItem(segments, vertexIndex);
   return (
-    incoming.seamVertex.allowanceMm !== outgoing.seamVertex.allowanceMm ||
+    incoming.start.allowanceMm !== outgoing.start.allowanceMm ||
     computeDotProduct(incoming.direction, outgoing.direction) < CORNER_COSINE
   );
 }
