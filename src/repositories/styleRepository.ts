@@ -3,18 +3,37 @@ import { and, desc, eq, getTableColumns, inArray, lt, sql } from 'drizzle-orm';
 import type { StyleRepository } from '@app-types/repositories';
 import type { RowSet } from '@app-types/rows';
 import type { Database } from '@db/migrateDatabase';
-import * as schema from '@db/schema';
+import {
+  gradeRules,
+  markings,
+  measurements,
+  notches,
+  pieces,
+  points,
+  seamPairs,
+  sizes,
+  styles,
+} from '@db/schema';
 import { assembleStyleTree, TABLE_NAMES } from '@services/records/rows';
 
 import { createTableWriter } from './tableWriter';
 
-const { styles, pieces, markings, points, gradeRules, notches, sizes, seamPairs, measurements } =
-  schema;
+const TABLES = {
+  styles,
+  pieces,
+  markings,
+  points,
+  gradeRules,
+  notches,
+  sizes,
+  seamPairs,
+  measurements,
+};
 
 export function createStyleRepository(database: Database): StyleRepository {
   const loadRows = createRowLoader(database);
   const writers = Object.fromEntries(
-    TABLE_NAMES.map((tableName) => [tableName, createTableWriter(database, schema[tableName])]),
+    TABLE_NAMES.map((tableName) => [tableName, createTableWriter(database, TABLES[tableName])]),
   );
   const summariesQuery = database
     .select({

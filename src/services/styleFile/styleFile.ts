@@ -5,15 +5,17 @@ import type { StyleTree } from '@app-types/style';
 import { MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_MEGABYTES } from '@services/validation/limits';
 import { assertStyleWithinLimits } from '@services/validation/recordLimits';
 import { UserError } from '@services/validation/userError';
-import { mapAsTask, type Task } from '@utils/task';
+import { mapAsTask, scaleProgress, type Task } from '@utils/task';
 
 import { findIntegrityProblem } from './integrity';
-import { styleTreeSchema } from './styleSchema';
+import { pieceSchema, styleTreeSchema } from './styleSchema';
 
 const FORMAT_NAME = 'sizerun';
 const FORMAT_VERSION = 1;
 
 const headerSchema = z.looseObject({ format: z.literal(FORMAT_NAME), version: z.int().min(1) });
+/** The pieces are validated one at a time, so that a large style does not block the screen. */
+const shallowTreeSchema = styleTreeSchema.extend({ pieces: z.array(z.unknown()) });
 
 /** A lossless file of `trees`. Throws a `UserError` rather than write a file too large to import. */
 export function createStyleFile(fileStem: string, trees: readonly StyleTree[]): OutputFile {
@@ -49,7 +51,14 @@ export function* readStyleFileContent(content: unknown): Task<StyleTree[]> {
   if (!Array.isArray(header.styles) || header.styles.length === 0) {
     throw new UserError('This style file has no styles in it.');
   }
-  return yield* mapAsTask(header.styles, readStyleTree);
+
+  const styleCount = header.styles.length;
+  const trees: StyleTree[] = [];
+  for (const [index, style] of header.styles.entries()) {
+    const task = readStyleTree(style, ['styles', index]);
+    trees.push(yield* scaleProgress(task, index / styleCount, (index + 1) / styleCount));
+  }
+  return trees;
 }
 
 function parseJson(text: string): unknown {
@@ -60,18 +69,30 @@ function parseJson(text: string): unknown {
   }
 }
 
-function readStyleTree(content: unknown, styleIndex: number): StyleTree {
-  const result = styleTreeSchema.safeParse(content);
-  if (!result.success) {
-    const [{ path, message }] = result.error.issues;
-    throw createDamageError(
-      `${z.core.toDotPath(['styles', styleIndex, ...path])} is wrong. ${message}`,
-    );
-  }
-  assertStyleWithinLimits(result.data);
-  const problem = findIntegrityProblem(result.data);
-  if (problem) throw createDamageError(`in ${result.data.style.name}, ${problem}`);
-  return result.data;
+function* readStyleTree(content: unknown, path: readonly PropertyKey[]): Task<StyleTree> {
+  const shallowTree = readValue(shallowTreeSchema, content, path);
+  const pieces = yield* mapAsTask(shallowTree.pieces, (piece, index) =>
+    readValue(pieceSchema, piece, [...path, 'pieces', index]),
+  );
+  const tree = { ...shallowTree, pieces };
+  assertStyleWithinLimits(tree);
+  const problem = findIntegrityProblem(tree);
+  if (problem) throw createDamageError(`in ${tree.style.name}, ${problem}`);
+  return tree;
+}
+
+/** `path` locates `content` in the file, for the error message. */
+function readValue<Value>(
+  schema: z.ZodType<Value>,
+  content: unknown,
+  path: readonly PropertyKey[],
+): Value {
+  const result = schema.safeParse(content);
+  if (result.success) return result.data;
+  const [issue] = result.error.issues;
+  throw createDamageError(
+    `${z.core.toDotPath([...path, ...issue.path])} is wrong. ${issue.message}`,
+  );
 }
 
 function createDamageError(cause: string): UserError {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { StyleTree } from '@app-types/style';
+import type { Piece } from '@app-types/style';
 import { sortSizes } from '@services/grading/steps';
 import { CHART_COLUMNS } from '@services/records/labels';
 import { createNameField, createTextSchema } from '@services/validation/fields';
@@ -64,7 +64,7 @@ const marking = z.object({
   points: z.array(point).min(1),
 });
 
-const piece = z.object({
+export const pieceSchema: z.ZodType<Piece> = z.object({
   id,
   name,
   seamAllowanceMm: createRangeSchema(INPUT_RANGE.seamAllowanceMm).nullable(),
@@ -109,7 +109,7 @@ const measurement = z.object({
   toleranceMm: unsignedLengthMm,
 });
 
-export const styleTreeSchema: z.ZodType<StyleTree> = z.object({
+export const styleTreeSchema = z.object({
   style: z.object({
     id,
     name,
@@ -120,7 +120,7 @@ export const styleTreeSchema: z.ZodType<StyleTree> = z.object({
     updatedAt: z.iso.datetime(),
     lastAuditStatus: z.enum(['notRun', 'pass', 'issues']),
   }),
-  pieces: z.array(piece),
+  pieces: z.array(pieceSchema),
   sizes: z.array(size).transform(sortSizes),
   seamPairs: z.array(seamPair),
   measurements: z.array(measurement),

@@ -101,6 +101,10 @@ describe('parseStyleFile', () => {
     expect(tree.sizes.map((size) => size.name)).toEqual(['S', 'L']);
   });
 
+  it('yields after each piece', () => {
+    expect([...parseStyleFile(VALID_TEXT)]).toEqual([0.25, 0.5]);
+  });
+
   it('ignores unknown fields', () => {
     expect(readText(VALID_TEXT.replace('"xMm":80', '"xMm":80,"color":"red"'))).toEqual(
       VERSION_1_STYLES,
