@@ -1,4 +1,4 @@
-import type { LineSegment, Position } from '@app-types/geometry';
+import type { LineSegment } from '@app-types/geometry';
 import type { Piece } from '@app-types/style';
 import { computeSignedLineDistanceMm, reflectSegment } from '@services/geometry/lines';
 import { flattenPath } from '@services/geometry/paths';

@@ -43,10 +43,12 @@ export function findLabelArea(piece: Piece, step: number): LabelArea {
       .filter((area) => crossingsMm.filter((xMm) => xMm > area.center.xMm).length % 2 === 1);
   }
 
+  const transposedLines = [vertices, grainline].map((polygon) => polygon.map(transposePosition));
+
   /** A line can still run through an area from its left side to its right side. */
   function isCrossedLengthwise(area: LabelArea): boolean {
-    return [vertices, grainline].some((polygon) =>
-      findScanlineCrossings(polygon.map(transposePosition), area.center.xMm).some(
+    return transposedLines.some((polygon) =>
+      findScanlineCrossings(polygon, area.center.xMm).some(
         (yMm) => Math.abs(yMm - area.center.yMm) < heightMm / 2,
       ),
     );
