@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { StyleTree } from '@app-types/style';
-import { buildTriangleStyle } from '@test/builders';
+import { buildSize, buildTriangleStyle } from '@test/builders';
 import { chooseFiles, confirmImport, renderImport } from '@test/importActions';
 import { buildInputFile, joinLines, RULES_HEADER } from '@test/importFiles';
 import { renderWorkspace } from '@test/renderApp';
@@ -78,6 +78,17 @@ test('a size chart replaces the sizes around the chosen base size', async () => 
   expect(listSizes(await confirmImport(repositories, 'Import 2 sizes'))).toEqual([
     ['10', -1, 880],
     ['12', 0, 920],
+  ]);
+});
+
+test('a size chart replaces the one blank size of an ungraded style by default', async () => {
+  const tree = buildTriangleStyle({ sizes: [buildSize('Base', 0)] });
+  const { repositories } = await renderOpenStyleImport(tree, 'Size,Bust', 'S,88', 'M,92');
+  await screen.findByText(/Choose the base size/);
+  await pickOption('Base size', 'S');
+  expect(listSizes(await confirmImport(repositories, 'Import 2 sizes'))).toEqual([
+    ['S', 0, 880],
+    ['M', 1, 920],
   ]);
 });
 

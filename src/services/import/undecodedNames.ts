@@ -15,6 +15,11 @@ export function isUndecoded(text: string): boolean {
   return text.includes(REPLACEMENT_CHARACTER);
 }
 
+/** Bytes of another encoding can also form valid UTF-8 by chance, but never ASCII. */
+export function isRetypable({ name }: Piece | Size): boolean {
+  return /\P{ASCII}/u.test(name);
+}
+
 export function countUndecodedNames({ pieces, sizes }: NamedRecords): number {
   return [...pieces, ...sizes].filter(({ name }) => isUndecoded(name)).length;
 }
@@ -26,7 +31,7 @@ export function getRetypeKey(record: Piece | Size): string {
 
 export function renameRecords({ pieces, sizes }: NamedRecords, names: RetypedNames): NamedRecords {
   function renameRecord<Item extends Piece | Size>(record: Item): Item {
-    const text = isUndecoded(record.name) ? names.get(getRetypeKey(record)) : undefined;
+    const text = isRetypable(record) ? names.get(getRetypeKey(record)) : undefined;
     return text === undefined ? record : { ...record, name: normalizeName(text) };
   }
   return { pieces: pieces.map(renameRecord), sizes: sizes.map(renameRecord) };

@@ -5,7 +5,7 @@ import type { Piece, Point } from '@app-types/style';
 import { transformMovement } from '@services/grading/movement';
 import { BASE_STEP } from '@services/grading/steps';
 import { createPiece, createPoint, createSize } from '@services/records/factories';
-import { LIMIT_MESSAGES, MAX_COUNT } from '@services/validation/limits';
+import { LIMIT_MESSAGES, MAX_COUNT, MAX_STORED_LENGTH_MM } from '@services/validation/limits';
 import { getNameKey } from '@services/validation/names';
 import { UserError } from '@services/validation/userError';
 import { groupBy } from '@utils/arrays';
@@ -69,6 +69,9 @@ function buildPiece(records: readonly RuleRecord[], mmPerFileUnit: number): Piec
 function buildPoint(record: RuleRecord, mmPerFileUnit: number): Point {
   const { rowIndex, pointName, movement, ruleName, rationale } = record;
   function convertToMm({ xMm, yMm }: Position): Position {
+    if (Math.max(Math.abs(xMm), Math.abs(yMm)) * mmPerFileUnit > MAX_STORED_LENGTH_MM) {
+      throw new UserError(`At this scale the values of ${formatRecordName(record)} are too large.`);
+    }
     return {
       xMm: removeRoundingError(xMm * mmPerFileUnit),
       yMm: removeRoundingError(yMm * mmPerFileUnit),

@@ -102,7 +102,7 @@ const listRepeatedHeadings = memoizeByIdentity(({ header }: ChartGrid): Readonly
   return new Set(groups.filter(([, cells]) => cells.length > 1).map(([text]) => text));
 });
 
-/** The line with the most known headings, or else the first that is about as full as any other. */
+/** The line with the most known headings, or else the first of the fullest lines. */
 function findHeader(lines: readonly CsvRow[]): CsvRow {
   const maxFilledCount = Math.max(...lines.map(countFilledCells));
   const minFilledCount = Math.max(maxFilledCount - 1, Math.min(2, maxFilledCount));

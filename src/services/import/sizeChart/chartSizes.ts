@@ -19,7 +19,7 @@ import { normalizeName } from '@services/validation/names';
 import { createCellError, formatCellAddress } from '../csv/cells';
 import { isWithinRange, listNumberReadings } from '../csv/csvNumbers';
 import { describeItems } from '../messages';
-import { assignConsecutiveSteps, isAscending, shiftToBase, sortByMeasurements } from './chartSteps';
+import { assignConsecutiveSteps, isAscending, shiftToBase, sortChartSizes } from './chartSteps';
 import {
   assertNumeric,
   type ChartValue,
@@ -59,7 +59,7 @@ export function readChartSizes(
   );
   const sizes =
     mapping.step === null
-      ? assignConsecutiveSteps(sortByMeasurements(listedSizes))
+      ? assignConsecutiveSteps(sortChartSizes(listedSizes))
       : sortSizes(listedSizes);
   const isUnitGuessed = unitlessValues.length > 0 && !findNoteUnit(table);
   const unitWarning = `The file does not name its unit. Only ${UNIT_NAMES[defaultUnit].toLowerCase()} fit these measurements.`;

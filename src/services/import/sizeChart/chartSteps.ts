@@ -5,6 +5,7 @@ import { getNameKey } from '@services/validation/names';
 import { sumBy } from '@utils/arrays';
 
 const DEFAULT_BASE_NAME = 'M';
+const LETTER_SIZE_PATTERN = /^(?:(?:(\d)X|(X*))([SL])|M)$/i;
 
 export function findSizeByName(
   sizes: readonly Size[],
@@ -14,10 +15,10 @@ export function findSizeByName(
 }
 
 /**
- * Smallest first, since a chart may be listed from the largest size or alphabetically. Returns
- * `sizes` itself when they are in order, or when the measurements do not agree on an order.
+ * Smallest first, since a chart may be listed from the largest size or alphabetically. Keeps the
+ * order of `sizes` when the measurements do not agree on one.
  */
-export function sortByMeasurements(sizes: readonly Size[]): readonly Size[] {
+export function sortChartSizes(sizes: readonly Size[]): readonly Size[] {
   const completeColumns = CHART_COLUMNS.filter((column) =>
     sizes.every((size) => size[column] !== null),
   );
@@ -27,7 +28,26 @@ export function sortByMeasurements(sizes: readonly Size[]): readonly Size[] {
   const sortedSizes = [...sizes].sort(
     (first, second) => sumMeasurements(first) - sumMeasurements(second),
   );
-  return [sizes, [...sizes].reverse(), sortedSizes].find(isAscending) ?? sizes;
+  return [sortByNames(sizes), sizes, [...sizes].reverse(), sortedSizes].find(isAscending) ?? sizes;
+}
+
+/** Numbered sizes are only reversed: "12, 18, 24, 2, 3" is months and then years. */
+function sortByNames(sizes: readonly Size[]): readonly Size[] {
+  if (sizes.every(({ name }) => LETTER_SIZE_PATTERN.test(name))) {
+    return [...sizes].sort((first, second) => rankLetterSize(first) - rankLetterSize(second));
+  }
+  const isDescending = sizes
+    .slice(1)
+    .every(({ name }, index) => Number(name) < Number(sizes[index].name));
+  return isDescending ? [...sizes].reverse() : sizes;
+}
+
+/** XS is -2, M is 0, and XXL and 2XL are 3. */
+function rankLetterSize({ name }: Size): number {
+  const [, digit, prefix, letter] = LETTER_SIZE_PATTERN.exec(name.toUpperCase()) ?? [];
+  if (!letter) return 0;
+  const distance = 1 + (digit ? Number(digit) : prefix.length);
+  return letter === 'S' ? -distance : distance;
 }
 
 /** True when no measurement decreases from one size to a later one. */

@@ -48,6 +48,11 @@ export function planSizes(
   return { ...changes, baseChoice };
 }
 
+/** True for the one size without measurements that an ungraded import gives a style. */
+export function hasOnlyBlankSize(sizes: readonly Size[]): boolean {
+  return sizes.length === 1 && CHART_COLUMNS.every((column) => sizes[0][column] === null);
+}
+
 /** A guessed base size would put the wrong name on every outline of a style that has pieces. */
 function getBaseChoice(
   { pieces, sizes }: StyleTree,

@@ -10,7 +10,7 @@ import { useLayer } from '@hooks/useOverlay';
 import {
   findNameError,
   getRetypeKey,
-  isUndecoded,
+  isRetypable,
   renameRecords,
   type RetypedNames,
 } from '@services/import/undecodedNames';
@@ -28,7 +28,7 @@ export default function RetypeNamesSheet({ draft, initialNames, onSubmit }: Prop
   const { closeLayer } = useLayer();
   const [names, setNames] = useState(initialNames);
   const renamedDraft = renameRecords(draft, names);
-  const records = [...draft.pieces, ...draft.sizes].filter(({ name }) => isUndecoded(name));
+  const records = [...draft.pieces, ...draft.sizes].filter(isRetypable);
 
   function formatLabel(record: Piece | Size): string {
     return 'step' in record

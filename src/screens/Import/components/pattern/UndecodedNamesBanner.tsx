@@ -25,8 +25,7 @@ export default function UndecodedNamesBanner({
   onChange,
 }: Props): ReactElement | null {
   const openOverlay = useOpenOverlay();
-  const totalCount = countUndecodedNames(draft);
-  if (totalCount === 0) return null;
+  if (countUndecodedNames(draft) === 0) return null;
 
   const remainingCount = countUndecodedNames(renameRecords(draft, names));
   const action = (
@@ -41,7 +40,7 @@ export default function UndecodedNamesBanner({
   return remainingCount === 0 ? (
     <Banner
       tone="primary"
-      message={`${formatCount(totalCount, 'name')} retyped.`}
+      message={`${formatCount(names.size, 'name')} retyped.`}
       action={action}
     />
   ) : (

@@ -11,7 +11,7 @@ import { findBaseSize } from '@services/grading/steps';
 import { createImportedStyle } from '@services/import/importedStyle';
 import { findSizeByName } from '@services/import/sizeChart/chartSteps';
 import { listMappedColumns } from '@services/import/sizeChart/sizeChartDraft';
-import { applySizePlan, planSizes } from '@services/import/sizeChart/sizePlan';
+import { applySizePlan, hasOnlyBlankSize, planSizes } from '@services/import/sizeChart/sizePlan';
 import { proposeStyleName } from '@services/import/styleName';
 import { formatCount } from '@utils/text';
 
@@ -49,7 +49,7 @@ export default function SizeChartPreview({
   const styleSizes = tree?.sizes ?? [];
   const { draft, options, changeOptions } = useSizeChart(table, styleSizes);
   const styleName = useStyleName(proposeStyleName(table.fileName));
-  const [isReplacing, setIsReplacing] = useState(false);
+  const [isReplacing, setIsReplacing] = useState(hasOnlyBlankSize(styleSizes));
   const selection = useSelection(draft.sizes);
   const plan = planSizes(tree, selection.selectedItems, {
     isReplacing,

@@ -54,6 +54,18 @@ describe('layout', () => {
     ]);
   });
 
+  test.each([
+    ['2XL,L,M,S,XL,XS', 'XS,S,M,L,XL,2XL'],
+    ['14,12,10', '10,12,14'],
+    ['18,24,2,3', '18,24,2,3'],
+  ])('the names %s without measurements are ordered as %s', (names, expectedNames) => {
+    expect(
+      readChart([`Size,${names}`])
+        .sizes.map(({ name }) => name)
+        .join(),
+    ).toBe(expectedNames);
+  });
+
   test('00 and 0 are different sizes', () => {
     expect(readChart(['Size,Bust', '00,31', '0,32']).sizes.map(({ name }) => name)).toEqual([
       '00',
