@@ -16,15 +16,11 @@ export function buildRange(piece: Piece, fromName: string, toName: string): Outl
   return { pieceId: piece.id, fromPointId, toPointId };
 }
 
-export function buildSeamPair(
-  fields: Pick<SeamPair, 'sideA' | 'sideB'> & Partial<SeamPair>,
-): SeamPair {
+function buildSeamPair(fields: Pick<SeamPair, 'sideA' | 'sideB'> & Partial<SeamPair>): SeamPair {
   return { id: createTestId(), name: 'Waist', easeMm: 0, toleranceMm: 2, ...fields };
 }
 
-export function buildMeasurement(
-  fields: Pick<Measurement, 'spans'> & Partial<Measurement>,
-): Measurement {
+function buildMeasurement(fields: Pick<Measurement, 'spans'> & Partial<Measurement>): Measurement {
   return {
     id: createTestId(),
     name: 'Width',

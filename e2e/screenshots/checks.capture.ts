@@ -42,6 +42,7 @@ test('a seam out of tolerance', async ({ page }) => {
   await tapOption(page, 'Side B');
   await captureScreenshot(page, 'seams-form');
   await fillFields(page, { 'Ease (mm)': 20 });
+  await captureScreenshot(page, 'seams-form-typing');
   await tapButton(page, 'Save seam');
   await captureScreenshot(page, 'seams-detail');
   await tapButton(page, 'Close');

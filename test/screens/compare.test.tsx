@@ -96,7 +96,7 @@ describe('Compare', () => {
   it('explains what to do when there is no other style', async () => {
     await renderComparison(parent);
 
-    expect(await screen.findByText('Nothing to compare with yet')).toBeOnTheScreen();
+    expect(await screen.findByText('No other style yet')).toBeOnTheScreen();
   });
 
   it('recovers from a failed read with Retry', async () => {

@@ -129,7 +129,7 @@ describe('the measurement form', () => {
     await pickOption('To', 'C');
     await pressButton('Add span');
 
-    expect(screen.getByText('Back · 500.0 mm')).toBeOnTheScreen();
+    expect(screen.getByText('500.0 mm · Back')).toBeOnTheScreen();
   });
 
   it('rejects a span from a point to itself', async () => {
@@ -149,7 +149,7 @@ describe('the measurement form', () => {
 
     await pressButton('Measure A to B the other way around');
 
-    expect(screen.getByText('Back · 1100.0 mm')).toBeOnTheScreen();
+    expect(screen.getByText('1100.0 mm · Back')).toBeOnTheScreen();
   });
 
   it('rejects a measurement whose last span was removed', async () => {

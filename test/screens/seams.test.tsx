@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import type { LengthUnit } from '@app-types/settings';
 import type { StyleTree } from '@app-types/style';
@@ -120,6 +121,25 @@ describe('the seam form', () => {
 
     await pressButton('Add seam');
     await tapPiece('Front', [124, 32], [180, 200]);
+
+    expect(screen.getByRole('radio', { name: 'Side A' })).toHaveTextContent(/No edges yet/);
+  });
+
+  it('says why a tap on a dart leg adds nothing', async () => {
+    await renderSeams(buildSkirtStyle());
+
+    await pressButton('Add seam');
+    await tapPiece('Front', [124, 32]);
+
+    expect(screen.getByText('Darts are skipped')).toBeOnTheScreen();
+  });
+
+  it('selects no edge while the keyboard is open', async () => {
+    await renderSeams(buildSkirtStyle());
+    await pressButton('Add seam');
+    jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+
+    await tapPiece('Front', [50, 0]);
 
     expect(screen.getByRole('radio', { name: 'Side A' })).toHaveTextContent(/No edges yet/);
   });

@@ -63,7 +63,7 @@ export default function CompareScreen({ route }: Props): ReactElement {
           ) : (
             <MessageCard
               icon={GitCompareArrows}
-              title="Nothing to compare with yet"
+              title="No other style yet"
               message="Duplicate this style as a revision, or import another style, to see what differs between them."
             />
           )}

@@ -43,7 +43,7 @@ export function setSideEdges(
   };
 }
 
-/** Adds the edge to `side` or removes it. A dart leg is never added. */
+/** Adds the edge to `side` or removes it. Returns `sides` itself for an unselected dart leg. */
 export function toggleSideEdge(
   sides: SeamSides,
   side: SeamSide,

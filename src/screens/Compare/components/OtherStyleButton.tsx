@@ -26,7 +26,7 @@ export default function OtherStyleButton({ otherStyle, onPress }: Props): ReactE
       <Text variant="strong" numberOfLines={1} style={layout.shrink}>
         {otherStyle.name}
       </Text>
-      <Text variant="strong" style={layout.grow}>
+      <Text variant="strong" style={styles.revision}>
         {otherStyle.revisionLabel}
       </Text>
       <Text variant="strong" color="primary">
@@ -46,4 +46,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.input,
     backgroundColor: colors.card,
   },
+  revision: { flexGrow: 1, flexShrink: 0, paddingRight: spacing.xs },
 });

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import type { Position } from '@app-types/geometry';
 import type { Piece } from '@app-types/style';
@@ -33,12 +34,20 @@ export default function SelectionCanvas({
   selectedPosition,
   onTap,
 }: Props): ReactElement {
+  // An open keyboard shrinks the canvas below a usable size, so a tap only dismisses the keyboard.
+  function handleTap(position: Position, viewport: Viewport): void {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else onTap(position, viewport);
+  }
+
   function renderPiece(viewport: Viewport): ReactElement {
     const { pixelsPerMm } = viewport;
     const spacedPoints = selectSpacedItems(piece.points, MIN_DOT_SPACING / pixelsPerMm);
+    // Full-size dots on a dense outline would cover the highlights.
+    const isDense = spacedPoints.length < piece.points.length * 0.75;
     return (
       <HighlightedPiece piece={piece} highlights={highlights} viewport={viewport}>
-        <PointDots positions={spacedPoints} pixelsPerMm={pixelsPerMm} radius={3} />
+        <PointDots positions={spacedPoints} pixelsPerMm={pixelsPerMm} radius={isDense ? 1 : 3} />
         <PointDots
           positions={selectedPosition ? [selectedPosition] : []}
           pixelsPerMm={pixelsPerMm}
@@ -58,7 +67,7 @@ export default function SelectionCanvas({
       contentBounds={computePieceBounds(piece, [BASE_STEP], 'sew')}
       insets={CANVAS_INSETS}
       renderContent={renderPiece}
-      onTap={onTap}
+      onTap={handleTap}
     />
   );
 }

@@ -51,7 +51,7 @@ export default function SpanRow({ span, onChange, onRemove }: Props): ReactEleme
         <HighlightThumbnail highlight={createSpanHighlight(tree, span)} />
         <TitleBlock
           title={name}
-          caption={joinCaption(piece.name, `${length} ${unit}`)}
+          caption={joinCaption(`${length} ${unit}`, piece.name)}
           variant="strong"
         />
         {span.kind === 'outline' && (

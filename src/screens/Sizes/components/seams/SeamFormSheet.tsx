@@ -54,11 +54,19 @@ export default function SeamFormSheet({ seamPairId }: Props): ReactElement {
   const { value: sides, onChange: setSides, error: sidesError } = form.getFieldProps('sides');
   const [side, setSide] = useState<SeamSide>('sideA');
   const [piece, setPiece] = useState(() => getInitialPiece(tree, sides.sideA));
+  const [isDartTapped, setIsDartTapped] = useState(false);
 
   function handleTap(position: Position, viewport: Viewport): void {
     const { edgeIndex, distanceMm } = findNearestEdge(piece, position);
     if (distanceMm > getTouchRadiusMm(viewport)) return;
-    setSides(toggleSideEdge(sides, side, piece, edgeIndex));
+    const toggledSides = toggleSideEdge(sides, side, piece, edgeIndex);
+    setIsDartTapped(toggledSides === sides);
+    setSides(toggledSides);
+  }
+
+  function selectSide(selectedSide: SeamSide): void {
+    setSide(selectedSide);
+    setIsDartTapped(false);
   }
 
   function openEdgeList(): void {
@@ -91,14 +99,16 @@ export default function SeamFormSheet({ seamPairId }: Props): ReactElement {
     <FormSheet
       isTall
       title={seamPair ? 'Edit seam' : 'New seam'}
-      caption={`Tap the edges of side ${SEAM_SIDE_LETTERS[side]}, skipping darts`}
+      caption={
+        isDartTapped ? 'Darts are skipped' : `Tap the edges of side ${SEAM_SIDE_LETTERS[side]}`
+      }
       isDirty={form.isDirty}
       drawing={<SelectionCanvas piece={piece} highlights={highlights} onTap={handleTap} />}
       drawingHeightFraction={SELECTION_CANVAS_HEIGHT_FRACTION}
       footer={<Button label="Save seam" onPress={submitForm} style={layout.grow} />}
     >
       <PieceStrip selectedPiece={piece} highlights={highlights} onSelect={setPiece} />
-      <SideSelector sides={sides} value={side} onChange={setSide} />
+      <SideSelector sides={sides} value={side} onChange={selectSide} />
       {sidesError !== undefined && <SelectionError message={sidesError} />}
       <Button
         label="Choose edges from a list"
