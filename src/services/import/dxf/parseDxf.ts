@@ -79,8 +79,13 @@ export function* parseDxf(file: TextFile): Task<DxfDocument> {
   return { header: sections.get('HEADER'), layers, blocks, entities };
 }
 
+/** In a file that is not UTF-8, bytes that happen to be valid UTF-8 decode to wrong characters. */
+function markUndecodedText(text: string): string {
+  return text.includes('\uFFFD') ? text.replace(/[\u0080-\uFFFF]/g, '\uFFFD') : text;
+}
+
 function* readRecords({ name, text }: TextFile): Task<Entity[]> {
-  const lines = splitLines(text);
+  const lines = splitLines(markUndecodedText(text));
   const records: Entity[] = [];
   let record: Entity | undefined;
   const firstIndex = Math.max(

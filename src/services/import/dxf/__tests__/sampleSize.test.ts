@@ -231,6 +231,11 @@ describe('text', () => {
   });
 });
 
+it('marks a name that decoded only by chance in a file of another encoding', () => {
+  const blocks = ['\uFFFD', '˫'].map((name) => writePieceBlock(name, 'M', BOUNDARY));
+  expect(importDxfText(writeAamaFile(blocks)).pieces[1].name).toContain('\uFFFD');
+});
+
 describe('units', () => {
   const blocks = [writePieceBlock('Front', 'M', writePolyline(1, buildRectangle(10, 20)))];
 
