@@ -46,17 +46,21 @@ export function convertToAscii(text: string): string {
     .trim();
 }
 
+/** Empty when the conversion leaves only punctuation of a name. */
+function convertName(name: string): string {
+  const asciiName = convertToAscii(name);
+  return /[a-z\d]/i.test(asciiName) ? asciiName : '';
+}
+
 export const createAsciiNames = memoizeByIdentity(
   ({ style, pieces, sizes }: StyleTree): AsciiNames => {
     const revisionSuffix = getRevisionNumber(style) === 1 ? '' : ` ${style.revisionLabel}`;
-    const pieceNames = pieces.map(
-      ({ name }, index) => convertToAscii(name) || `Piece ${index + 1}`,
-    );
+    const pieceNames = pieces.map(({ name }, index) => convertName(name) || `Piece ${index + 1}`);
     const sizeNames = sizes.map(
-      ({ name }, index) => convertToAscii(name).replace(/ /g, '_') || `Size${index + 1}`,
+      ({ name }, index) => convertName(name).replace(/ /g, '_') || `Size${index + 1}`,
     );
     return {
-      styleName: (convertToAscii(style.name) || 'Style') + revisionSuffix,
+      styleName: (convertName(style.name) || 'Style') + revisionSuffix,
       pieceNames: pieceNames.map(createNameRegistry(SIGNIFICANT_LENGTH)),
       sizeNames: sizeNames.map(createNameRegistry(SIGNIFICANT_LENGTH)),
     };

@@ -18,6 +18,7 @@ import { listTurnDegrees } from '@services/import/outline/measurePolyline';
 import { areCoincident, createCorner } from '@services/import/outline/samplePath';
 import type { GradedPolyline, Polyline } from '@services/import/outline/types';
 import { drawNotch, gradeNotches } from '@services/nest/notches';
+import { UserError } from '@services/validation/userError';
 import { getCyclicItem } from '@utils/arrays';
 import { mapAsTask, scaleProgress, type Task } from '@utils/task';
 

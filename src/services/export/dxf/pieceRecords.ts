@@ -13,13 +13,13 @@ import { convertToAscii } from './asciiNames';
 import type { ExportedLine } from './gradeLines';
 import { formatEntity, formatLine, formatNotch, formatPolyline, formatTexts } from './records';
 
-export interface ExportedPiece extends Omit<PiecePlacement, 'bounds'> {
+interface ExportedPiece extends Omit<PiecePlacement, 'bounds'> {
   readonly name: string;
   /** The cut line comes first. */
   readonly lines: readonly ExportedLine[];
 }
 
-export interface ExportedSize {
+interface ExportedSize {
   readonly name: string;
   readonly step: number;
   readonly sizeIndex: number;
