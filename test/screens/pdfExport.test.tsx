@@ -93,6 +93,14 @@ describe('Export PDF', () => {
     expect(message).toBeOnTheScreen();
   });
 
+  it('lists more than three such labels on request', async () => {
+    const pieces = Array.from('前後袖襟', (name) => buildPanel(100, 100, { name }));
+    await openPdfSheet(buildTriangleStyle({ pieces }));
+    await screen.findByText(/font lacks/, {}, EXPORT_TIMEOUT);
+    await pressButton('1 more');
+    expect(screen.getByText(/“襟” prints as “Piece 4”/)).toBeOnTheScreen();
+  });
+
   it('offers no measurement sheet for a style without seams or measurements', async () => {
     await openPdfSheet(buildSkirtStyle());
     await screen.findByRole('switch', { name: 'Add seam allowance' });
@@ -109,6 +117,7 @@ describe('Export PDF', () => {
 
   it('reports a file that cannot be written', async () => {
     const { files } = await openPdfSheet(buildTwoPieceStyle());
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     files.failNextWrite();
     await startExport();
     const message = await screen.findByText('Export failed, try again', {}, EXPORT_TIMEOUT);

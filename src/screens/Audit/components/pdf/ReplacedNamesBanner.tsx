@@ -1,8 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import Banner from '@components/shared/Banner';
+import Button from '@components/shared/Button';
 import type { PdfOptions } from '@services/export/pdf/pdfOptions';
 import type { NameReplacement } from '@services/export/pdf/printableNames';
+
+const COLLAPSED_LINE_COUNT = 3;
 
 interface Props {
   replacements: readonly NameReplacement[];
@@ -11,11 +14,28 @@ interface Props {
 
 /** Lists the labels in the file that have a character the font lacks. */
 export default function ReplacedNamesBanner({ replacements, options }: Props): ReactElement | null {
+  const [isExpanded, setIsExpanded] = useState(false);
   const lines = replacements
     .filter((replacement) => isInFile(replacement, options))
     .map(({ name, printedName }) => `“${name}” prints as “${printedName}”.`);
   if (lines.length === 0) return null;
-  return <Banner message={['The PDF’s font lacks some characters.', ...lines].join('\n')} />;
+
+  const visibleLines = isExpanded ? lines : lines.slice(0, COLLAPSED_LINE_COUNT);
+  const hiddenLineCount = lines.length - visibleLines.length;
+  return (
+    <Banner
+      message={['The PDF’s font lacks some characters.', ...visibleLines].join('\n')}
+      action={
+        hiddenLineCount > 0 && (
+          <Button
+            variant="link"
+            label={`${hiddenLineCount} more`}
+            onPress={() => setIsExpanded(true)}
+          />
+        )
+      }
+    />
+  );
 }
 
 function isInFile({ kind, recordId }: NameReplacement, options: PdfOptions): boolean {

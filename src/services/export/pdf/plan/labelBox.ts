@@ -20,10 +20,10 @@ const OFFSET_FACTORS = [0, -0.5, 0.5, -1, 1, -2, 2];
 const SUFFICIENT_SIZE_FRACTION = 0.85;
 /** A rotated label must be this much larger than an upright one to be chosen. */
 const ROTATION_PENALTY = 1.3;
-/** In multiples of the smallest font size. */
+/** In multiples of a font size. */
 const PADDING = 0.8;
-const OUTSIDE_FONT_SIZE = 1.3;
-const OUTSIDE_MIN_WIDTH = 26;
+/** In multiples of the label's font size. */
+const OUTSIDE_MIN_WIDTH = 18;
 
 export interface LabelBox extends Extent {
   readonly center: Position;
@@ -61,18 +61,18 @@ export function findInsideLabelBox(request: LabelRequest): LabelBox | null {
   return bestBox;
 }
 
-/** A box under a piece that is too small to hold its label. */
+/** A box under a piece that has no clear room for its label. */
 export function createOutsideLabelBox(
   { text, fontSizesPt }: LabelRequest,
   pieceBounds: Bounds,
 ): LabelBox {
-  const minFontSizeMm = fontSizesPt.min * MM_PER_POINT;
-  const widthMm = Math.max(getWidthMm(pieceBounds), OUTSIDE_MIN_WIDTH * minFontSizeMm);
-  const fontSizePt = OUTSIDE_FONT_SIZE * fontSizesPt.min;
+  const fontSizePt = (fontSizesPt.min + fontSizesPt.max) / 2;
+  const fontSizeMm = fontSizePt * MM_PER_POINT;
+  const widthMm = Math.max(getWidthMm(pieceBounds), OUTSIDE_MIN_WIDTH * fontSizeMm);
   const { heightMm } = layOutLabel(text, fontSizePt, widthMm, estimateTextWidthMm);
   const center = {
     xMm: getBoundsCenter(pieceBounds).xMm,
-    yMm: pieceBounds.maxYMm + PADDING * minFontSizeMm + heightMm / 2,
+    yMm: pieceBounds.maxYMm + PADDING * fontSizeMm + heightMm / 2,
   };
   return { center, widthMm, heightMm, isRotated: false };
 }

@@ -39,10 +39,11 @@ export function composeLabelText(
   };
 }
 
-/** In pattern space, where text is enlarged by as much as the print scale reduces it. */
+/** In pattern space. On the page, text shrinks less than the pieces and never below the minimum. */
 export function getLabelFontSizesPt({ paper, scale }: LayoutOptions): NumberRange {
   const { min, max } = PAPER_FORMATS[paper].labelFontSizePt;
-  return { min: min / scale, max: max / scale };
+  const reducedMax = Math.max(min, max * Math.sqrt(scale));
+  return { min: min / scale, max: reducedMax / scale };
 }
 
 /** The lines are centered on x = 0. */

@@ -11,18 +11,22 @@ import {
 } from '@services/geometry/vectors';
 import { getFoldLines } from '@services/grading/folds';
 import { flattenOutline } from '@services/grading/outline';
+import { printColors } from '@theme/printColors';
 
 import { createTextStyle, type TextStyle } from '../graphics/graphics';
 import { createBounds, createRectanglePath } from '../graphics/rectangles';
 import { estimateTextWidthMm, type Paragraph } from '../graphics/textLayout';
 import { type Matrix, transformPosition } from '../graphics/transform';
+import type { LayoutOptions } from '../pdfOptions';
+import { listAllowanceNotes } from './allowanceNotes';
+import { getLabelFontSizesPt } from './labelText';
 
 const FONT_SIZE_PT = 10;
 /** Centers the caption inside the fold mark's bracket. */
 const FOLD_CAPTION_OFFSET_MM = 8;
 const FOLD_CAPTION_FRACTIONS = [0.33, 0.67];
 
-/** A word along a line, such as "Grainline". */
+/** Text along a line, such as "Grainline". */
 export interface LineCaption extends Paragraph {
   /** Maps the origin to the caption's center, and the x axis to its reading direction. */
   readonly matrix: Matrix;
@@ -34,9 +38,9 @@ export function listLineCaptions(
   piece: Piece,
   step: number,
   isOpenedOut: boolean,
-  minFontSizePt: number,
+  options: LayoutOptions,
 ): LineCaption[] {
-  const style = createTextStyle(Math.max(FONT_SIZE_PT, minFontSizePt));
+  const style = createTextStyle(Math.max(FONT_SIZE_PT, getLabelFontSizesPt(options).min));
   const winding = computeWinding(flattenOutline(piece, step).vertices);
   const foldCaptions = getFoldLines(piece, step).flatMap((fold) => {
     const offsetMm = winding * FOLD_CAPTION_OFFSET_MM;
@@ -46,9 +50,19 @@ export function listLineCaptions(
     );
     return createCaption('Place on fold', style, { start, end }, offsetMm);
   });
-  return piece.grainline
-    ? [...foldCaptions, ...createCaption('Grainline', style, piece.grainline, -style.sizeMm)]
-    : foldCaptions;
+  const allowanceCaptions = listAllowanceNotes(piece, step, options.unit).flatMap(
+    ({ text, tangent }) =>
+      createCaption(
+        text,
+        { ...style, color: printColors.mutedText },
+        tangent,
+        winding * style.sizeMm,
+      ),
+  );
+  const grainlineCaptions = piece.grainline
+    ? createCaption('Grainline', style, piece.grainline, -style.sizeMm)
+    : [];
+  return [...foldCaptions, ...allowanceCaptions, ...grainlineCaptions];
 }
 
 /** A positive `offsetMm` is on the clockwise side of the line. */

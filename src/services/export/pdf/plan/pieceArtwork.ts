@@ -54,7 +54,7 @@ export function drawPieceArtwork(
   const fontSizesPt = getLabelFontSizesPt(options);
   const foldMarks = isOpenedOut ? [] : drawFoldMarks(piece, smallestStep);
   const annotations = [...drawGrainline(piece), ...foldMarks];
-  const captions = listLineCaptions(piece, smallestStep, isOpenedOut, fontSizesPt.min);
+  const captions = listLineCaptions(piece, smallestStep, isOpenedOut, options);
   const annotationPolylines = [...annotations, ...captions.map((caption) => caption.frame)];
 
   const text = composeLabelText(piece, selection, isOpenedOut, options);

@@ -4,7 +4,7 @@ import { flattenOutline } from '@services/grading/outline';
 import { loadExampleStyle } from '@services/styleFile/example';
 import { buildPageContext, buildPanel, planPieces } from '@test/pdfBuilders';
 import { measureDepthMm, measureMinDepthMm } from '@test/referenceGeometry';
-import { buildMarking, buildRectangle, FOLD_EDGE } from '@test/shapeBuilders';
+import { buildHemEdge, buildMarking, buildRectangle, FOLD_EDGE } from '@test/shapeBuilders';
 
 import type { PdfOptions } from '../../pdfOptions';
 import { createLabelBoxPath } from '../labelBox';
@@ -12,6 +12,26 @@ import { createLabelBoxPath } from '../labelBox';
 function drawArtwork(piece: Piece, overrides?: Partial<PdfOptions>) {
   return planPieces([piece], overrides).placements[0].artwork;
 }
+
+function listCaptionTexts(piece: Piece): string[] {
+  return drawArtwork(piece).captions.map(({ text }) => text);
+}
+
+describe('line captions', () => {
+  it('state the allowance of each edge when the allowances differ', () => {
+    const piece = buildRectangle({ C: buildHemEdge(40), D: FOLD_EDGE });
+    expect(listCaptionTexts(piece)).toEqual([
+      'Place on fold',
+      '10 mm seam',
+      '10 mm seam',
+      '40 mm hem',
+    ]);
+  });
+
+  it('leave a uniform allowance to the label', () => {
+    expect(listCaptionTexts(buildRectangle({ D: FOLD_EDGE }))).toEqual(['Place on fold']);
+  });
+});
 
 describe('a piece label', () => {
   it('states the piece, cut instruction, allowance, style and revision', () => {
