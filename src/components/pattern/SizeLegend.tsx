@@ -61,8 +61,9 @@ export default function SizeLegend({
 }
 
 const styles = StyleSheet.create({
-  legend: { flexGrow: 0, flexShrink: 0 },
-  content: { flexGrow: 1, gap: spacing.xs },
+  // It scrolls through the gutter, so that a cut-off size shows that there are more.
+  legend: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
+  content: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.lg },
   toggle: {
     flexGrow: 1,
     minWidth: dimensions.minTarget,

@@ -13,8 +13,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import type { Bounds, Position } from '@app-types/geometry';
 import type { Camera, ScreenInsets, ScreenPosition, Viewport } from '@app-types/viewport';
 import { useMeasuredSize } from '@hooks/useMeasuredSize';
-import { isInsideBounds } from '@services/geometry/bounds';
-import { computeVisibleBounds, fitViewport } from '@services/viewport/viewport';
+import { createUniformInsets, findRevealingCamera, fitViewport } from '@services/viewport/viewport';
 import { colors, radius } from '@theme/theme';
 
 import CanvasLayer from './CanvasLayer';
@@ -26,8 +25,8 @@ import ZoomButtons from './ZoomButtons';
 export interface CanvasHandle {
   /** Null fits the content again. */
   setCamera(camera: Camera | null): void;
-  /** Pans to `position` unless it is in view and above the bottom `coveredHeight` pixels. */
-  revealPosition(position: Position, coveredHeight?: number): void;
+  /** Pans to `position` unless it is in view and clear of `coveredInsets`. */
+  revealPosition(position: Position, coveredInsets?: ScreenInsets): void;
 }
 
 interface SurfaceProps extends CanvasHandlers {
@@ -116,17 +115,9 @@ function CanvasSurface({
     return { transform: [{ scale }, { translateX: -center.xMm }, { translateY: -center.yMm }] };
   });
 
-  function revealPosition(position: Position, coveredHeight = 0): void {
-    const coveredHeightMm = coveredHeight / pixelsPerMm;
-    const visibleBounds = computeVisibleBounds(viewport);
-    if (
-      isInsideBounds(position, { ...visibleBounds, maxYMm: visibleBounds.maxYMm - coveredHeightMm })
-    )
-      return;
-    setCamera({
-      pixelsPerMm,
-      center: { xMm: position.xMm, yMm: position.yMm + coveredHeightMm / 2 },
-    });
+  function revealPosition(position: Position, coveredInsets = createUniformInsets(0)): void {
+    const revealingCamera = findRevealingCamera(position, viewport, coveredInsets);
+    if (revealingCamera) setCamera(revealingCamera);
   }
   useImperativeHandle(ref, () => ({ setCamera, revealPosition }));
 

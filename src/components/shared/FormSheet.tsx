@@ -26,7 +26,7 @@ interface Props extends BottomSheetProps {
 }
 
 /** The height that the keyboard, its bar, the header, one field and the footer need together. */
-const TYPING_RESERVED_HEIGHT = 680;
+const TYPING_RESERVED_HEIGHT = 600;
 const TYPING_DRAWING_HEIGHT = { min: 56, max: 120 };
 
 /** A bottom sheet with scrolling content, which keeps the focused field above the keyboard. */
@@ -75,15 +75,14 @@ export default function FormSheet({
   }
 
   const drawingHeight = focusedField
-    ? Math.min(
-        TYPING_DRAWING_HEIGHT.max,
-        Math.max(TYPING_DRAWING_HEIGHT.min, windowHeight - TYPING_RESERVED_HEIGHT),
-      )
+    ? Math.min(TYPING_DRAWING_HEIGHT.max, windowHeight - TYPING_RESERVED_HEIGHT)
     : Math.round(windowHeight * drawingHeightFraction);
 
   return (
     <BottomSheet {...sheetProps}>
-      {drawing && <View style={[styles.drawing, { height: drawingHeight }]}>{drawing}</View>}
+      {drawing && drawingHeight >= TYPING_DRAWING_HEIGHT.min && (
+        <View style={[styles.drawing, { height: drawingHeight }]}>{drawing}</View>
+      )}
       <ScrollView
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCloseScreen } from '@hooks/useCloseScreen';
+import { useIsNarrowWindow } from '@hooks/useIsNarrowWindow';
 import { layout } from '@theme/layout';
 import { dimensions, spacing } from '@theme/theme';
 
@@ -25,13 +26,15 @@ export default function ScreenHeader({
   children,
 }: Props): ReactElement {
   const closeScreen = useCloseScreen();
+  const titleVariant = useIsNarrowWindow() ? 'heading' : 'title';
   return (
     <View style={[layout.row, styles.header]}>
       {!isRoot && <IconButton icon={ChevronLeft} label="Back" onPress={closeScreen} />}
       <TitleBlock
         title={title}
         caption={caption}
-        variant={isRoot ? 'display' : 'title'}
+        isHeading
+        variant={isRoot ? 'display' : titleVariant}
         maxLineCount={1}
       />
       {children}

@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowWindow } from '@hooks/useIsNarrowWindow';
 import { layout } from '@theme/layout';
 import { colors, radius, spacing, type Tone } from '@theme/theme';
 
@@ -12,15 +13,13 @@ interface Props {
   tiles: readonly { icon: LucideIcon; tone: Tone; value: string; label: string }[];
 }
 
-/** Below this window width, at normal text size, the figures need the room of the icons. */
-const MIN_WIDTH_FOR_ICONS = 370;
+/** A longer figure needs the room of the icons. */
 const MAX_VALUE_LENGTH_WITH_ICONS = 6;
 
 export default function SummaryTiles({ tiles }: Props): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrowWindow = useIsNarrowWindow();
   const hasIcons =
-    width / fontScale >= MIN_WIDTH_FOR_ICONS &&
-    tiles.every(({ value }) => value.length <= MAX_VALUE_LENGTH_WITH_ICONS);
+    !isNarrowWindow && tiles.every(({ value }) => value.length <= MAX_VALUE_LENGTH_WITH_ICONS);
   return (
     <View style={layout.row}>
       {tiles.map(({ icon, tone, value, label }) => (
@@ -41,7 +40,8 @@ export default function SummaryTiles({ tiles }: Props): ReactElement {
 const styles = StyleSheet.create({
   tile: {
     paddingVertical: spacing.sm,
-    paddingLeft: spacing.md,
+    gap: 6,
+    paddingLeft: 10,
     paddingRight: spacing.xs,
     borderRadius: radius.tile,
     backgroundColor: colors.card,

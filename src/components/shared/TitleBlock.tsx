@@ -11,6 +11,7 @@ interface Props {
   caption?: string;
   variant?: 'display' | 'title' | 'heading' | 'strong';
   color?: ColorName;
+  isHeading?: boolean;
   /** The most lines that the title and the caption may each take. */
   maxLineCount?: number;
 }
@@ -21,9 +22,9 @@ export default function TitleBlock({
   caption,
   variant = 'heading',
   color,
+  isHeading = variant === 'title',
   maxLineCount = 2,
 }: Props): ReactElement {
-  const isHeading = variant === 'display' || variant === 'title';
   return (
     <View style={layout.fill}>
       <Text

@@ -1,8 +1,12 @@
 import type { Path, PathNode, Position } from '@app-types/geometry';
+import type { Viewport } from '@app-types/viewport';
+import { isInsideBounds } from '@services/geometry/bounds';
 import { formatPathData } from '@services/geometry/pathData';
 import { computeSquaredDistance } from '@services/geometry/vectors';
 import { BASE_STEP } from '@services/grading/steps';
 import { memoizeByIdentity } from '@utils/memoize';
+
+import { computeVisibleBounds } from './viewport';
 
 const MIN_NODE_SPACING_PIXELS = 2.5;
 /** Thinning a path with fewer nodes saves less than it costs. */
@@ -64,4 +68,15 @@ export function selectSpacedItems<Item extends Position>(
     if (!nearbyItem) keptItems.push(item);
   }
   return keptItems;
+}
+
+/** The items that are in view, thinned so that markers `spacingPixels` wide do not overlap. */
+export function selectVisibleMarkers<Item extends Position>(
+  items: readonly Item[],
+  viewport: Viewport,
+  spacingPixels: number,
+): Item[] {
+  const visibleBounds = computeVisibleBounds(viewport);
+  const visibleItems = items.filter((item) => isInsideBounds(item, visibleBounds));
+  return selectSpacedItems(visibleItems, spacingPixels / viewport.pixelsPerMm);
 }

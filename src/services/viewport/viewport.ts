@@ -1,5 +1,11 @@
 import type { Bounds, Position } from '@app-types/geometry';
-import type { ScreenInsets, ScreenPosition, ScreenSize, Viewport } from '@app-types/viewport';
+import type {
+  Camera,
+  ScreenInsets,
+  ScreenPosition,
+  ScreenSize,
+  Viewport,
+} from '@app-types/viewport';
 import { computeBounds, getBoundsCenter, getHeightMm, getWidthMm } from '@services/geometry/bounds';
 
 /** Keeps the scale finite when the content is a single point or a line. */
@@ -17,12 +23,30 @@ export function fitViewport(bounds: Bounds, size: ScreenSize, insets: ScreenInse
     availableWidth / Math.max(getWidthMm(bounds), MIN_FITTED_EXTENT_MM),
     availableHeight / Math.max(getHeightMm(bounds), MIN_FITTED_EXTENT_MM),
   );
-  const { xMm, yMm } = getBoundsCenter(bounds);
+  return { ...size, ...centerCamera(getBoundsCenter(bounds), pixelsPerMm, insets) };
+}
+
+/** The camera that centers `position` inside `insets`, or null when it is inside them already. */
+export function findRevealingCamera(
+  position: Position,
+  viewport: Viewport,
+  insets: ScreenInsets,
+): Camera | null {
+  const { x, y } = toScreenPosition(position, viewport);
+  const isVisible =
+    x >= insets.left &&
+    x <= viewport.width - insets.right &&
+    y >= insets.top &&
+    y <= viewport.height - insets.bottom;
+  return isVisible ? null : centerCamera(position, viewport.pixelsPerMm, insets);
+}
+
+function centerCamera({ xMm, yMm }: Position, pixelsPerMm: number, insets: ScreenInsets): Camera {
   const center = {
     xMm: xMm + (insets.right - insets.left) / 2 / pixelsPerMm,
     yMm: yMm + (insets.bottom - insets.top) / 2 / pixelsPerMm,
   };
-  return { ...size, center, pixelsPerMm };
+  return { center, pixelsPerMm };
 }
 
 export function toScreenPosition(position: Position, viewport: Viewport): ScreenPosition {

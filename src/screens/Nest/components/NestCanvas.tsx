@@ -40,7 +40,8 @@ interface Props {
 /** The window's size less the header, controls, legend, tab bar and canvas insets. */
 const SURROUNDING_SIZE = { width: 64, height: 370 };
 const INSETS = { top: 60, right: 16, bottom: 46, left: 16 };
-const POINT_CARD_HEIGHT = 230;
+/** What the zoom buttons and the selected point's card cover. */
+const COVERED_INSETS = { top: 52, right: 0, bottom: 224, left: 0 };
 
 export default function NestCanvas({ viewStore }: Props): ReactElement {
   const { pieces, sizes } = useStyleTree();
@@ -82,7 +83,7 @@ export default function NestCanvas({ viewStore }: Props): ReactElement {
 
   function selectPoint(placedPoint: PlacedPoint | undefined): void {
     viewStore.setState({ selectedPointId: placedPoint?.point.id });
-    if (placedPoint) canvasRef.current?.revealPosition(placedPoint, POINT_CARD_HEIGHT);
+    if (placedPoint) canvasRef.current?.revealPosition(placedPoint, COVERED_INSETS);
   }
 
   function selectAdjacentPoint(indexOffset: number): void {

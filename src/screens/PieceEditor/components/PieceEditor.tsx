@@ -5,7 +5,6 @@ import type { Piece } from '@app-types/style';
 import SegmentedControl, { type Option } from '@components/shared/SegmentedControl';
 import { useBackButton } from '@hooks/useBackButton';
 import { listPiecePoints } from '@services/records/lookup';
-import { layout } from '@theme/layout';
 import { spacing } from '@theme/theme';
 
 import EditorCanvas from './canvas/EditorCanvas';
@@ -38,7 +37,7 @@ export default function PieceEditor({ piece }: Props): ReactElement {
 
   return (
     <>
-      <View style={[layout.fill, styles.section]}>
+      <View style={[styles.drawing, styles.section]}>
         <EditorCanvas
           piece={piece}
           {...selectionProps}
@@ -67,5 +66,7 @@ export default function PieceEditor({ piece }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  // Room for the canvas's buttons and status line above an outline warning.
+  drawing: { flex: 1, minHeight: 262 },
   panels: { flex: 1.1 },
 });

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Circle, G, Path, Text } from 'react-native-svg';
 
-import type { Position } from '@app-types/geometry';
 import type { Piece } from '@app-types/style';
 import type { Viewport } from '@app-types/viewport';
 import PatternSpace from '@components/pattern/PatternSpace';
@@ -10,7 +9,7 @@ import { isInsideBounds } from '@services/geometry/bounds';
 import { formatCompoundPathData } from '@services/geometry/pathData';
 import { createOpenPath } from '@services/geometry/paths';
 import { listPiecePoints } from '@services/records/lookup';
-import { selectSpacedItems } from '@services/viewport/levelOfDetail';
+import { selectVisibleMarkers } from '@services/viewport/levelOfDetail';
 import { computeVisibleBounds, toScreenPosition } from '@services/viewport/viewport';
 import { fontFamilies } from '@theme/fonts';
 import { colors } from '@theme/theme';
@@ -39,20 +38,14 @@ export default function EditorMarkers({
   const { pixelsPerMm } = viewport;
   const visibleBounds = computeVisibleBounds(viewport);
 
-  function selectVisible<Item extends Position>(
-    items: readonly Item[],
-    spacingPixels: number,
-  ): Item[] {
-    return selectSpacedItems(
-      items.filter((item) => isInsideBounds(item, visibleBounds)),
-      spacingPixels / pixelsPerMm,
-    );
-  }
-
   const allPoints = listPiecePoints(piece);
   const selectedPoints = allPoints.filter(({ id }) => id === selectedPointId);
   const visiblePoints = piece.points.filter((point) => isInsideBounds(point, visibleBounds));
-  const spacedPoints = selectVisible([...selectedPoints, ...piece.points], 2 * NUMBER_RADIUS + 1);
+  const spacedPoints = selectVisibleMarkers(
+    [...selectedPoints, ...piece.points],
+    viewport,
+    2 * NUMBER_RADIUS + 1,
+  );
   const isCrowded = spacedPoints.length < MIN_NUMBERED_FRACTION * visiblePoints.length;
   const numberedPoints = (isCrowded ? selectedPoints : spacedPoints).filter((point) =>
     piece.points.includes(point),
@@ -80,14 +73,14 @@ export default function EditorMarkers({
           stroke="none"
         />
         <PointDots
-          positions={selectVisible(curvePoints, DOT_SPACING_PIXELS)}
+          positions={selectVisibleMarkers(curvePoints, viewport, DOT_SPACING_PIXELS)}
           pixelsPerMm={pixelsPerMm}
           radius={3}
           fill={colors.primary}
           stroke={colors.card}
         />
         <PointDots
-          positions={selectVisible(allPoints, DOT_SPACING_PIXELS)}
+          positions={selectVisibleMarkers(allPoints, viewport, DOT_SPACING_PIXELS)}
           pixelsPerMm={pixelsPerMm}
           radius={3}
           stroke={colors.primary}
