@@ -19,6 +19,7 @@ const MAX_ROW_COUNT = 2000;
 const MAX_PREAMBLE_ROW_COUNT = 50;
 /** Enough records to tell size names from other text. */
 const SAMPLE_RECORD_COUNT = 50;
+const GENERIC_HEADING_PATTERN = /^(name|label|measurements?)?$/i;
 
 /** The preview reads a chart again on each choice, in one synchronous step. */
 export function assertChartSize({ fileName, rows }: CsvTable): void {
@@ -140,7 +141,9 @@ function guessNameIndex(grid: ChartGrid): number | null {
         );
   return (
     candidates.find(
-      (index) => grid.header[index].text === '' || computeSizeNameFraction(grid, index) > 0.5,
+      (index) =>
+        GENERIC_HEADING_PATTERN.test(grid.header[index].text) ||
+        computeSizeNameFraction(grid, index) > 0.5,
     ) ?? null
   );
 }

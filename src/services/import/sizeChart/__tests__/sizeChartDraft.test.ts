@@ -120,6 +120,10 @@ describe('headings', () => {
     expect(recognizeField(heading)).toBeUndefined();
   });
 
+  test('Name holds the size names when no heading says Size', () => {
+    expect(readSizes(['Name,Bust', 'Medium,92'])).toEqual([['Medium', 0, 920, null]]);
+  });
+
   const foreignLines = ['Koko,Rinta,Vyötärö', 'Pieni,88,70', 'Suuri,96,78'];
 
   test('unknown headings ask for the size names', () => {
