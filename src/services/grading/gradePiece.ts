@@ -5,7 +5,7 @@ import { createSimilarityTransform } from '@services/geometry/similarity';
 import { fitNaturalSpline, fitPeriodicSpline } from '@services/geometry/spline';
 import { memoizeByIdentity } from '@utils/memoize';
 
-import { computeOffset } from './movement';
+import { applyMovement, NO_MOVEMENT } from './movement';
 import { getPathTopology } from './pathTopology';
 
 /** The only implementation of grading. Every drawing, length, check and export reads its result. */
@@ -15,10 +15,8 @@ export const gradePiece = memoizeByIdentity((piece: Piece, step: number): Graded
 }));
 
 /** A point without a rule stays at its base position. */
-export function gradePoint({ xMm, yMm, rule }: Point, step: number): Position {
-  if (!rule) return { xMm, yMm };
-  const offset = computeOffset(rule, step);
-  return { xMm: xMm + offset.xMm, yMm: yMm + offset.yMm };
+export function gradePoint(point: Point, step: number): Position {
+  return applyMovement(point, point.rule ?? NO_MOVEMENT, step);
 }
 
 function gradePath(basePoints: readonly Point[], isClosed: boolean, step: number): GradedPath {

@@ -1,21 +1,27 @@
 import type { Position } from '@app-types/geometry';
 import type { Increment, Movement } from '@app-types/style';
+import { ORIGIN } from '@services/geometry/vectors';
 import { removeRoundingError } from '@utils/numbers';
 
 export const NO_MOVEMENT: Movement = { dxPerStepMm: 0, dyPerStepMm: 0, breaks: [] };
 
 /** The displacement from the base size at `step`: the sum of the increments on the way there. */
 export function computeOffset(movement: Movement, step: number): Position {
+  return applyMovement(ORIGIN, movement, step);
+}
+
+/** `basePosition` displaced by the offset at `step`. */
+export function applyMovement(basePosition: Position, movement: Movement, step: number): Position {
   const { breaks } = movement;
   const sign = step < 0 ? -1 : 1;
-  let xMm = 0;
-  let yMm = 0;
+  let { xMm, yMm } = basePosition;
   // Walks from `step` back to the base, one run of steps with the same increment at a time.
   let runEndStep = step;
   for (let index = 0; index < breaks.length; index += 1) {
     const sizeBreak = breaks[sign < 0 ? index : breaks.length - 1 - index];
-    if (sign * sizeBreak.fromStep < 0) break;
-    const signedStepCount = runEndStep - sizeBreak.fromStep + sign;
+    const { fromStep } = sizeBreak;
+    if (sign * fromStep < 0) break;
+    const signedStepCount = runEndStep - fromStep + sign;
     if (sign * signedStepCount <= 0) continue;
     xMm += signedStepCount * sizeBreak.dxPerStepMm;
     yMm += signedStepCount * sizeBreak.dyPerStepMm;
