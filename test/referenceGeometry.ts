@@ -4,7 +4,7 @@ import type { LineSegment, Position } from '@app-types/geometry';
 // Reading a global is slow in Jest's sandbox.
 const { abs, max, min, sqrt } = Math;
 
-export function listSegments(polygon: readonly Position[]): LineSegment[] {
+function listSegments(polygon: readonly Position[]): LineSegment[] {
   return polygon.map((vertex, index) => ({
     start: vertex,
     end: polygon[(index + 1) % polygon.length],

@@ -8,7 +8,7 @@ import { updateStyle } from '@services/editing/treeUpdates';
 import { assertStyleWithinLimits } from '@services/validation/recordLimits';
 import { evictCachedResults } from '@utils/memoize';
 
-export const MAX_UNDO_DEPTH = 100;
+const MAX_UNDO_DEPTH = 100;
 
 /** A pure function. It throws a `UserError` to reject the edit. */
 export type StyleEdit = (tree: StyleTree, createId: CreateId) => StyleTree;

@@ -8,8 +8,3 @@ export function roundToDecimals(value: number, decimalCount: number): number {
 export function removeRoundingError(value: number): number {
   return roundToDecimals(value, 9);
 }
-
-/** Never returns negative zero. */
-export function negateNumber(value: number): number {
-  return 0 - value;
-}

@@ -32,7 +32,7 @@ export function copyPiece(piece: Piece, mapId: MapId): Piece {
 }
 
 /** A deep copy of the records of `tree`, with new ids, under `style`. */
-export function copyRecordsInto(style: Style, tree: StyleTree, createId: CreateId): StyleTree {
+function copyRecordsInto(style: Style, tree: StyleTree, createId: CreateId): StyleTree {
   const mapId = createIdMapper(createId);
   function copyRange<Range extends OutlineRange>(range: Range): Range {
     return {

@@ -25,7 +25,7 @@ export interface SvgOptions {
   readonly unit: LengthUnit;
 }
 
-export const DEFAULT_SVG_OPTIONS: SvgOptions = { lineKind: 'sew', unit: 'mm' };
+const DEFAULT_SVG_OPTIONS: SvgOptions = { lineKind: 'sew', unit: 'mm' };
 
 /** The nest at true size, with one layer per size and the base size last. */
 export function* exportNestSvg(

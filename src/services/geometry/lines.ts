@@ -8,7 +8,7 @@ import {
 } from './vectors';
 
 /** The parameter of the projection of `position` on the line: 0 at `start` and 1 at `end`. */
-export function computeProjectionFraction(position: Position, line: LineSegment): number {
+function computeProjectionFraction(position: Position, line: LineSegment): number {
   const { start, end } = line;
   const dxMm = end.xMm - start.xMm;
   const dyMm = end.yMm - start.yMm;

@@ -17,8 +17,8 @@ import { memoizeByIdentity } from '@utils/memoize';
 
 import { moveToCutLine } from './cutLineNotch';
 
-export const NOTCH_DEPTH_MM = 6;
-export const DOUBLE_NOTCH_SPACING_MM = 6;
+const NOTCH_DEPTH_MM = 6;
+const DOUBLE_NOTCH_SPACING_MM = 6;
 
 export interface GradedNotch {
   readonly pointIndex: number;

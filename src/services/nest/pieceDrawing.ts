@@ -12,7 +12,7 @@ import { memoizeByIdentity } from '@utils/memoize';
 import { drawGrainline } from './annotations';
 import { drawNotch, gradeNotches } from './notches';
 
-export const DRILL_HOLE_RADIUS_MM = 2;
+const DRILL_HOLE_RADIUS_MM = 2;
 const DRILL_CROSS_RADIUS_MM = 3.5;
 /** The control point distance, in radii, of the cubic Bezier that approximates a quarter circle. */
 const QUARTER_CIRCLE_HANDLE = 0.5523;

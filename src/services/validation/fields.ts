@@ -100,7 +100,7 @@ export function createOptionalLengthField(
 }
 
 /** A length as a user would type it. */
-export function formatLengthInput(lengthMm: number, unit: LengthUnit): string {
+function formatLengthInput(lengthMm: number, unit: LengthUnit): string {
   return formatLength(lengthMm, unit).replace(MINUS_SIGN, '-');
 }
 

@@ -15,7 +15,7 @@ export function assertStyleWithinLimits({
   pieces.forEach((piece) => assertPieceWithinLimits(piece));
 }
 
-export const assertPieceWithinLimits = memoizeByIdentity((piece: Piece): void => {
+const assertPieceWithinLimits = memoizeByIdentity((piece: Piece): void => {
   assertWithinLimit('pointsPerPiece', piece.points.length);
   assertWithinLimit('curvePointsPerPiece', countCurvePoints(piece));
   assertWithinLimit(
