@@ -40,7 +40,7 @@ export function computeSectionHeightMm({ header, rows }: Section): number {
 /** Returns one block per page. */
 export function paginateSections(sections: readonly Section[], pageHeightMm: number): Block[] {
   const pages: Block[][] = [];
-  function hasRoomFor(blocks: readonly Block[]): boolean {
+  function canFitBlocks(blocks: readonly Block[]): boolean {
     const page = pages[pages.length - 1];
     return page !== undefined && sumHeightsMm([...page, ...blocks]) <= pageHeightMm;
   }
@@ -48,11 +48,11 @@ export function paginateSections(sections: readonly Section[], pageHeightMm: num
   const gap = createSpacer(SECTION_GAP_MM);
   for (const { header, rows } of sections) {
     const leadingRows = rows.slice(0, MIN_LEADING_ROW_COUNT);
-    if (hasRoomFor([gap, header, ...leadingRows])) pages[pages.length - 1].push(gap, header);
+    if (canFitBlocks([gap, header, ...leadingRows])) pages[pages.length - 1].push(gap, header);
     else pages.push([header]);
 
     for (const row of rows) {
-      if (hasRoomFor([row])) pages[pages.length - 1].push(row);
+      if (canFitBlocks([row])) pages[pages.length - 1].push(row);
       else pages.push([header, row]);
     }
   }

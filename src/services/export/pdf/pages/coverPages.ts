@@ -19,7 +19,7 @@ import {
   drawDocumentPages,
   getContentExtent,
   layOutHeading,
-  layOutMasthead,
+  layOutDocumentHeader,
 } from './documentPages';
 import { formatChosenSizes, type PageContext } from './pageContext';
 import { layOutPageMap } from './pageMap';
@@ -38,15 +38,15 @@ const LARGE_MAP_HEIGHT_MM = 180;
 const MAX_INSTRUCTIONS_HEIGHT_MM = 140;
 
 export function drawCoverPages(context: PageContext): Page[] {
-  const masthead = layOutMasthead('Sewing pattern', formatSummary(context), context);
+  const header = layOutDocumentHeader('Sewing pattern', formatSummary(context), context);
   const tables = [layOutSizeTable(context), layOutCutList(context)];
   const freeHeightMm =
-    getContentExtent(context).heightMm - sumBy([masthead, ...tables], computeSectionHeightMm);
+    getContentExtent(context).heightMm - sumBy([header, ...tables], computeSectionHeightMm);
   const instructionsHeightMm = Math.max(
     TEST_SQUARES_LENGTH_MM,
     Math.min(MAX_INSTRUCTIONS_HEIGHT_MM, Math.floor(freeHeightMm)),
   );
-  const sections = [masthead, layOutInstructions(instructionsHeightMm, context), ...tables];
+  const sections = [header, layOutInstructions(instructionsHeightMm, context), ...tables];
   if (context.plan.tiles.length > MAX_SMALL_MAP_TILE_COUNT) sections.push(layOutLargeMap(context));
   return drawDocumentPages('Cover', sections, context);
 }

@@ -47,7 +47,11 @@ export function getContentExtent(context: PageContext): Extent {
 }
 
 /** The kind of document, the style's name and `subtitle`, over a rule. */
-export function layOutMasthead(kind: string, subtitle: string, context: PageContext): Section {
+export function layOutDocumentHeader(
+  kind: string,
+  subtitle: string,
+  context: PageContext,
+): Section {
   const { widthMm } = getContentExtent(context);
   const { name } = context.plan.selection.style;
   const isLongName = context.measureText(name, TITLE_STYLE) > widthMm;

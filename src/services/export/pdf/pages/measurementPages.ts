@@ -14,7 +14,7 @@ import { groupBy } from '@utils/arrays';
 import { mapAsTask, type Task } from '@utils/task';
 import { joinCaption } from '@utils/text';
 
-import { drawDocumentPages, layOutMasthead } from './documentPages';
+import { drawDocumentPages, layOutDocumentHeader } from './documentPages';
 import { formatChosenSizes, type PageContext } from './pageContext';
 import { BLANK_CELL, layOutTable } from './table';
 import type { Section } from '../graphics/blocks';
@@ -42,8 +42,8 @@ export function* drawMeasurementPages(sheet: MeasurementSheet, context: PageCont
     formatChosenSizes(plan),
     `${UNIT_NAMES[options.unit]} at full size`,
   );
-  const masthead = layOutMasthead(DOCUMENT_NAME, subtitle, context);
-  return drawDocumentPages(DOCUMENT_NAME, [masthead, ...tables], context);
+  const header = layOutDocumentHeader(DOCUMENT_NAME, subtitle, context);
+  return drawDocumentPages(DOCUMENT_NAME, [header, ...tables], context);
 }
 
 function layOutSheetSection(

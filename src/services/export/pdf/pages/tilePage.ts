@@ -12,16 +12,16 @@ import { drawFooterLine } from './footerLine';
 import type { PageContext } from './pageContext';
 import { drawTileContent } from './pieceGraphics';
 import { LARGER_TEST_SQUARE_MM, PAPER_TEST_SQUARE_STYLE } from './testSquares';
+import { drawTileName } from './tileName';
 import { layOutTitleBlock } from './titleBlock';
 import {
   createTextStyle,
   drawRectangle,
-  drawText,
   type Graphic,
   type Page,
   translateGraphics,
 } from '../graphics/graphics';
-import { formatTileName, type Tile } from '../plan/tiles';
+import type { Tile } from '../plan/tiles';
 
 /** Keeps the trim line clear of the outer 10 mm, which a printer may not reach. */
 const TRIM_TOP_MM = 11;
@@ -30,8 +30,6 @@ const FOOTER_BASELINE_OFFSET_MM = 5.5;
 const TITLE_BLOCK_OFFSET_MM = 4;
 /** The last one fits the longest possible legend. */
 const TITLE_BLOCK_FONT_SIZES_PT = [18, 13, 9];
-const TILE_NAME_INSET_MM = 5;
-const TILE_NAME_STYLE = createTextStyle(34, 'bold', printColors.rule);
 
 /** A pattern page on A4, Letter or A0. */
 export function drawTilePage(tile: Tile, context: PageContext): Page {
@@ -39,7 +37,7 @@ export function drawTilePage(tile: Tile, context: PageContext): Page {
   const leftMm = (page.widthMm - frameExtent.widthMm) / 2;
   const frame = createBounds({ xMm: leftMm, yMm: TRIM_TOP_MM }, frameExtent);
   const graphics = [
-    drawTileName(tile, frame),
+    drawTileName(tile, frame, context),
     ...(tile.isInterior ? [drawInteriorNote(tile, frame, context)] : []),
     ...drawAlignmentMarks(tile, frame, context),
     drawRectangle(frame, { stroke: TRIM_STROKE }),
@@ -47,12 +45,6 @@ export function drawTilePage(tile: Tile, context: PageContext): Page {
     drawTileContent(tile, getTopLeft(frame), context),
   ];
   return { ...page, graphics };
-}
-
-/** Inside the trim lines, so that it remains after trimming. */
-function drawTileName(tile: Tile, frame: Bounds): Graphic {
-  const anchor = { xMm: frame.maxXMm - TILE_NAME_INSET_MM, yMm: frame.maxYMm - TILE_NAME_INSET_MM };
-  return drawText(formatTileName(tile), anchor, TILE_NAME_STYLE, 'right');
 }
 
 /** Omitting a tile that no line crosses would leave a hole in the paper piece. */

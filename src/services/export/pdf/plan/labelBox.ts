@@ -61,7 +61,7 @@ export function findInsideLabelBox(request: LabelRequest): LabelBox | null {
   return bestBox;
 }
 
-/** A box under a piece that has no clear room for its label. */
+/** A box under a piece that has no free area for its label. */
 export function createOutsideLabelBox(
   { text, fontSizesPt }: LabelRequest,
   pieceBounds: Bounds,

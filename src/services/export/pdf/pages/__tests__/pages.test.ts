@@ -54,6 +54,12 @@ describe('a tile', () => {
     );
   });
 
+  it('has its name in another corner when the piece label is at the bottom right', () => {
+    const context = buildPageContext(buildTriangleStyle({ pieces: [buildPanel(300, 500)] }));
+    const lines = listTextLines(drawTilePage(context.plan.tiles[0], context).graphics);
+    expect(lines.find(({ text }) => text === 'A1')?.anchor.yMm).toBeLessThan(30);
+  });
+
   it('names the pages that it joins', () => {
     const texts = listTileTexts([buildPanel(300, 400)], 2);
     expect(texts.filter(isNeighborName)).toEqual(['to A1', 'to B2']);
