@@ -3,6 +3,7 @@ import { strToU8, unzipSync, zipSync } from 'fflate';
 import type { InputFile, OutputFile } from '@app-types/files';
 import type { StyleTree } from '@app-types/style';
 import { DEFAULT_DXF_OPTIONS, exportDxf } from '@services/export/dxf/exportDxf';
+import { UserError } from '@services/validation/userError';
 import { runTaskSync } from '@utils/task';
 
 export const RULES_HEADER =
@@ -53,4 +54,14 @@ export function buildDxfAndRul(tree: StyleTree, stem: string): [InputFile, Input
 export function insertLatin1Name(file: InputFile, text: string, name: string): InputFile {
   const content = Buffer.from(file.bytes).toString('latin1').replaceAll(text, name);
   return { ...file, bytes: new Uint8Array(Buffer.from(content, 'latin1')) };
+}
+
+/** Null when `runImport` ends in a message for the user. Any other error fails the test. */
+export function attemptImport<Result>(runImport: () => Result): Result | null {
+  try {
+    return runImport();
+  } catch (error) {
+    if (error instanceof UserError) return null;
+    throw error;
+  }
 }

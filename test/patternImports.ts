@@ -1,4 +1,4 @@
-import type { PatternDraft, PatternImportOptions } from '@app-types/patternImport';
+import type { PatternDraft, ScaleOverride } from '@app-types/patternImport';
 import type { Piece, StyleTree } from '@app-types/style';
 import { gradePiece } from '@services/grading/gradePiece';
 import { flattenOutline } from '@services/grading/outline';
@@ -9,30 +9,28 @@ import { runTaskSync } from '@utils/task';
 
 import { buildStyleTree } from './builders';
 
-type Options = Partial<PatternImportOptions>;
-
-const DEFAULT_OPTIONS: PatternImportOptions = { mmPerFileUnit: null, isAllowanceIncluded: null };
-
-export function importDxfText(dxf: string, ruleTable?: string, options?: Options): PatternDraft {
+export function importDxfText(
+  dxf: string,
+  ruleTable?: string,
+  scaleOverride: ScaleOverride = null,
+): PatternDraft {
   const ruleFile = ruleTable === undefined ? null : { name: 'test.rul', text: ruleTable };
-  return runTaskSync(
-    importDxf({ name: 'test.dxf', text: dxf }, ruleFile, { ...DEFAULT_OPTIONS, ...options }),
-  );
+  return runTaskSync(importDxf({ name: 'test.dxf', text: dxf }, ruleFile, scaleOverride));
 }
 
-export function importSvgText(text: string, options?: Options): PatternDraft {
-  return runTaskSync(importSvg({ name: 'test.svg', text }, { ...DEFAULT_OPTIONS, ...options }));
+export function importSvgText(text: string, scaleOverride: ScaleOverride = null): PatternDraft {
+  return runTaskSync(importSvg({ name: 'test.svg', text }, scaleOverride));
 }
 
 /** By default one user unit is 1 mm. */
 export function importSvgContent(
   content: string,
   rootAttributes = 'width="3000mm" height="3000mm" viewBox="0 0 3000 3000"',
-  options?: Options,
+  scaleOverride: ScaleOverride = null,
 ): PatternDraft {
   return importSvgText(
     `<svg ${rootAttributes} fill="none" stroke="black">${content}</svg>`,
-    options,
+    scaleOverride,
   );
 }
 

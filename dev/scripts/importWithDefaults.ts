@@ -1,9 +1,9 @@
 import type { CsvTable } from '@app-types/csvImport';
 import type { InputFile } from '@app-types/files';
-import type { ImportContent } from '@app-types/import';
+import type { ImportContent, ImportFormat } from '@app-types/import';
 import type { PatternDraft } from '@app-types/patternImport';
 import type { StyleTree } from '@app-types/style';
-import { createImportedStyle } from '@services/import/importedStyle';
+import { applyAllowanceAnswer, createImportedStyle } from '@services/import/importedStyle';
 import { describeItems } from '@services/import/messages';
 import { readImport } from '@services/import/readImport';
 import {
@@ -24,12 +24,12 @@ export interface DefaultImport {
 /** The style that the preview of `files` shows before the user makes any choice. */
 export function importWithDefaults(files: readonly InputFile[]): DefaultImport {
   const { source, content } = runTaskSync(readImport(files));
-  const { tree, warnings } = importContent(content);
+  const { tree, warnings } = importContent(content, source.format);
   assertStyleWithinLimits(tree);
   return { tree, warnings: [...source.warnings, ...warnings] };
 }
 
-function importContent(content: ImportContent): DefaultImport {
+function importContent(content: ImportContent, format: ImportFormat): DefaultImport {
   switch (content.kind) {
     case 'styles':
       return importFirstStyle(content.trees);
@@ -37,7 +37,7 @@ function importContent(content: ImportContent): DefaultImport {
       return importSizeChart(content.table);
     case 'pattern':
     case 'rules':
-      return importPattern(content.draft);
+      return importPattern(content.draft, format);
   }
 }
 
@@ -46,8 +46,12 @@ function importFirstStyle([tree, ...otherTrees]: readonly StyleTree[]): DefaultI
   return { tree, warnings: describeItems('Other styles in the file', otherTitles) };
 }
 
-function importPattern(draft: PatternDraft): DefaultImport {
-  const pieces = draft.pieces.filter(({ id }) => !draft.unselectedPieceIds.includes(id));
+/** Layer 1 of a DXF is the cut line by definition, so it counts as including the allowance. */
+function importPattern(draft: PatternDraft, format: ImportFormat): DefaultImport {
+  const allowance = { isIncluded: format === 'dxf', seamAllowanceMm: null };
+  const pieces = draft.pieces
+    .filter(({ id }) => !draft.unselectedPieceIds.includes(id))
+    .map((piece) => applyAllowanceAnswer(piece, allowance));
   const tree = createImportedStyle(draft.styleName, { pieces, sizes: draft.sizes }, new Date());
   return { tree, warnings: draft.warnings };
 }

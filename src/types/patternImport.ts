@@ -6,17 +6,20 @@ export interface TextFile {
   readonly text: string;
 }
 
-/** The user's choices in the import preview. Null leaves the choice to the file or the default. */
-export interface PatternImportOptions {
-  /** The length of one of the file's units, from a unit override or from one known length. */
-  readonly mmPerFileUnit: number | null;
-  /** Applies to the pieces for which the file does not say. */
-  readonly isAllowanceIncluded: boolean | null;
+/** The user's choice of mm per file unit, from a unit or a known length. Null keeps the file's. */
+export type ScaleOverride = number | null;
+
+/** What the user says about the pieces that have no sew line. Null is no answer yet. */
+export interface AllowanceAnswer {
+  readonly isIncluded: boolean | null;
+  /** The allowance to add when none is included. */
+  readonly seamAllowanceMm: number | null;
 }
 
-/** What a drawing file would import as. Its ids are local and stay the same under other options. */
+/** What a drawing file would import as. Its ids are local and stay the same at another scale. */
 export interface PatternDraft {
   readonly styleName: string;
+  /** `isAllowanceIncluded` is true only for a piece that has a sew line in the file. */
   readonly pieces: readonly Piece[];
   readonly sizes: readonly Size[];
   /** Shapes that are probably not pieces, such as page frames and test squares. */

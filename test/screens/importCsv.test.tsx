@@ -5,7 +5,7 @@ import { buildSize, buildTriangleStyle } from '@test/builders';
 import { chooseFiles, confirmImport, renderImport } from '@test/importActions';
 import { buildInputFile, joinLines, RULES_HEADER } from '@test/importFiles';
 import { renderWorkspace } from '@test/renderApp';
-import { chooseOption, pickOption, pressButton, pressControl } from '@test/userActions';
+import { chooseOption, fillFields, pickOption, pressButton, pressControl } from '@test/userActions';
 
 const RULES_LINES = [
   RULES_HEADER,
@@ -50,6 +50,15 @@ test('a rules file as a new style leaves the open style unchanged', async () => 
   await chooseOption('New style');
   expect((await confirmImport(repositories, 'Import 1 piece')).style.name).toBe('Table');
   expect(loadStoredTree()).toEqual(tree);
+});
+
+test('a typed style name is kept when the destination changes and changes back', async () => {
+  const { repositories } = await renderOpenStyleImport(buildTriangleStyle(), ...RULES_LINES);
+  await chooseOption('New style');
+  await fillFields({ 'Style name': 'Wrap top' });
+  await chooseOption('Update this style');
+  await chooseOption('New style');
+  expect((await confirmImport(repositories, 'Import 1 piece')).style.name).toBe('Wrap top');
 });
 
 test('a size chart updates and extends the sizes of the open style', async () => {

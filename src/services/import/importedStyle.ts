@@ -1,3 +1,4 @@
+import type { AllowanceAnswer } from '@app-types/patternImport';
 import type { Piece, StyleTree } from '@app-types/style';
 import { removeDependentRecords } from '@services/editing/dependentRecords';
 import { updateStyle } from '@services/editing/treeUpdates';
@@ -34,10 +35,11 @@ export function listRemovedCheckNames(tree: StyleTree, reducedTree: StyleTree): 
     .map(({ name }) => name);
 }
 
-/** Gives `seamAllowanceMm` to the pieces that have no allowance. */
-export function fillAllowances(pieces: readonly Piece[], seamAllowanceMm: number | null): Piece[] {
-  return pieces.map((piece) => {
-    const hasAllowance = piece.isAllowanceIncluded || piece.seamAllowanceMm !== null;
-    return hasAllowance ? piece : { ...piece, seamAllowanceMm };
-  });
+/** A piece with a sew line in the file stays as it is. */
+export function applyAllowanceAnswer(
+  piece: Piece,
+  { isIncluded, seamAllowanceMm }: AllowanceAnswer,
+): Piece {
+  if (piece.isAllowanceIncluded) return piece;
+  return isIncluded ? { ...piece, isAllowanceIncluded: true } : { ...piece, seamAllowanceMm };
 }

@@ -1,15 +1,16 @@
-import type { PatternDraft, PatternImportOptions } from '@app-types/patternImport';
+import type { AllowanceAnswer, PatternDraft, ScaleOverride } from '@app-types/patternImport';
 import { LIMIT_MESSAGES, MAX_COUNT } from '@services/validation/limits';
 
 /** Scale and allowance decide the size of the cut cloth, so neither has a default answer. */
 export function findOpenQuestion(
   draft: PatternDraft,
-  options: PatternImportOptions,
+  scaleOverride: ScaleOverride,
+  allowance: AllowanceAnswer,
 ): string | null {
-  if (draft.fileUnit === 'unknown' && options.mmPerFileUnit === null) {
+  if (draft.fileUnit === 'unknown' && scaleOverride === null) {
     return 'The file does not give its scale. Enter a known length, or choose its units.';
   }
-  if (draft.isAllowanceUnknown && options.isAllowanceIncluded === null) {
+  if (draft.isAllowanceUnknown && allowance.isIncluded === null) {
     return 'Say whether the outlines include seam allowance.';
   }
   return null;

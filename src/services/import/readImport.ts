@@ -1,6 +1,6 @@
 import type { InputFile } from '@app-types/files';
 import type { ImportContent, ImportSource, ParsedImport } from '@app-types/import';
-import type { PatternDraft, PatternImportOptions, TextFile } from '@app-types/patternImport';
+import type { PatternDraft, ScaleOverride, TextFile } from '@app-types/patternImport';
 import { parseStyleFile } from '@services/styleFile/styleFile';
 import { scaleProgress, type Task } from '@utils/task';
 
@@ -13,51 +13,42 @@ import { assertChartSize } from './sizeChart/chartGrid';
 import { openImportSource } from './source/importSource';
 import { importSvg } from './svg/importSvg';
 
-export const DEFAULT_PATTERN_OPTIONS: PatternImportOptions = {
-  mmPerFileUnit: null,
-  isAllowanceIncluded: null,
-};
-
 const DECODING_FRACTION = 0.1;
 
 /** Reads `files` as one import and stores nothing. Throws a `UserError` to reject them. */
 export function* readImport(files: readonly InputFile[]): Task<ParsedImport> {
   const source = yield* scaleProgress(openImportSource(files), 0, DECODING_FRACTION);
-  const content = yield* scaleProgress(
-    readContent(source, DEFAULT_PATTERN_OPTIONS),
-    DECODING_FRACTION,
-    1,
-  );
+  const content = yield* scaleProgress(readContent(source, null), DECODING_FRACTION, 1);
   return { source, content };
 }
 
-/** Reads a DXF, SVG or rules file again under the user's `options`. */
+/** Reads a DXF, SVG or rules file again at another scale. */
 export function* readPatternDraft(
   source: ImportSource,
-  options: PatternImportOptions,
+  scaleOverride: ScaleOverride,
 ): Task<PatternDraft> {
-  const content = yield* readContent(source, options);
+  const content = yield* readContent(source, scaleOverride);
   if ('draft' in content) return content.draft;
   throw new Error(`Content of kind "${content.kind}" in ${source.file.name} has no pattern draft`);
 }
 
 function* readContent(
   { format, file, ruleTable }: ImportSource,
-  options: PatternImportOptions,
+  scaleOverride: ScaleOverride,
 ): Task<ImportContent> {
   switch (format) {
     case 'styleFile':
       return { kind: 'styles', trees: yield* parseStyleFile(file.text) };
     case 'dxf':
-      return { kind: 'pattern', draft: yield* importDxf(file, ruleTable, options) };
+      return { kind: 'pattern', draft: yield* importDxf(file, ruleTable, scaleOverride) };
     case 'svg':
-      return { kind: 'pattern', draft: yield* importSvg(file, options) };
+      return { kind: 'pattern', draft: yield* importSvg(file, scaleOverride) };
     case 'csv':
-      return yield* readCsvContent(file, options);
+      return yield* readCsvContent(file, scaleOverride);
   }
 }
 
-function* readCsvContent(file: TextFile, options: PatternImportOptions): Task<ImportContent> {
+function* readCsvContent(file: TextFile, scaleOverride: ScaleOverride): Task<ImportContent> {
   const csvTable = yield* scaleProgress(parseCsvTable(file), 0, 0.3);
   const headerRow = findRulesHeaderRow(csvTable);
   if (!headerRow) {
@@ -68,6 +59,6 @@ function* readCsvContent(file: TextFile, options: PatternImportOptions): Task<Im
   return {
     kind: 'rules',
     table,
-    draft: yield* scaleProgress(createRulesDraft(table, options), 0.9, 1),
+    draft: yield* scaleProgress(createRulesDraft(table, scaleOverride), 0.9, 1),
   };
 }

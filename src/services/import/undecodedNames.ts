@@ -15,6 +15,11 @@ export function isUndecoded(text: string): boolean {
   return text.includes(REPLACEMENT_CHARACTER);
 }
 
+/** In a file that is not UTF-8, bytes that happen to be valid UTF-8 decode to wrong characters. */
+export function markUndecodedText(text: string): string {
+  return isUndecoded(text) ? text.replace(/[\u0080-\uFFFF]/g, REPLACEMENT_CHARACTER) : text;
+}
+
 /** Bytes of another encoding can also form valid UTF-8 by chance, but never ASCII. */
 export function isRetypable({ name }: Piece | Size): boolean {
   return /\P{ASCII}/u.test(name);

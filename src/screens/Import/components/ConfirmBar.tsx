@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import AlertText from '@components/shared/AlertText';
 import Button from '@components/shared/Button';
-import Text from '@components/shared/Text';
 import { layout } from '@theme/layout';
 import { colors, dimensions, spacing } from '@theme/theme';
 
@@ -32,11 +32,7 @@ export default function ConfirmBar({
   return (
     <View style={[layout.topDivider, styles.bar, { paddingBottom: bottom }]}>
       <View style={styles.content}>
-        {problem && (
-          <Text aria-live="polite" variant="caption" color="warning" align="center">
-            {problem}
-          </Text>
-        )}
+        {problem && <AlertText message={problem} color="warning" align="center" />}
         <Button
           label={confirmLabel}
           icon={Check}

@@ -1,10 +1,12 @@
 import { type ReactElement, useState } from 'react';
 
-import type { ImportTarget, ParsedImport } from '@app-types/import';
+import type { ImportContent, ImportTarget, ParsedImport } from '@app-types/import';
 import Banner from '@components/shared/Banner';
 import SegmentedControl from '@components/shared/SegmentedControl';
 import { useAppContext } from '@hooks/useAppContext';
+import { proposeStyleName } from '@services/import/styleName';
 
+import { useStyleName } from '../hooks/useStyleName';
 import PatternPreview from './pattern/PatternPreview';
 import RuleUpdatesPreview from './rules/RuleUpdatesPreview';
 import SizeChartPreview from './sizeChart/SizeChartPreview';
@@ -25,6 +27,7 @@ export default function ImportPreview({ source, content, target }: Props): React
   const { openStyleStore } = useAppContext();
   const [openTree] = useState(target === 'openStyle' ? openStyleStore.getState().tree : null);
   const [isUpdating, setIsUpdating] = useState(true);
+  const styleName = useStyleName(getInitialStyleName(content));
   const updatedTree = isUpdating ? openTree : null;
 
   function renderDestinationControl(): ReactElement | null {
@@ -47,7 +50,7 @@ export default function ImportPreview({ source, content, target }: Props): React
     );
   }
 
-  const commonProps = { source, destinationControl: renderDestinationControl() };
+  const commonProps = { source, styleName, destinationControl: renderDestinationControl() };
   if (content.kind === 'sizeChart') {
     return <SizeChartPreview {...commonProps} table={content.table} tree={updatedTree} />;
   }
@@ -60,4 +63,11 @@ export default function ImportPreview({ source, content, target }: Props): React
   ) : (
     <BackupPreview {...commonProps} trees={content.trees} />
   );
+}
+
+function getInitialStyleName(content: ImportContent): string {
+  if (content.kind === 'styles') return content.trees[0].style.name;
+  return content.kind === 'sizeChart'
+    ? proposeStyleName(content.table.fileName)
+    : content.draft.styleName;
 }

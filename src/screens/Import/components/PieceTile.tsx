@@ -9,16 +9,18 @@ import SizeOutline from '@components/pattern/SizeOutline';
 import StaticCanvas from '@components/pattern/StaticCanvas';
 import Card from '@components/shared/Card';
 import CheckMark from '@components/shared/CheckMark';
-import TitleBlock from '@components/shared/TitleBlock';
+import Text from '@components/shared/Text';
 import Touchable from '@components/shared/Touchable';
 import { useUnit } from '@hooks/useUnit';
 import { BASE_STEP, listNestSteps } from '@services/grading/steps';
 import { formatPieceDimensions } from '@services/import/pieceDimensions';
 import { isUndecoded } from '@services/import/undecodedNames';
 import { computePieceBounds } from '@services/nest/pieceDrawing';
+import { formatCutInstruction } from '@services/nest/pieceLabel';
 import { selectDistinctSteps } from '@services/viewport/levelOfDetail';
 import { layout } from '@theme/layout';
 import { spacing } from '@theme/theme';
+import { joinCaption } from '@utils/text';
 
 import type { Selection } from '../hooks/useSelection';
 
@@ -35,7 +37,7 @@ const DRAWING_HEIGHT = 124;
 const STROKE_WIDTH = 0.7;
 
 export default function PieceTile({ piece, sizes, selection }: Props): ReactElement {
-  const dimensionsText = formatPieceDimensions(piece, useUnit());
+  const captions = [formatPieceDimensions(piece, useUnit()), formatCutInstruction(piece)];
   const isSelected = selection.isSelected(piece);
   return (
     <Card isFlush style={layout.grow}>
@@ -43,7 +45,7 @@ export default function PieceTile({ piece, sizes, selection }: Props): ReactElem
         role="checkbox"
         aria-checked={isSelected}
         aria-label={piece.name}
-        accessibilityHint={dimensionsText}
+        accessibilityHint={joinCaption(...captions)}
         onPress={() => selection.setSelected([piece], !isSelected)}
         style={layout.grow}
       >
@@ -53,13 +55,19 @@ export default function PieceTile({ piece, sizes, selection }: Props): ReactElem
         <View style={styles.checkMark}>
           <CheckMark isChecked={isSelected} />
         </View>
-        <View style={[layout.row, styles.caption]}>
-          <TitleBlock
-            title={piece.name}
-            caption={dimensionsText}
+        <View style={styles.caption}>
+          <Text
             variant="strong"
             color={isUndecoded(piece.name) ? 'warning' : 'text'}
-          />
+            numberOfLines={2}
+          >
+            {piece.name}
+          </Text>
+          {captions.map((caption) => (
+            <Text key={caption} variant="caption" color="mutedText">
+              {caption}
+            </Text>
+          ))}
         </View>
       </Touchable>
     </Card>

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
 import type { ImportSource } from '@app-types/import';
-import type { PatternDraft, PatternImportOptions } from '@app-types/patternImport';
+import type { PatternDraft, ScaleOverride } from '@app-types/patternImport';
 import { type RunTask, useOperation } from '@hooks/useOperation';
 import { usePickFiles } from '@hooks/usePickFiles';
-import { DEFAULT_PATTERN_OPTIONS, readPatternDraft } from '@services/import/readImport';
+import { readPatternDraft } from '@services/import/readImport';
 import { attachRuleTable } from '@services/import/source/importSource';
 import { readPickedFiles } from '@services/import/source/pickedFiles';
 
@@ -12,12 +12,12 @@ import { READ_FAILURE_MESSAGE } from './useParsedImport';
 
 interface PatternState {
   readonly source: ImportSource;
-  readonly options: PatternImportOptions;
+  readonly scaleOverride: ScaleOverride;
   readonly draft: PatternDraft;
 }
 
 export interface PatternController extends PatternState {
-  changeOptions(changes: Partial<PatternImportOptions>): void;
+  changeScale(scaleOverride: ScaleOverride): void;
   addRuleTable(): void;
 }
 
@@ -27,7 +27,7 @@ const READ_OPERATION = {
   isCancelable: true,
 };
 
-/** The draft always matches its source and options: a failed or canceled read changes none. */
+/** The draft always matches its source and scale: a failed or canceled read changes none. */
 export function usePatternDraft(
   initialSource: ImportSource,
   initialDraft: PatternDraft,
@@ -36,24 +36,26 @@ export function usePatternDraft(
   const pickFiles = usePickFiles();
   const [state, setState] = useState<PatternState>({
     source: initialSource,
-    options: DEFAULT_PATTERN_OPTIONS,
+    scaleOverride: null,
     draft: initialDraft,
   });
 
   async function readDraft(
     runTask: RunTask,
     source: ImportSource,
-    options: PatternImportOptions,
+    scaleOverride: ScaleOverride,
   ): Promise<void> {
-    setState({ source, options, draft: await runTask(readPatternDraft(source, options)) });
+    setState({
+      source,
+      scaleOverride,
+      draft: await runTask(readPatternDraft(source, scaleOverride)),
+    });
   }
 
   return {
     ...state,
-    changeOptions(changes) {
-      runOperation(READ_OPERATION, (runTask) =>
-        readDraft(runTask, state.source, { ...state.options, ...changes }),
-      );
+    changeScale(scaleOverride) {
+      runOperation(READ_OPERATION, (runTask) => readDraft(runTask, state.source, scaleOverride));
     },
     addRuleTable() {
       pickFiles((pickedFiles) =>
@@ -61,7 +63,7 @@ export function usePatternDraft(
           const source = await runTask(
             attachRuleTable(state.source, await readPickedFiles(pickedFiles)),
           );
-          await readDraft(runTask, source, state.options);
+          await readDraft(runTask, source, state.scaleOverride);
         }),
       );
     },

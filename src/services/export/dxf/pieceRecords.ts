@@ -1,13 +1,12 @@
-import type { LineSegment, Position } from '@app-types/geometry';
+import type { Position } from '@app-types/geometry';
 import type { Piece } from '@app-types/style';
 import { computeBounds, getBoundsCenter } from '@services/geometry/bounds';
 import { addVectors, computeDistanceMm } from '@services/geometry/vectors';
 import { LAYER, MARKING_LAYERS } from '@services/import/dxf/layers';
-import { isInsideFold } from '@services/import/outline/markFolds';
-import type { Vertex } from '@services/import/outline/types';
+import { listFoldChords } from '@services/import/polyline/markFolds';
 import type { PiecePlacement } from '@services/nest/layout';
 import { gradeNotches } from '@services/nest/notches';
-import { findMinimumBy, getCyclicItem } from '@utils/arrays';
+import { findMinimumBy } from '@utils/arrays';
 
 import { convertToAscii } from './asciiNames';
 import type { ExportedLine } from './gradeLines';
@@ -54,7 +53,9 @@ export function formatPieceRecords(
       size.step,
       positions.filter((_, index) => vertices[index].hasNotch),
     ),
-    ...listFoldLines(vertices, positions).map((foldLine) => formatLine(LAYER.mirrorLine, foldLine)),
+    ...listFoldChords(vertices, positions).map((foldLine) =>
+      formatLine(LAYER.mirrorLine, foldLine),
+    ),
     grainline
       ? formatLine(LAYER.grainline, {
           start: translate(grainline.start),
@@ -92,14 +93,5 @@ function formatNotches(piece: Piece, step: number, positions: readonly Position[
     const { direction, depthMm } =
       findMinimumBy(notches, (notch) => computeDistanceMm(notch.position, position)) ?? notches[0];
     return formatNotch(LAYER.notch, position, direction, depthMm);
-  });
-}
-
-function listFoldLines(vertices: readonly Vertex[], positions: readonly Position[]): LineSegment[] {
-  return vertices.flatMap((vertex, index) => {
-    if (!vertex.isFoldStart || isInsideFold(vertex)) return [];
-    let endIndex = index + 1;
-    while (isInsideFold(getCyclicItem(vertices, endIndex))) endIndex += 1;
-    return { start: positions[index], end: getCyclicItem(positions, endIndex) };
   });
 }

@@ -8,10 +8,10 @@ interface ZipEntry {
   readonly chunks: readonly string[];
 }
 
-/** DXF text repeats so much that the fastest level compresses it well. */
-const COMPRESSION_LEVEL = 1;
+/** Without a JIT, even level 1 takes several times as long as the rest of the zip. */
+const COMPRESSION_LEVEL = 0;
 
-/** Compresses one chunk at a time, so that a large export can show progress and be canceled. */
+/** Adds one chunk at a time, so that a large export can show progress and be canceled. */
 export function* zipTexts(entries: readonly ZipEntry[], modifiedAt: Date): Task<Uint8Array> {
   const parts: Uint8Array[] = [];
   const zip = new Zip((error, part) => {

@@ -1,14 +1,9 @@
 import type { CsvRow, CsvTable, TableCell } from '@app-types/csvImport';
-import {
-  countCharacters,
-  formatLetterName,
-  normalizeName,
-  truncateText,
-} from '@services/validation/names';
+import { countCharacters, formatLetterName, normalizeName } from '@services/validation/names';
 import { UserError } from '@services/validation/userError';
 import { formatCount } from '@utils/text';
 
-const MAX_QUOTED_LENGTH = 30;
+import { abbreviateText } from '../messages';
 
 /** The cell at `columnIndex`, which is empty past the end of `row`. */
 export function getCell(row: CsvRow, columnIndex: number): TableCell {
@@ -18,12 +13,6 @@ export function getCell(row: CsvRow, columnIndex: number): TableCell {
 /** "C4", as a spreadsheet names the cell. */
 export function formatCellAddress({ rowIndex, columnIndex }: TableCell): string {
   return `${formatLetterName(columnIndex)}${rowIndex + 1}`;
-}
-
-/** The start of `text` on one line, for a message or a label. */
-export function abbreviateText(text: string): string {
-  const line = text.slice(0, 2 * MAX_QUOTED_LENGTH).replace(/\s+/g, ' ');
-  return line.length > MAX_QUOTED_LENGTH ? `${truncateText(line, MAX_QUOTED_LENGTH)}…` : line;
 }
 
 /** An error that names `cell` and its content. `advice` is a sentence without its final period. */

@@ -19,6 +19,9 @@ const SAMPLE_LENGTH = 20_000;
 const MAX_ROW_COUNT = 20_000;
 const MAX_COLUMN_COUNT = 200;
 
+/** A header is looked for in this many leading rows. */
+export const MAX_PREAMBLE_ROW_COUNT = 50;
+
 /** Splits `file` into trimmed cells. Throws a `UserError` when it is cut off or too large. */
 export function* parseCsvTable(file: TextFile): Task<CsvTable> {
   const text = file.text.replace(/\r\n?/g, '\n');

@@ -2,10 +2,10 @@ import { computeDistanceMm } from '@services/geometry/vectors';
 import { findMinimumBy, getCyclicItem } from '@utils/arrays';
 
 import type { Owner } from './pointMarkers';
-import { JOIN_TOLERANCE_MM, joinContours } from '../outline/joinContours';
-import { getArea, isAlongLine } from '../outline/regions';
-import { doEndsCoincide } from '../outline/samplePath';
-import type { Polyline } from '../outline/types';
+import { JOIN_TOLERANCE_MM, joinContours } from '../drawing/joinContours';
+import { getArea, isAlongLine } from '../polyline/regions';
+import { doEndsCoincide } from '../polyline/samplePath';
+import type { Polyline } from '../types';
 
 export type BlockLine = Polyline & Owner;
 

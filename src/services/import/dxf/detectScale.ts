@@ -4,7 +4,7 @@ import { LENGTH_UNITS, MM_PER_UNIT, UNIT_NAMES } from '@services/units/units';
 
 import { type Entity, getNumberAt } from './parseDxf';
 import type { DxfContent } from './readContent';
-import { computeExtentMm } from '../outline/measurePolyline';
+import { computeExtentMm } from '../polyline/measurePolyline';
 
 export type FileScale = Pick<PatternDraft, 'fileUnit' | 'mmPerFileUnit' | 'warnings'>;
 

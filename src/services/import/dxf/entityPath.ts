@@ -1,4 +1,5 @@
 import type { Path, PathNode, Position } from '@app-types/geometry';
+import { flipX } from '@services/geometry/flips';
 import { createOpenPath, transformPath } from '@services/geometry/paths';
 import {
   interpolatePositions,
@@ -10,22 +11,21 @@ import {
 
 import {
   type Entity,
+  FLAG,
   getNumber,
   getNumberAt,
   getPosition,
   GROUP_CODE,
+  hasFlag,
   listPositions,
 } from './parseDxf';
 import { readSplinePath } from './splinePath';
-import { approximateArc } from '../outline/approximateCurve';
+import { approximateArc } from '../polyline/approximateCurve';
 
 const ARC_CODE = { radius: 40, startDegrees: 50, endDegrees: 51 };
 const ELLIPSE_CODE = { axisRatio: 40, startRadians: 41, endRadians: 42 };
 const BULGE_CODE = 42;
 const EXTRUSION_Z_CODE = 230;
-const CLOSED_FLAG = 1;
-/** Marks a control point of a smoothed polyline, which is not on the line. */
-const SPLINE_FRAME_FLAG = 16;
 const MIN_BULGE = 1e-6;
 const MIN_SWEEP_RADIANS = 1e-4;
 const FULL_TURN_RADIANS = 2 * Math.PI;
@@ -63,15 +63,11 @@ export function getRadians(entity: Entity, degreesCode: number): number {
 }
 
 function applyExtrusion(entity: Entity, path: Path): Path {
-  return getExtrusionSign(entity) > 0
-    ? path
-    : transformPath(path, ({ xMm, yMm }) => ({ xMm: -xMm, yMm }));
+  return getExtrusionSign(entity) > 0 ? path : transformPath(path, flipX);
 }
 
 function readPolyline(entity: Entity): Path {
-  const vertices = entity.children.filter(
-    (vertex) => (getNumber(vertex, GROUP_CODE.flags, 0) & SPLINE_FRAME_FLAG) === 0,
-  );
+  const vertices = entity.children.filter((vertex) => !hasFlag(vertex, FLAG.splineControlVertex));
   return buildPolylinePath(
     entity,
     vertices.map((vertex) => getPosition(vertex)),
@@ -93,7 +89,7 @@ function buildPolylinePath(
   positions: readonly Position[],
   bulges: readonly number[],
 ): Path {
-  const isClosed = (getNumber(entity, GROUP_CODE.flags, 0) & CLOSED_FLAG) !== 0;
+  const isClosed = hasFlag(entity, FLAG.closed);
   const nodes = positions.flatMap((start, index) => {
     const hasArc =
       Math.abs(bulges[index]) > MIN_BULGE && (isClosed || index < positions.length - 1);

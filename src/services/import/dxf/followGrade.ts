@@ -4,8 +4,8 @@ import { createSimilarityTransform } from '@services/geometry/similarity';
 import { addVectors, interpolatePositions, subtractVectors } from '@services/geometry/vectors';
 import { getCyclicItem, listCyclicIndexes } from '@utils/arrays';
 
-import { EXACT_GRADE_TOLERANCE_MM } from '../outline/buildPiece';
-import type { GradedPolyline, Polyline } from '../outline/types';
+import { EXACT_GRADE_TOLERANCE_MM } from '../piece/buildPiece';
+import type { GradedPolyline, Polyline } from '../types';
 
 /** A line that follows the outline is an estimate, so a finer fit would only add points. */
 const FOLLOWING_TOLERANCE_MM = 0.5;

@@ -1,13 +1,13 @@
 import type { Position } from '@app-types/geometry';
-import { doBoundsOverlap, getBoundsCenter } from '@services/geometry/bounds';
 import { computeMaxDistanceMm } from '@services/geometry/segmentIndex';
-import { addVectors, ORIGIN, subtractVectors } from '@services/geometry/vectors';
+import { addVectors, subtractVectors } from '@services/geometry/vectors';
 import { flattenOutline } from '@services/grading/outline';
 import { findMinimumBy } from '@utils/arrays';
 import { mapSubtasks } from '@utils/subtasks';
 import { mapAsTask, type Task } from '@utils/task';
 
 import { formatShortList } from '../messages';
+import { alignSizes } from './alignSizes';
 import { followOutline } from './followGrade';
 import { createMismatchError } from './gradeByRules';
 import { getBlockSizeKey, getGroupName, listNestSizeNames, type NestGroup } from './groupNest';
@@ -15,10 +15,9 @@ import { matchNestLine, type NestLine } from './matchNestLine';
 import { findSizeIndex, getSizeKey, type RuleTable } from './parseRuleTable';
 import type { PieceBlock } from './readBlock';
 import { createSizeRun, type GradedPieces, type SizeRun, UNGRADED_PIECE_WARNING } from './sizeRun';
-import { buildPiece, type BuiltPiece } from '../outline/buildPiece';
-import { fitPiece, normalizePiece } from '../outline/normalizePiece';
-import { getLineBounds } from '../outline/regions';
-import type { GradedPolyline, SourcePiece } from '../outline/types';
+import { buildPiece, type BuiltPiece } from '../piece/buildPiece';
+import { fitPiece, normalizePiece } from '../piece/normalizePiece';
+import type { GradedPolyline, SourcePiece } from '../types';
 
 interface NestSize {
   readonly block: PieceBlock;
@@ -40,7 +39,7 @@ export function* gradeByNest(
     ? sortByRuleTable(listNestSizeNames(groups), table)
     : listNestSizeNames(groups);
   const declaredIndex = findSizeIndex(sizeNames, sampleSizeName);
-  const sampleIndex = declaredIndex === -1 ? (sizeNames.length - 1) >> 1 : declaredIndex;
+  const sampleIndex = declaredIndex === -1 ? Math.floor((sizeNames.length - 1) / 2) : declaredIndex;
   const sizeRun = createSizeRun(sizeNames, sampleIndex);
 
   const builtPieces = yield* mapSubtasks(groups, (group) =>
@@ -82,10 +81,11 @@ function* gradeGroup(
         Math.abs(sizeKeys.indexOf(getBlockSizeKey(block)) - sizeIndex),
       ) ?? group[0],
   );
-  const distinctSizes = yield* mapAsTask(group, (block) => ({
+  const translations = alignSizes(group, blocks[sampleIndex]);
+  const distinctSizes = yield* mapAsTask(group, (block, index) => ({
     block,
     normalizedPiece: normalizePiece(block),
-    translation: computeAlignment(block, blocks[sampleIndex]),
+    translation: translations[index],
   }));
   const sizes = blocks.map((block) => distinctSizes[group.indexOf(block)]);
 
@@ -98,18 +98,11 @@ function* gradeGroup(
   const outline = matchNestLine(piece.outline, outlines[sampleIndex], outlines);
   const markings = piece.markings.map((_, index) => gradeMarking(piece, index, sizes, sampleIndex));
 
-  const missingNames = sizeNames.filter(
-    (_, index) => getBlockSizeKey(blocks[index]) !== sizeKeys[index],
-  );
   const warnings = [
     ...piece.warnings,
     ...distinctSizes.flatMap((size) => size.normalizedPiece.warnings),
+    ...describeMissingSizes(group, sizeNames),
   ];
-  if (group.length === 1) warnings.push(UNGRADED_PIECE_WARNING);
-  else if (missingNames.length > 0)
-    warnings.push(
-      `missing in ${formatShortList(missingNames)}, where the nearest size is repeated.`,
-    );
   if (markings.includes(null))
     warnings.push('markings that are not in every size move with the nearest edge.');
 
@@ -124,15 +117,12 @@ function* gradeGroup(
   return { ...builtPiece, deviationMm: Math.max(...deviationsMm) };
 }
 
-/** Stacks the sizes on their grade reference, or on their centers when they lie side by side. */
-function computeAlignment(block: PieceBlock, sample: PieceBlock): Position {
-  if (block.gradeReference && sample.gradeReference) {
-    return subtractVectors(sample.gradeReference.start, block.gradeReference.start);
-  }
-  const [bounds, sampleBounds] = [getLineBounds(block.outline), getLineBounds(sample.outline)];
-  return doBoundsOverlap(bounds, sampleBounds)
-    ? ORIGIN
-    : subtractVectors(getBoundsCenter(sampleBounds), getBoundsCenter(bounds));
+function describeMissingSizes(group: NestGroup, sizeNames: readonly string[]): string[] {
+  if (group.length === 1) return [UNGRADED_PIECE_WARNING];
+  const sizeKeys = group.map((block) => getBlockSizeKey(block));
+  const missingNames = sizeNames.filter((name) => !sizeKeys.includes(getSizeKey(name)));
+  if (missingNames.length === 0) return [];
+  return [`missing in ${formatShortList(missingNames)}, where the nearest size is repeated.`];
 }
 
 /** Pairs the markings of one kind in file order. Null unless every size has equally many of them. */

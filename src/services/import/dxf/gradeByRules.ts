@@ -7,9 +7,9 @@ import { followGradedVertices, followOutline } from './followGrade';
 import { findSizeIndex, type RuleTable } from './parseRuleTable';
 import type { PieceBlock } from './readBlock';
 import { createSizeRun, type GradedPieces, UNGRADED_PIECE_WARNING } from './sizeRun';
-import { buildPiece, type BuiltPiece } from '../outline/buildPiece';
-import { fitPiece, listLines, normalizePiece } from '../outline/normalizePiece';
-import type { GradedPolyline, Polyline, SourceNotch } from '../outline/types';
+import { buildPiece, type BuiltPiece } from '../piece/buildPiece';
+import { fitPiece, listLines, normalizePiece } from '../piece/normalizePiece';
+import type { GradedPolyline, Polyline, SourceNotch } from '../types';
 
 const X_AXIS: Position = { xMm: 1, yMm: 0 };
 
@@ -41,9 +41,6 @@ export function* gradeByRules(
       table,
       `its sample size is ${sizeNames[sampleIndex]}, and that of the DXF is ${sampleSizeName}`,
     );
-  }
-  if (sizeNames.length > 1 && table.offsetsByRule.size > 0 && !blocks.some(hasRuleReferences)) {
-    throw createMismatchError(table, 'no point of the DXF refers to a rule');
   }
   const sizeRun = createSizeRun(sizeNames, sampleIndex);
   const builtPieces = yield* mapAsTask(blocks, (block) =>

@@ -3,7 +3,7 @@ import { memoizeByIdentity } from '@utils/memoize';
 
 import { getSizeKey } from './parseRuleTable';
 import type { PieceBlock } from './readBlock';
-import { getArea } from '../outline/regions';
+import { getArea } from '../polyline/regions';
 
 /** The blocks of one piece, at most one for each size. */
 export type NestGroup = readonly PieceBlock[];
@@ -38,14 +38,14 @@ function countSizes(blocks: readonly PieceBlock[]): number {
 
 /** Collects the sizes of each piece, in the order in which the pieces first appear. */
 export function groupNest(blocks: readonly PieceBlock[]): NestGroup[] {
-  const namesakeLists: PieceBlock[][] = [];
+  const sameNameLists: PieceBlock[][] = [];
   let ungroupedBlocks = blocks.filter(({ sizeName }) => sizeName !== '');
   for (const getKey of NAME_KEYS) {
     const lists = [...groupBy(ungroupedBlocks, getKey).values()].filter(
       (list) => countSizes(list) > 1,
     );
     const groupedBlocks = new Set(lists.flat());
-    namesakeLists.push(...lists);
+    sameNameLists.push(...lists);
     ungroupedBlocks = ungroupedBlocks.filter((block) => !groupedBlocks.has(block));
   }
 
@@ -53,8 +53,10 @@ export function groupNest(blocks: readonly PieceBlock[]): NestGroup[] {
     (block, index) => index > 0 && getBlockSizeKey(block) !== getBlockSizeKey(blocks[index - 1]),
   ).length;
   const isOrderedBySize = sizeChangeCount < countSizes(blocks);
-  const sizeKeys = listSizeKeys([blocks, ...namesakeLists]);
-  const groups = namesakeLists.flatMap((list) => splitNamesakes(list, isOrderedBySize, sizeKeys));
+  const sizeKeys = listSizeKeys([blocks, ...sameNameLists]);
+  const groups = sameNameLists.flatMap((list) =>
+    splitSameNameBlocks(list, isOrderedBySize, sizeKeys),
+  );
 
   const groupsByBlock = new Map(
     groups.flatMap((group) => group.map((block) => [block, group] as const)),
@@ -73,7 +75,7 @@ function listSizeKeys(lists: readonly NestGroup[]): string[] {
 }
 
 /** Separates different pieces that share a name. */
-function splitNamesakes(
+function splitSameNameBlocks(
   blocks: NestGroup,
   isOrderedBySize: boolean,
   sizeKeys: readonly string[],

@@ -24,3 +24,4 @@ export const MARKING_LAYERS: Record<MarkingKind, string> = {
 export const NOTCH_LAYERS: readonly string[] = [LAYER.notch, '80', '81', '82', '83'];
 export const STRIPE_AND_PLAID_LAYERS: readonly string[] = ['9', '10'];
 export const VALIDATION_LAYERS: readonly string[] = ['84', '85', '86', '87'];
+export const POINT_TYPE_LAYERS: readonly string[] = [LAYER.turnPoint, LAYER.curvePoint];

@@ -1,14 +1,10 @@
 import type { Position } from '@app-types/geometry';
-import {
-  addVectors,
-  computeDistanceMm,
-  computeDotProduct,
-  subtractVectors,
-} from '@services/geometry/vectors';
+import { addVectors } from '@services/geometry/vectors';
 
 import { followGradedVertices } from './followGrade';
-import { matchSizes } from '../outline/matchSizes';
-import type { GradedPolyline, Polyline, Vertex } from '../outline/types';
+import { matchSizes } from '../polyline/matchSizes';
+import { doDirectionsAgree } from '../polyline/measurePolyline';
+import type { GradedPolyline, Polyline, Vertex } from '../types';
 
 /** One size of one line of a nest. */
 export interface NestLine {
@@ -21,8 +17,6 @@ export interface NestLine {
 
 /** Two samplings of one curve differ by about this much, so a finer fit would only add points. */
 const RESAMPLED_TOLERANCE_MM = 0.15;
-/** The mean cosine between corresponding segments of two lines that have the same vertex order. */
-const MIN_DIRECTION_AGREEMENT = 0.9;
 
 /** Grades `line`, the stored form of `sample`, by vertex index where all `sizes` allow it. */
 export function matchNestLine(
@@ -80,19 +74,4 @@ function hasSameVertexOrder(sample: NestLine, size: NestLine): boolean {
     (!hasNotches || hasSameIndexes(({ hasNotch }) => hasNotch)) &&
     doDirectionsAgree(sampleVertices, sizeVertices)
   );
-}
-
-function doDirectionsAgree(first: readonly Position[], second: readonly Position[]): boolean {
-  let dotProductSum = 0;
-  let lengthProductSum = 0;
-  for (let index = 1; index < first.length; index += 1) {
-    dotProductSum += computeDotProduct(
-      subtractVectors(first[index], first[index - 1]),
-      subtractVectors(second[index], second[index - 1]),
-    );
-    lengthProductSum +=
-      computeDistanceMm(first[index], first[index - 1]) *
-      computeDistanceMm(second[index], second[index - 1]);
-  }
-  return dotProductSum >= MIN_DIRECTION_AGREEMENT * lengthProductSum;
 }

@@ -1,9 +1,11 @@
 import type { Position } from '@app-types/geometry';
 import type { TextFile } from '@app-types/patternImport';
-import { truncateText } from '@services/validation/names';
 import { UserError } from '@services/validation/userError';
 import type { Task } from '@utils/task';
 import { formatInteger } from '@utils/text';
+
+import { abbreviateText } from '../messages';
+import { markUndecodedText } from '../undecodedNames';
 
 /** A record: the group with code 0, and the groups that follow it. */
 export interface Entity {
@@ -33,10 +35,12 @@ export const GROUP_CODE = {
   flags: 70,
 } as const;
 
+/** The bits of `GROUP_CODE.flags`. */
+export const FLAG = { closed: 1, frozenLayer: 1, splineControlVertex: 16 } as const;
+
 /** The group code of a y coordinate is that of its x coordinate plus this. */
 const Y_CODE_OFFSET = 10;
 const LINES_PER_YIELD = 20_000;
-const MAX_QUOTED_LENGTH = 20;
 
 /** Drops the end-of-file character that DOS programs append. */
 export function splitLines(text: string): string[] {
@@ -79,11 +83,6 @@ export function* parseDxf(file: TextFile): Task<DxfDocument> {
   return { header: sections.get('HEADER'), layers, blocks, entities };
 }
 
-/** In a file that is not UTF-8, bytes that happen to be valid UTF-8 decode to wrong characters. */
-function markUndecodedText(text: string): string {
-  return text.includes('\uFFFD') ? text.replace(/[\u0080-\uFFFF]/g, '\uFFFD') : text;
-}
-
 function* readRecords({ name, text }: TextFile): Task<Entity[]> {
   const lines = splitLines(markUndecodedText(text));
   const records: Entity[] = [];
@@ -114,9 +113,7 @@ function* readRecords({ name, text }: TextFile): Task<Entity[]> {
 }
 
 export function quoteValue(value: string): string {
-  return value.trim() === ''
-    ? 'an empty line'
-    : `“${truncateText(value.trim(), MAX_QUOTED_LENGTH)}”`;
+  return value.trim() === '' ? 'an empty line' : `“${abbreviateText(value.trim())}”`;
 }
 
 export function createDamageError(lineNumber: number, cause: string): UserError {
@@ -146,6 +143,10 @@ export function getNumber(entity: Entity, code: number, defaultValue?: number): 
   if (index !== -1) return getNumberAt(entity, index);
   if (defaultValue !== undefined) return defaultValue;
   throw createDamageError(entity.lineNumber, `${entity.type} has no value for group code ${code}`);
+}
+
+export function hasFlag(entity: Entity, flag: number): boolean {
+  return (getNumber(entity, GROUP_CODE.flags, 0) & flag) !== 0;
 }
 
 export function listNumbers(entity: Entity, code: number): number[] {

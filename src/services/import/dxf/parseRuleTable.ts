@@ -31,7 +31,7 @@ const TAIL_LENGTH = 80;
 const END_PATTERN = /^END\b/i;
 const NUMBER_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d{1,2})?$/i;
 
-/** A size list cannot hold spaces, so writers drop them or put underscores in their stead. */
+/** A size list cannot hold spaces, so writers drop them or replace them with underscores. */
 export function getSizeKey(sizeName: string): string {
   return getNameKey(sizeName).replace(/[\s_]/g, '');
 }

@@ -2,8 +2,8 @@ import { INPUT_RANGE } from '@services/validation/limits';
 import { sumBy } from '@utils/arrays';
 
 import { parseKeyValue, parseRuleReference, readKeyValues } from './texts';
-import { findCutQuantity } from '../outline/readDrawing';
-import type { Label, SourcePiece } from '../outline/types';
+import { findCutQuantity } from '../drawing/readLabels';
+import type { Label, SourcePiece } from '../types';
 
 export interface PieceText extends Pick<
   SourcePiece,

@@ -1,12 +1,12 @@
 import type { Position } from '@app-types/geometry';
 
-import { LAYER, NOTCH_LAYERS } from './layers';
+import { LAYER, NOTCH_LAYERS, POINT_TYPE_LAYERS } from './layers';
 import type { DxfContent, DxfPath } from './readContent';
 import { parseRuleReference } from './texts';
-import { mergeRepeatedVertices } from '../outline/cleanPolyline';
-import { listTurnDegrees } from '../outline/measurePolyline';
-import { indexPositions } from '../outline/positionIndex';
-import type { Polyline, Vertex } from '../outline/types';
+import { mergeRepeatedVertices } from '../polyline/cleanPolyline';
+import { listTurnDegrees } from '../polyline/measurePolyline';
+import { indexPositions } from '../polyline/positionIndex';
+import type { Polyline, Vertex } from '../types';
 
 const MARKER_TOLERANCE_MM = 0.02;
 /** Some writers mark a sharp corner as a curve point, where a spline would swing wide. */
@@ -21,14 +21,15 @@ export interface PointMarkers {
   markVertices(line: Polyline & Owner): Polyline;
 }
 
+export function isPointMarker({ layer, nodes }: DxfPath): boolean {
+  return nodes.length === 1 && POINT_TYPE_LAYERS.includes(layer);
+}
+
 /** Indexes the turn points, curve points and rule references of a block by position. */
 export function indexPointMarkers({ paths, texts }: DxfContent): PointMarkers {
   const markers = indexPositions(
     paths
-      .filter(
-        ({ layer, nodes }) =>
-          nodes.length === 1 && (layer === LAYER.turnPoint || layer === LAYER.curvePoint),
-      )
+      .filter(isPointMarker)
       .map(({ layer, nodes }) => ({ xMm: nodes[0].xMm, yMm: nodes[0].yMm, layer })),
     MARKER_TOLERANCE_MM,
   );
@@ -39,10 +40,10 @@ export function indexPointMarkers({ paths, texts }: DxfContent): PointMarkers {
 
   /** Where lines meet, the reference on the owner's layer counts, then the first one after the owner. */
   function findRuleNumber(position: Position, owner: Owner): number | undefined {
-    const nearbyReferences =
-      references.length > 0 ? referenceIndex.findItems(position) : references;
+    if (references.length === 0) return undefined;
+    const nearbyReferences = referenceIndex.findItems(position);
     if (nearbyReferences.length === 0) return undefined;
-    const sharedLayers = [LAYER.turnPoint, LAYER.curvePoint, ...NOTCH_LAYERS, LAYER.boundary];
+    const sharedLayers = [...POINT_TYPE_LAYERS, ...NOTCH_LAYERS, LAYER.boundary];
     const ownReferences = nearbyReferences.filter(({ layer }) => layer === owner.layer);
     const candidates =
       ownReferences.length > 0

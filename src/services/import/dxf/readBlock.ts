@@ -8,12 +8,12 @@ import { LAYER, MARKING_LAYERS, NOTCH_LAYERS, STRIPE_AND_PLAID_LAYERS } from './
 import { type PieceText, readPieceText } from './pieceText';
 import { indexPointMarkers, type PointMarkers } from './pointMarkers';
 import type { DxfContent } from './readContent';
-import { mergeRepeatedVertices } from '../outline/cleanPolyline';
-import { locateNotchMarks } from '../outline/notchMarks';
-import { createDrillHole, findLongestSegment } from '../outline/readDetails';
-import { computeGapMm, getArea, isOnLine, isSewLineOf, MAX_HEM_GAP_MM } from '../outline/regions';
-import { samplePath } from '../outline/samplePath';
-import type { Polyline, SourceMarking, SourcePiece } from '../outline/types';
+import { locateNotchMarks } from '../drawing/notchMarks';
+import { createDrillHole, findLongestSegment } from '../drawing/readDetails';
+import { mergeRepeatedVertices } from '../polyline/cleanPolyline';
+import { computeGapMm, getArea, isOnLine, isSewLineOf, MAX_HEM_GAP_MM } from '../polyline/regions';
+import { samplePath } from '../polyline/samplePath';
+import type { Polyline, SourceMarking, SourcePiece } from '../types';
 
 /** One size of one piece. */
 export interface PieceBlock extends SourcePiece, PieceText {

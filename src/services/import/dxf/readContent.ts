@@ -10,10 +10,12 @@ import {
   createDamageError,
   type DxfDocument,
   type Entity,
+  FLAG,
   getNumber,
   getPosition,
   getString,
   GROUP_CODE,
+  hasFlag,
 } from './parseDxf';
 import { decodeText, type DxfText } from './texts';
 
@@ -34,7 +36,6 @@ type Transform = (position: Position) => Position;
 
 const INSERT_CODE = { xScale: 41, yScale: 42, degrees: 50 };
 const VISIBILITY_CODE = { invisible: 60, layerColor: 62, paperSpace: 67 };
-const FROZEN_FLAG = 1;
 const TEXT_TYPES = ['TEXT', 'MTEXT', 'ATTRIB'];
 const MAX_INSERT_DEPTH = 16;
 const MAX_INSERTED_GROUP_COUNT = 2_000_000;
@@ -82,11 +83,11 @@ export function readContent(entities: readonly Entity[], document: DxfDocument):
     }
   }
 
-  entities.forEach((entity) => readEntity(entity, keepPosition, 0));
+  entities.forEach((entity) => readEntity(entity, applyIdentity, 0));
   return { paths, texts };
 }
 
-function keepPosition(position: Position): Position {
+function applyIdentity(position: Position): Position {
   return position;
 }
 
@@ -119,8 +120,7 @@ export function listVisibleEntities({ entities, layers }: DxfDocument): Entity[]
     layers
       .filter(
         (layer) =>
-          getNumber(layer, VISIBILITY_CODE.layerColor, 0) < 0 ||
-          (getNumber(layer, GROUP_CODE.flags, 0) & FROZEN_FLAG) !== 0,
+          getNumber(layer, VISIBILITY_CODE.layerColor, 0) < 0 || hasFlag(layer, FLAG.frozenLayer),
       )
       .map((layer) => getString(layer, GROUP_CODE.name)),
   );

@@ -3,7 +3,6 @@ import { mapAsTask, scaleProgress, type Task } from '@utils/task';
 
 import { describeItems } from '../messages';
 import { detectScale, type FileScale, parseUnit } from './detectScale';
-import { LAYER } from './layers';
 import { type DxfDocument, getString, GROUP_CODE } from './parseDxf';
 import { readPieceText } from './pieceText';
 import { type PieceBlock, readBlock } from './readBlock';
@@ -14,6 +13,7 @@ import {
   readContent,
 } from './readContent';
 import { type FilePieces, readPlainDxf } from './readPlainDxf';
+import { hasPieceNameKey, isBoundaryPath, splitBlock } from './splitBlock';
 import { readKeyValues } from './texts';
 
 export interface DxfStyle extends FilePieces, FileScale {
@@ -93,27 +93,21 @@ function inferSizeNames(
 }
 
 function hasBoundary({ paths }: DxfContent): boolean {
-  return paths.some(({ layer, nodes }) => layer === LAYER.boundary && nodes.length > 1);
+  return paths.some(isBoundaryPath);
 }
 
 function* readBlocks(contents: readonly BlockContent[], mmPerFileUnit: number): Task<FilePieces> {
-  const blocks = yield* mapAsTask(contents, (content, index) =>
-    hasBoundary(content)
-      ? readBlock(
-          `piece-${index}`,
-          content.blockName,
-          convertToPatternSpace(content, mmPerFileUnit),
-        )
-      : null,
-  );
-  const omittedNames = contents
-    .filter(
-      (content, index) =>
-        !blocks[index] && (hasBoundary(content) || readKeyValues(content.texts).has('piece name')),
-    )
-    .map(({ texts, blockName }) => readPieceText(texts, blockName).name);
-  return {
-    blocks: blocks.filter((block) => block !== null),
-    warnings: describeItems('Left out, for lack of a closed outline', omittedNames),
-  };
+  const blocks: PieceBlock[] = [];
+  const omittedNames: string[] = [];
+  for (const [index, { blockName, ...content }] of contents.entries()) {
+    splitBlock(convertToPatternSpace(content, mmPerFileUnit)).forEach((part, partIndex) => {
+      const block = hasBoundary(part) && readBlock(`piece-${index}-${partIndex}`, blockName, part);
+      if (block) blocks.push(block);
+      else if (hasBoundary(part) || hasPieceNameKey(part))
+        omittedNames.push(readPieceText(part.texts, blockName).name);
+    });
+    yield index / contents.length;
+  }
+  const warnings = describeItems('Left out, for lack of a closed outline', omittedNames);
+  return { blocks, warnings };
 }

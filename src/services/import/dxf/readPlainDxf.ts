@@ -6,13 +6,14 @@ import type { Task } from '@utils/task';
 import { LAYER, MARKING_LAYERS, NOTCH_LAYERS, VALIDATION_LAYERS } from './layers';
 import { getString, GROUP_CODE } from './parseDxf';
 import { readPieceText } from './pieceText';
+import { isPointMarker } from './pointMarkers';
 import type { PieceBlock } from './readBlock';
 import type { DxfContent, DxfPath } from './readContent';
 import { type DxfText, parseKeyValue } from './texts';
-import { type DrawnPiece, listUnusedContourWarnings, readDrawing } from '../outline/readDrawing';
-import { computeGapMm, containsPosition, getLineBounds } from '../outline/regions';
-import { samplePath } from '../outline/samplePath';
-import type { Contour } from '../outline/types';
+import { type DrawnPiece, listUnusedContourWarnings, readDrawing } from '../drawing/readDrawing';
+import { computeGapMm, containsPosition, getLineBounds } from '../polyline/regions';
+import { samplePath } from '../polyline/samplePath';
+import type { Contour } from '../types';
 
 export interface FilePieces {
   readonly blocks: readonly PieceBlock[];
@@ -24,6 +25,15 @@ interface PieceLabel {
   readonly nameText: DxfText;
   readonly texts: readonly DxfText[];
 }
+
+/** The whole drawing, or one size of a nest. */
+interface Sheet {
+  readonly labels: readonly PieceLabel[];
+  /** By contour index. */
+  readonly paths: readonly DxfPath[];
+}
+
+type LabelsByPiece = Map<DrawnPiece, PieceLabel>;
 
 /** A file without blocks may still use the layers of the standard. */
 const LAYER_TAGS = new Map<string, string>([
@@ -37,12 +47,14 @@ const GENERATED_NAME_PATTERN = /^(\*.*|A\$.*|defpoints|default|(layer|block)?[\s
 const OUTSIDE_BOUNDS_PENALTY_MM = 1e6;
 
 /** Reads a DXF that has no piece blocks. In Optitex's plain nest, each size is on its own layer. */
-export function* readPlainDxf({ paths, texts }: DxfContent): Task<FilePieces> {
+export function* readPlainDxf(content: DxfContent): Task<FilePieces> {
+  const { texts } = content;
+  const paths = content.paths.filter(isDrawnLine);
   const labels = listPieceLabels(texts);
   const labelsByLayer = groupBy(labels, ({ nameText }) => nameText.layer);
   const sizeCount = new Set(labels.map((label) => readPieceText(label.texts, '').sizeName)).size;
   const isNest = sizeCount > 1 && labelsByLayer.size > 1;
-  const sheets = isNest
+  const sheets: Sheet[] = isNest
     ? [...labelsByLayer].map(([sizeLayer, sizeLabels]) => ({
         labels: sizeLabels,
         paths: paths.filter(({ layer }) => layer === sizeLayer || !labelsByLayer.has(layer)),
@@ -58,13 +70,11 @@ export function* readPlainDxf({ paths, texts }: DxfContent): Task<FilePieces> {
 
   const freeTexts = texts.filter(({ text }) => !parseKeyValue(text));
   const drawings = yield* mapSubtasks(sheets, (sheet) => {
-    const contours = sheet.paths
-      .filter(isDrawnLine)
-      .map((path, index) => createContour(path, index, getTags(path)));
+    const contours = sheet.paths.map((path, index) => createContour(path, index, getTags(path)));
     return readDrawing({ contours, labels: freeTexts, page: null });
   });
   const blocks = drawings.flatMap(({ pieces }, index) =>
-    applyLabels(pieces, sheets[index].labels).map((block) => ({
+    applyLabels(pieces, sheets[index]).map((block) => ({
       ...block,
       id: `${block.id}-${index}`,
     })),
@@ -72,9 +82,8 @@ export function* readPlainDxf({ paths, texts }: DxfContent): Task<FilePieces> {
   return { blocks, warnings: listUnusedContourWarnings(drawings) };
 }
 
-function isDrawnLine({ layer, nodes }: DxfPath): boolean {
-  const isMarker = nodes.length === 1 && (layer === LAYER.turnPoint || layer === LAYER.curvePoint);
-  return !isMarker && !VALIDATION_LAYERS.includes(layer);
+function isDrawnLine(path: DxfPath): boolean {
+  return !isPointMarker(path) && !VALIDATION_LAYERS.includes(path.layer);
 }
 
 function createContour(path: DxfPath, index: number, tags: string): Contour {
@@ -104,11 +113,46 @@ function listPieceLabels(texts: readonly DxfText[]): PieceLabel[] {
   });
 }
 
+function applyLabels(pieces: readonly DrawnPiece[], sheet: Sheet): PieceBlock[] {
+  const labelsByPiece = pairByFileOrder(pieces, sheet) ?? pairByPosition(pieces, sheet);
+  return pieces.map((piece) => {
+    const label = labelsByPiece.get(piece);
+    const block = { ...piece, sizeName: '', category: '', gradeReference: null };
+    if (!label) return block;
+    const text = readPieceText(label.texts, piece.name);
+    const warnings = [...text.warnings, ...(piece.isPageElement ? [] : piece.warnings)];
+    return { ...block, ...text, warnings, isPageElement: false };
+  });
+}
+
+/**
+ * Null unless outlines and labels alternate in the file. In a tight layout a label can start on a
+ * neighbor of its piece.
+ */
+function pairByFileOrder(
+  pieces: readonly DrawnPiece[],
+  { labels, paths }: Sheet,
+): LabelsByPiece | null {
+  if (pieces.length !== labels.length) return null;
+  const sortedPieces = [...pieces].sort(
+    (first, second) => first.contourIndex - second.contourIndex,
+  );
+  const lineNumberPairs = sortedPieces.map(({ contourIndex }, index) => [
+    paths[contourIndex].lineNumber,
+    labels[index].nameText.lineNumber,
+  ]);
+  const doAlternate = lineNumberPairs
+    .slice(1)
+    .every((pair, index) => Math.min(...pair) > Math.max(...lineNumberPairs[index]));
+  return doAlternate ? new Map(sortedPieces.map((piece, index) => [piece, labels[index]])) : null;
+}
+
 /** Gives each label to the nearest piece that has none yet. */
-function applyLabels(pieces: readonly DrawnPiece[], labels: readonly PieceLabel[]): PieceBlock[] {
-  const textsByPiece = new Map<DrawnPiece, readonly DxfText[]>();
-  for (const { nameText, texts } of labels) {
-    const unlabeledPieces = pieces.filter((piece) => !textsByPiece.has(piece));
+function pairByPosition(pieces: readonly DrawnPiece[], { labels }: Sheet): LabelsByPiece {
+  const labelsByPiece: LabelsByPiece = new Map();
+  for (const label of labels) {
+    const { nameText } = label;
+    const unlabeledPieces = pieces.filter((piece) => !labelsByPiece.has(piece));
     const nearestPiece = findMinimumBy(unlabeledPieces, ({ outline, isPageElement }) => {
       if (containsPosition(outline, nameText) && !isPageElement) return 0;
       const penaltyMm = isInsideBounds(nameText, getLineBounds(outline))
@@ -116,11 +160,7 @@ function applyLabels(pieces: readonly DrawnPiece[], labels: readonly PieceLabel[
         : OUTSIDE_BOUNDS_PENALTY_MM;
       return penaltyMm + computeGapMm(nameText, outline);
     });
-    if (nearestPiece) textsByPiece.set(nearestPiece, texts);
+    if (nearestPiece) labelsByPiece.set(nearestPiece, label);
   }
-  return pieces.map((piece) => {
-    const texts = textsByPiece.get(piece);
-    const block = { ...piece, sizeName: '', category: '', gradeReference: null };
-    return texts ? { ...block, ...readPieceText(texts, piece.name), isPageElement: false } : block;
-  });
+  return labelsByPiece;
 }

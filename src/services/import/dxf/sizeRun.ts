@@ -1,7 +1,8 @@
+import { formatStep } from '@services/units/formatLength';
 import { INPUT_RANGE, LIMIT_MESSAGES, MAX_COUNT } from '@services/validation/limits';
 import { UserError } from '@services/validation/userError';
 
-import type { BuiltPiece } from '../outline/buildPiece';
+import type { BuiltPiece } from '../piece/buildPiece';
 
 export interface SizeRun {
   readonly sizeNames: readonly string[];
@@ -24,6 +25,6 @@ export function createSizeRun(sizeNames: readonly string[], sampleIndex: number)
   }
   const { min, max } = INPUT_RANGE.step;
   const baseIndex = Math.min(-min, Math.max(sizeNames.length - 1 - max, sampleIndex));
-  const warning = `The base size is ${sizeNames[baseIndex]} instead of the sample size ${sizeNames[sampleIndex]}, so that all steps are from ${min} to ${max}. No outline changes.`;
+  const warning = `The base size is ${sizeNames[baseIndex]} instead of the sample size ${sizeNames[sampleIndex]}, so that all steps are from ${formatStep(min)} to ${max}. No outline changes.`;
   return { sizeNames, baseIndex, warnings: baseIndex === sampleIndex ? [] : [warning] };
 }

@@ -6,16 +6,17 @@ import { interpolatePositions } from '@services/geometry/vectors';
 import {
   createDamageError,
   type Entity,
+  FLAG,
   getNumber,
   GROUP_CODE,
+  hasFlag,
   listNumbers,
   listPositions,
 } from './parseDxf';
-import { approximateCurve } from '../outline/approximateCurve';
-import { findIntervalIndex } from '../outline/measurePolyline';
+import { approximateCurve } from '../polyline/approximateCurve';
+import { findIntervalIndex } from '../polyline/measurePolyline';
 
 const SPLINE_CODE = { knot: 40, weight: 41, degree: 71 };
-const CLOSED_FLAG = 1;
 const CUBIC_DEGREE = 3;
 const MAX_DEGREE = 15;
 /** The cubics per knot span of a spline that one cubic cannot represent exactly. */
@@ -29,7 +30,7 @@ interface Nurbs {
 
 /** The path of a SPLINE, from its control points or, when it has none, through its fit points. */
 export function readSplinePath(entity: Entity): Path {
-  const isClosed = (getNumber(entity, GROUP_CODE.flags, 0) & CLOSED_FLAG) !== 0;
+  const isClosed = hasFlag(entity, FLAG.closed);
   const positions = listPositions(entity, GROUP_CODE.position);
   const fitPoints = listPositions(entity, GROUP_CODE.secondPosition);
   if (positions.length === 0 && fitPoints.length >= 2)

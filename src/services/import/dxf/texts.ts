@@ -1,5 +1,5 @@
 import { type Entity, getString, GROUP_CODE } from './parseDxf';
-import type { Label } from '../outline/types';
+import type { Label } from '../types';
 
 export interface DxfText extends Label {
   readonly layer: string;

@@ -1,10 +1,12 @@
 import isEqual from 'fast-deep-equal';
 
 import type { RuleRecord, RulesTable } from '@app-types/csvImport';
-import type { CreateId, GradeRule, Increment, Movement, StyleTree } from '@app-types/style';
+import type { CreateId, GradeRule, Increment, Movement, Piece, StyleTree } from '@app-types/style';
 import { mapPiecePoints } from '@services/editing/treeUpdates';
 import { listPiecePoints, type LocatedPoint } from '@services/records/lookup';
 import { getNameKey } from '@services/validation/names';
+import { memoizeByIdentity } from '@utils/memoize';
+import type { Task } from '@utils/task';
 
 import { describeItems } from '../messages';
 import { isUndecoded } from '../undecodedNames';
@@ -28,25 +30,31 @@ interface RecordMatch extends LocatedPoint {
 /** The export rounds to four decimals, so a smaller difference is not an edit. */
 const ROUNDING_TOLERANCE_MM = 0.00006;
 
+const indexPointsByName = memoizeByIdentity(
+  (piece: Piece) => new Map(listPiecePoints(piece).map((point) => [getNameKey(point.name), point])),
+);
+
 /** Matches the records to the points of `tree` by piece name and point name, ignoring case. */
-export function planRuleUpdates(tree: StyleTree, table: RulesTable): RuleUpdatePlan {
-  const pointsByKey = new Map(
-    tree.pieces.flatMap((piece) =>
-      listPiecePoints(piece).map((point) => [
-        getPointKey(piece.name, point.name),
-        { piece, point },
-      ]),
-    ),
-  );
+export function* planRuleUpdates(tree: StyleTree, table: RulesTable): Task<RuleUpdatePlan> {
+  const piecesByKey = new Map(tree.pieces.map((piece) => [getNameKey(piece.name), piece]));
   const matches: RecordMatch[] = [];
+  const updates: RuleUpdate[] = [];
   const unmatchedNames: string[] = [];
-  for (const record of table.records) {
-    const locatedPoint = pointsByKey.get(getPointKey(record.pieceName, record.pointName));
-    if (locatedPoint) matches.push({ ...locatedPoint, record });
-    else unmatchedNames.push(formatRecordName(record));
+  for (const [index, record] of table.records.entries()) {
+    yield index / table.records.length;
+    const piece = piecesByKey.get(getNameKey(record.pieceName));
+    const point = piece && indexPointsByName(piece).get(getNameKey(record.pointName));
+    if (!point) {
+      unmatchedNames.push(formatRecordName(record));
+      continue;
+    }
+    const match = { piece, point, record };
+    const update = findUpdate(match);
+    matches.push(match);
+    if (update) updates.push(update);
   }
   return {
-    updates: matches.flatMap((match) => findUpdate(match) ?? []),
+    updates,
     matchedCount: matches.length,
     warnings: [
       ...table.warnings,
@@ -69,10 +77,6 @@ export function applyRuleUpdates(
     }),
   );
   return { ...tree, pieces };
-}
-
-function getPointKey(pieceName: string, pointName: string): string {
-  return `${getNameKey(pieceName)}\0${getNameKey(pointName)}`;
 }
 
 function findUpdate({ piece, point, record }: RecordMatch): RuleUpdate | null {

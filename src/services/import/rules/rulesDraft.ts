@@ -1,10 +1,9 @@
 import type { RuleRecord, RulesTable } from '@app-types/csvImport';
 import type { Position } from '@app-types/geometry';
-import type { PatternDraft, PatternImportOptions } from '@app-types/patternImport';
+import type { PatternDraft, ScaleOverride } from '@app-types/patternImport';
 import type { Piece, Point } from '@app-types/style';
 import { transformMovement } from '@services/grading/movement';
-import { BASE_STEP } from '@services/grading/steps';
-import { createPiece, createPoint, createSize } from '@services/records/factories';
+import { createPiece, createPoint } from '@services/records/factories';
 import { LIMIT_MESSAGES, MAX_COUNT, MAX_STORED_LENGTH_MM } from '@services/validation/limits';
 import { getNameKey } from '@services/validation/names';
 import { UserError } from '@services/validation/userError';
@@ -14,6 +13,7 @@ import { mapAsTask, type Task } from '@utils/task';
 import { formatCount } from '@utils/text';
 
 import { describeItems } from '../messages';
+import { buildSizes, DEFAULT_SIZE_NAME } from '../piece/assembleDraft';
 import { proposeStyleName } from '../styleName';
 import { formatRecordName } from './rulesTable';
 
@@ -24,9 +24,9 @@ const FORMAT_WARNING =
 /** The rules CSV as a new style. */
 export function* createRulesDraft(
   { fileName, records, warnings }: RulesTable,
-  options: PatternImportOptions,
+  scaleOverride: ScaleOverride,
 ): Task<PatternDraft> {
-  const mmPerFileUnit = options.mmPerFileUnit ?? 1;
+  const mmPerFileUnit = scaleOverride ?? 1;
   const recordGroups = [...groupBy(records, (record) => getNameKey(record.pieceName)).values()];
   const openPieceNames = recordGroups
     .filter((group) => group.length < MIN_POINT_COUNT)
@@ -35,7 +35,7 @@ export function* createRulesDraft(
   return {
     styleName: proposeStyleName(fileName),
     pieces: yield* mapAsTask(recordGroups, (group) => buildPiece(group, mmPerFileUnit)),
-    sizes: [createSize({ id: 'base-size', name: 'Base', step: BASE_STEP })],
+    sizes: buildSizes([DEFAULT_SIZE_NAME], 0),
     unselectedPieceIds: [],
     warnings: [
       FORMAT_WARNING,

@@ -5,8 +5,10 @@ import { INPUT_RANGE } from '@services/validation/limits';
 import { UserError } from '@services/validation/userError';
 import { formatList } from '@utils/text';
 
-import { abbreviateText, createCellError } from '../csv/cells';
+import { createCellError } from '../csv/cells';
 import { isWithinRange } from '../csv/csvNumbers';
+import { MAX_PREAMBLE_ROW_COUNT } from '../csv/csvTable';
+import { abbreviateText } from '../messages';
 
 export interface RulesHeader {
   /** Keyed by the heading as the export spells it. */
@@ -18,7 +20,6 @@ export interface RulesHeader {
 
 const REQUIRED_HEADINGS = ['piece', 'point', 'x_mm', 'y_mm', 'dx_per_step_mm', 'dy_per_step_mm'];
 const MIN_KNOWN_HEADING_COUNT = 3;
-const MAX_PREAMBLE_ROW_COUNT = 50;
 const BREAK_KEY_PATTERN = /^(d[xy])fromstep(-?\d+)$/;
 const HEADINGS_BY_KEY = new Map(
   RULES_CSV_COLUMNS.map((heading) => [getHeadingKey(heading), heading]),

@@ -13,10 +13,11 @@ import { memoizeByIdentity } from '@utils/memoize';
 import { formatInteger } from '@utils/text';
 
 import { isTypicalSizeName, recognizeField } from './headings';
-import { abbreviateText, getCell } from '../csv/cells';
+import { getCell } from '../csv/cells';
+import { MAX_PREAMBLE_ROW_COUNT } from '../csv/csvTable';
+import { abbreviateText } from '../messages';
 
 const MAX_ROW_COUNT = 2000;
-const MAX_PREAMBLE_ROW_COUNT = 50;
 /** Enough records to tell size names from other text. */
 const SAMPLE_RECORD_COUNT = 50;
 const GENERIC_HEADING_PATTERN = /^(name|label|measurements?)?$/i;
@@ -137,7 +138,8 @@ function guessNameIndex(grid: ChartGrid): number | null {
     measurementIndex === undefined
       ? indexes.slice(0, 1)
       : indexes.filter(
-          (index) => index < measurementIndex && isAsFullAs(grid, index, measurementIndex),
+          (index) =>
+            index < measurementIndex && isFilledInSameRecords(grid, index, measurementIndex),
         );
   return (
     candidates.find(
@@ -148,7 +150,11 @@ function guessNameIndex(grid: ChartGrid): number | null {
   );
 }
 
-function isAsFullAs({ records }: ChartGrid, index: number, measurementIndex: number): boolean {
+function isFilledInSameRecords(
+  { records }: ChartGrid,
+  index: number,
+  measurementIndex: number,
+): boolean {
   return records.every(
     (record) => record[index].text !== '' || !/\d/.test(record[measurementIndex].text),
   );

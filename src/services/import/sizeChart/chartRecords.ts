@@ -5,7 +5,8 @@ import { UserError } from '@services/validation/userError';
 import { joinCaption } from '@utils/text';
 
 import { isTypicalSizeName, parseUnit, recognizeField } from './headings';
-import { abbreviateText, formatCellAddress } from '../csv/cells';
+import { formatCellAddress } from '../csv/cells';
+import { abbreviateText } from '../messages';
 
 /** The records of one size chart. A file may hold several, one after another. */
 export interface Chart {

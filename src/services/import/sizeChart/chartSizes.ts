@@ -68,6 +68,7 @@ export function readChartSizes(
     sizes: shiftToBase(sizes, options.baseSizeName),
     warnings: [
       ...(isUnitGuessed ? [unitWarning] : []),
+      ...describeRanges(values),
       ...describeOrder(listedSizes, sizes),
       ...describeAtypicalValues(sizes),
     ],
@@ -98,6 +99,14 @@ function readStep(table: CsvTable, cell: TableCell): number {
     throw createCellError(cell, 'Step', 'It needs a whole number from −15 to 15');
   }
   return step;
+}
+
+function describeRanges(values: readonly ChartValue[]): string[] {
+  const ranges = values.filter(({ numberTexts }) => numberTexts.length > 1);
+  return describeItems(
+    'Each range was read as its midpoint',
+    ranges.map(({ cell }) => cell.text),
+  );
 }
 
 function describeOrder(listedSizes: readonly Size[], sizes: readonly Size[]): string[] {

@@ -24,7 +24,8 @@ import { isWithinRange, listNumberReadings, requireSingleReading } from '../csv/
 export interface ChartValue {
   readonly cell: TableCell;
   readonly column: ChartColumn;
-  readonly numberText: string;
+  /** One number, or the two ends of a range. */
+  readonly numberTexts: readonly string[];
   /** 2 for half of a girth, otherwise 1. */
   readonly multiplier: number;
   /** From the cell, the user, the heading, a line of units or the record, in that order. */
@@ -40,6 +41,10 @@ export const TYPICAL_RANGES_MM: Record<ChartColumn, NumberRange> = {
 };
 
 const VALUE_PATTERN = /^([^]*[\d¼-¾⅐-⅞])([^]*)$/;
+/** The hyphen of "36-1/2" and "36-½" is part of one number. */
+const RANGE_SEPARATOR_PATTERN = /\s*(?:[-–—−~～]|\bto\b)\s*(?=\d+(?![\d/]))/i;
+/** The ends of one size's range are closer than this. "12-40" is a date or a code. */
+const MAX_RANGE_RATIO = 1.25;
 const MAX_NOTE_CELL_COUNT = 2;
 
 /** The values of each record, without the blank ones. */
@@ -58,17 +63,23 @@ export function listChartValues(
       .filter(({ index }) => !isBlankValue(record[index].text))
       .map(({ column, index, columnUnit }) => {
         const cell = record[index];
-        const [, numberText = '', suffix = ''] = VALUE_PATTERN.exec(cell.text) ?? [];
-        const cellUnit = parseUnit(suffix);
+        const parts = cell.text.split(RANGE_SEPARATOR_PATTERN).map(splitUnit);
+        const cellUnit = getOnlyUnit(parts.map((part) => part.unit));
         return {
           cell,
           column,
-          numberText: cellUnit ? numberText : cell.text,
+          numberTexts: parts.map((part) => (cellUnit ? part.numberText : part.text)),
           multiplier: isMeasuredFlat && column !== 'backLengthMm' ? 2 : 1,
           statedUnit: cellUnit ?? unit ?? columnUnit ?? findUnitCell(record),
         };
       }),
   );
+}
+
+function splitUnit(text: string): { text: string; numberText: string; unit?: LengthUnit } {
+  const [, numberText = '', suffix = ''] = VALUE_PATTERN.exec(text) ?? [];
+  const unit = parseUnit(suffix);
+  return { text, numberText: unit ? numberText : text, unit };
 }
 
 /** The unit of a note unless `values` contradict it, or else the only unit in which they fit a body. */
@@ -110,14 +121,23 @@ export function readValueMm(table: CsvTable, value: ChartValue, unit: LengthUnit
   return valueMm;
 }
 
+/** The values that a cell can mean. A range means its midpoint. */
 function listReadings(table: CsvTable, value: ChartValue, unit: LengthUnit): number[] {
-  const readings = listNumberReadings(value.numberText, table, getTypicalRange(value, unit));
+  const readingLists = value.numberTexts.map((text) =>
+    listTextReadings(text, table, getTypicalRange(value, unit)),
+  );
+  if (readingLists.length === 1) return readingLists[0];
+  if (readingLists.length > 2 || readingLists.some(({ length }) => length !== 1)) return [];
+  const [min, max] = readingLists.flat();
+  return min <= max && max <= MAX_RANGE_RATIO * min ? [(min + max) / 2] : [];
+}
+
+function listTextReadings(text: string, table: CsvTable, typicalRange: NumberRange): number[] {
+  const readings = listNumberReadings(text, table, typicalRange);
   if (readings.length > 0) return readings;
   // Only the parser of inches reads fractions.
-  const fraction = parseLength(value.numberText, 'in', { min: 0, max: Infinity });
-  return 'value' in fraction && isMixedNumber(value.numberText)
-    ? [fraction.value / MM_PER_UNIT.in]
-    : [];
+  const fraction = parseLength(text, 'in', { min: 0, max: Infinity });
+  return 'value' in fraction && isMixedNumber(text) ? [fraction.value / MM_PER_UNIT.in] : [];
 }
 
 /** "36 1/2" and "36½" are numbers. "36/38" is a pair of measurements. */

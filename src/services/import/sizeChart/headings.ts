@@ -16,15 +16,15 @@ export const CHART_FIELD_LABELS: Record<ChartField, string> = {
  * "Taille" alone is absent because it is the size in French and the waist in German.
  */
 const FIELD_PATTERNS: Record<ChartField, RegExp> = {
-  name: /^((uk|us|eu|au)?sizes?(name|label|uk|us|eu|au)?|groe?(ß|ss)en?|talla|taglia|tamanho|maat)$/,
+  name: /^((uk|us|eu|au)?sizes?(name|label|uk|us|eu|au)?|groe?(ß|ss)en?|talla|taglia|tamanho|maat|尺码|尺寸)$/,
   step: /^(size|grade)?step$/,
   bustMm:
-    /^(tour)?(busto?|chest|poitrine|brust|oberweite|pecho|petto|torace){1,2}(size|umfang|weite)?$/,
-  waistMm: /^(waist(size|line)?|tourtaille|taillen(umfang|weite)|cintura|vita)$/,
+    /^(tour)?(busto?|chest|poitrine|brust|oberweite|pecho|petto|torace|胸围){1,2}(size|umfang|weite)?$/,
+  waistMm: /^(waist(size|line)?|tourtaille|taillen(umfang|weite)|cintura|vita|腰围)$/,
   hipMm:
-    /^(tour)?(hips?|seat|hanches?|bassin|hue?fte?|cadera|fianchi|quadril){1,2}(size|umfang|weite)?$/,
+    /^(tour)?(hips?|seat|hanches?|bassin|hue?fte?|cadera|fianchi|quadril|臀围){1,2}(size|umfang|weite)?$/,
   backLengthMm:
-    /^(back(waist)?length|(nape|backneck)towaist|longueurdos|rue?ckenlae?nge|(largo|talle)espalda)$/,
+    /^(back(waist)?length|(nape|backneck)towaist|longueurdos|rue?ckenlae?nge|(largo|talle)espalda|背长)$/,
 };
 
 const UNIT_WORD_PATTERNS: Record<LengthUnit, RegExp> = {
@@ -77,13 +77,14 @@ function findWordUnit(word: string): LengthUnit | undefined {
   return LENGTH_UNITS.find((unit) => UNIT_WORD_PATTERNS[unit].test(word));
 }
 
-/** Lowercase words without accents. "backLengthMm" has three. */
+/** Lowercase words without accents. "backLengthMm" has three, and "胸围cm" two. */
 function listWords(text: string): string[] {
   const plainText = text
     .slice(0, MAX_HEADING_LENGTH)
     .replace(/(["”″]|'')(?=\)?$)/, ' inch')
     .normalize('NFKD')
     .replace(/\p{M}/gu, '')
-    .replace(/([a-z])([A-Z])/g, '$1 $2');
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .replace(/(\P{ASCII})([cm]m)$/iu, '$1 $2');
   return plainText.toLowerCase().match(/[\p{L}\d]+/gu) ?? [];
 }

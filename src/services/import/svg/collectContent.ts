@@ -1,3 +1,4 @@
+import type { Position } from '@app-types/geometry';
 import { UserError } from '@services/validation/userError';
 import type { Task } from '@utils/task';
 import { formatInteger } from '@utils/text';
@@ -9,8 +10,9 @@ import { readSubpaths } from './readSubpaths';
 import { getShapeData } from './shapeData';
 import { createPropertyResolver, type Properties } from './styles';
 import { type Dimensions, formatOffset, readNestedViewport } from './viewport';
-import { samplePath } from '../outline/samplePath';
-import type { Contour, Label } from '../outline/types';
+import { sampleEvenly } from '../polyline/measurePolyline';
+import { samplePath } from '../polyline/samplePath';
+import type { Contour, Label } from '../types';
 
 /** What is drawn in one size layer, or outside any. */
 export interface SvgContent {
@@ -21,7 +23,7 @@ export interface SvgContent {
 /** The state that an element passes on to its children. */
 interface Context {
   /** From the root to the element. */
-  readonly lineage: readonly SvgElement[];
+  readonly elementPath: readonly SvgElement[];
   /** From the element's user units to mm. */
   readonly transform: string;
   readonly viewport: Dimensions;
@@ -62,10 +64,10 @@ export function* collectContent(
   }
 
   function* visitElement(element: SvgElement, parent: Context, use?: Properties): Task<void> {
-    if (element.name === '#text' || parent.lineage.includes(element)) return;
+    if (element.name === '#text' || parent.elementPath.includes(element)) return;
     elementCount += 1;
-    assertWithinLimits(elementCount, vertexCount, parent.lineage.length);
-    const properties = resolveProperties([...parent.lineage, element]);
+    assertWithinLimits(elementCount, vertexCount, parent.elementPath.length);
+    const properties = resolveProperties([...parent.elementPath, element]);
     if (properties.display === 'none' || parseFloat(properties.opacity ?? '') === 0) return;
     const context = enterElement(element, { ...properties, ...use }, parent);
 
@@ -77,7 +79,8 @@ export function* collectContent(
       if (target)
         yield* visitElement(target, context, pickProperties(properties, ['width', 'height']));
     } else if (element.name === 'text') {
-      if (isVisible(context)) getContent(context).labels.push(...readLabels(element, context));
+      const anchor = isVisible(context) && findTextAnchor(element, context, elementsById);
+      if (anchor) getContent(context).labels.push(...splitLabels(element, anchor));
     } else if (isVisible(context)) {
       for (const contour of readContours(element, context, contourCount)) {
         getContent(context).contours.push(contour);
@@ -90,7 +93,7 @@ export function* collectContent(
 
   const paint = inheritPaint({}, resolveProperties([root]));
   const rootContext = {
-    lineage: [root],
+    elementPath: [root],
     transform,
     viewport,
     paint,
@@ -141,7 +144,7 @@ function enterElement(element: SvgElement, properties: Properties, parent: Conte
     element.name === 'use' ? formatOffset(properties, parent.viewport) : viewport?.transform,
   ];
   return {
-    lineage: [...parent.lineage, element],
+    elementPath: [...parent.elementPath, element],
     transform: transforms.join(' '),
     viewport: viewport?.innerDimensions ?? parent.viewport,
     paint: inheritPaint(parent.paint, properties),
@@ -152,7 +155,7 @@ function enterElement(element: SvgElement, properties: Properties, parent: Conte
 }
 
 function readContours(element: SvgElement, context: Context, firstIndex: number): Contour[] {
-  const { groupKey, names, paint, lineage } = context;
+  const { groupKey, names, paint, elementPath } = context;
   const subpaths = readSubpaths(getShapeData(element, context.viewport) ?? '', context.transform);
   if (!subpaths) {
     const { id } = element.attributes;
@@ -160,7 +163,7 @@ function readContours(element: SvgElement, context: Context, firstIndex: number)
       `This SVG is damaged: ${id ? `the path “${id}”` : 'a path'} has data that cannot be read.`,
     );
   }
-  const tags = lineage.slice(1).slice(-TAGGED_ANCESTOR_COUNT).map(getElementTags).join(' ');
+  const tags = elementPath.slice(1).slice(-TAGGED_ANCESTOR_COUNT).map(getElementTags).join(' ');
   const isFillOnly = (paint.stroke ?? 'none') === 'none';
   return subpaths.map((path, index) => ({
     ...samplePath(path),
@@ -172,16 +175,27 @@ function readContours(element: SvgElement, context: Context, firstIndex: number)
   }));
 }
 
-/** One label for each line of a text, all at its anchor. */
-function readLabels(text: SvgElement, { transform }: Context): Label[] {
-  const anchor = listElements(text).find(
-    ({ attributes }) => attributes.x !== undefined,
-  )?.attributes;
-  const [[x = 0], [y = 0]] = [parseNumberList(anchor?.x), parseNumberList(anchor?.y)];
-  const position = readSubpaths(`M${x} ${y}h1`, transform)?.[0].nodes[0];
-  if (!position) return [];
+/** The position of `text`, or the middle of the path that it follows. */
+function findTextAnchor(
+  text: SvgElement,
+  { transform }: Context,
+  elementsById: ReadonlyMap<string, SvgElement>,
+): Position | undefined {
+  const elements = listElements(text);
+  const textPath = elements.find(({ name }) => name === 'textPath');
+  const path = textPath && elementsById.get(getReference(textPath))?.attributes;
+  const start = elements.find(({ attributes }) => attributes.x !== undefined)?.attributes;
+  const [x = 0] = parseNumberList(start?.x);
+  const [y = 0] = parseNumberList(start?.y);
+  const [baseline] =
+    readSubpaths(path?.d ?? `M${x} ${y}h0`, `${transform} ${path?.transform ?? ''}`) ?? [];
+  return baseline && sampleEvenly(samplePath(baseline), 1)[0];
+}
+
+/** One label at the given anchor for each line of `text`. */
+function splitLabels(text: SvgElement, { xMm, yMm }: Position): Label[] {
   return getTextContent(text)
     .split('\n')
-    .map((line) => ({ ...position, text: line.trim() }))
+    .map((line) => ({ xMm, yMm, text: line.trim() }))
     .filter((label) => label.text !== '');
 }

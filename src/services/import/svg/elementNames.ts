@@ -2,12 +2,19 @@ import { getTextContent, type SvgElement } from './parseSvg';
 
 /** The ids and layer names that drawing programs make up, such as "path12" and "Layer_1". */
 const GENERATED_NAME_PATTERN =
-  /^(svg|g|group|layer|ebene|calque|capa|page|surface|artboard|vector|shape|path|rect|rectangle|polygon|polyline|line|circle|ellipse|use|symbol|fs|XMLID|SVGID|id)?[\s\d_.-]*$/i;
+  /^(svg|g|group|layer|ebene|calque|capa|page|surface|artboard|vector|shape|patch|axes|figure|path|rect|rectangle|polygon|polyline|line|circle|ellipse|use|symbol|fs|XMLID|SVGID|id)?[\s\d_.-]*$/i;
 /** Names that say what a line is for, and not which piece it is. */
 const ROLE_NAME_PATTERN =
   /^(cut|cutting|sew|sewing|seam|stitch|out)[\s_-]*(lines?|allowance)?[\s\d_-]*$/i;
 const SIZE_NAME_PATTERN = /^(?:size[\s_-]*(\S.*)|(\d?X*[SL]|M))$/i;
-const TAG_ATTRIBUTE_NAMES = ['id', 'class', 'inkscape:label', 'data-role', 'marker-start'];
+const TAG_ATTRIBUTE_NAMES = [
+  'id',
+  'class',
+  'inkscape:label',
+  'data-role',
+  'data-text',
+  'marker-start',
+];
 const FREESEWING_PREFIX_PATTERN = /^fs-(stack|part)-.*\./;
 
 /** The name that a person gave to `element`, if any. */

@@ -1,4 +1,4 @@
-import type { PatternDraft, PatternImportOptions, TextFile } from '@app-types/patternImport';
+import type { PatternDraft, ScaleOverride, TextFile } from '@app-types/patternImport';
 import { mapSubtasks } from '@utils/subtasks';
 import { mapAsTask, scaleProgress, type Task } from '@utils/task';
 
@@ -6,9 +6,14 @@ import { collectContent, type SvgContent } from './collectContent';
 import { MM_PER_PIXEL } from './lengths';
 import { parseSvg } from './parseSvg';
 import { readPageUnit, readRootViewport } from './viewport';
-import { assemblePieces, assertDraftPieceCount, buildSizes } from '../outline/assembleDraft';
-import { buildUngradedPiece } from '../outline/buildPiece';
-import { type DrawnPiece, listUnusedContourWarnings, readDrawing } from '../outline/readDrawing';
+import { type DrawnPiece, listUnusedContourWarnings, readDrawing } from '../drawing/readDrawing';
+import {
+  assemblePieces,
+  assertDraftPieceCount,
+  buildSizes,
+  DEFAULT_SIZE_NAME,
+} from '../piece/assembleDraft';
+import { buildUngradedPiece } from '../piece/buildPiece';
 import { proposeStyleName } from '../styleName';
 
 const ASSUMED_SCALE_WARNING =
@@ -17,11 +22,11 @@ const SIZE_LAYER_WARNING =
   'Each size is listed as a piece of its own. Choose the pieces of your base size.';
 
 /** Imports the visible closed shapes of an SVG as ungraded pieces. */
-export function* importSvg(svg: TextFile, options: PatternImportOptions): Task<PatternDraft> {
+export function* importSvg(svg: TextFile, scaleOverride: ScaleOverride): Task<PatternDraft> {
   yield 0;
   const root = parseSvg(svg);
   const pageUnit = readPageUnit(root.attributes);
-  const mmPerFileUnit = options.mmPerFileUnit ?? pageUnit.mmPerFileUnit;
+  const mmPerFileUnit = scaleOverride ?? pageUnit.mmPerFileUnit;
   const mmPerPixel = (MM_PER_PIXEL * mmPerFileUnit) / pageUnit.mmPerFileUnit;
   const { transform, innerDimensions, outerDimensions } = readRootViewport(root.attributes);
   const page = {
@@ -51,12 +56,12 @@ export function* importSvg(svg: TextFile, options: PatternImportOptions): Task<P
   assertDraftPieceCount(svg.name, drawnPieces.length);
   const builtPieces = yield* scaleProgress(mapAsTask(drawnPieces, buildUngradedPiece), 0.7, 1);
 
-  const { warnings, ...pieces } = assemblePieces(builtPieces, options.isAllowanceIncluded ?? false);
-  const isScaleAssumed = pageUnit.fileUnit === 'unknown' && options.mmPerFileUnit === null;
+  const { warnings, ...pieces } = assemblePieces(builtPieces);
+  const isScaleAssumed = pageUnit.fileUnit === 'unknown' && scaleOverride === null;
   return {
     ...pieces,
     styleName: proposeStyleName(svg.name),
-    sizes: buildSizes([''], 0),
+    sizes: buildSizes([DEFAULT_SIZE_NAME], 0),
     unselectedPieceIds: drawnPieces.filter((piece) => piece.isPageElement).map(({ id }) => id),
     warnings: [
       ...(isScaleAssumed ? [ASSUMED_SCALE_WARNING] : []),

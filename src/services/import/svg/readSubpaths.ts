@@ -10,7 +10,7 @@ import {
   subtractVectors,
 } from '@services/geometry/vectors';
 
-import { approximateArc } from '../outline/approximateCurve';
+import { approximateArc } from '../polyline/approximateCurve';
 
 /** The x radius, y radius, rotation in degrees, large-arc flag and sweep flag of an arc command. */
 type ArcParameters = readonly number[];

@@ -3,8 +3,8 @@ import { getTextContent, type SvgElement } from './parseSvg';
 /** Attributes and CSS declarations, by property name. */
 export type Properties = SvgElement['attributes'];
 
-/** The properties of the last element of `lineage`, which lists its ancestors before it. */
-type ResolveProperties = (lineage: readonly SvgElement[]) => Properties;
+/** The properties of the last element of `elementPath`, which lists its ancestors before it. */
+type ResolveProperties = (elementPath: readonly SvgElement[]) => Properties;
 
 interface StyleRule {
   /** Each compound selector as its parts, such as ["path", ".cut"], outermost first. */
@@ -23,10 +23,10 @@ export function createPropertyResolver(elements: readonly SvgElement[]): Resolve
     .flatMap((element) => parseStyleSheet(getTextContent(element)))
     .sort((first, second) => first.specificity - second.specificity);
 
-  return (lineage) => {
-    const { attributes } = lineage[lineage.length - 1];
+  return (elementPath) => {
+    const { attributes } = elementPath[elementPath.length - 1];
     const properties = { ...attributes };
-    const selectorParts = rules.length > 0 ? lineage.map(listSelectorParts) : [];
+    const selectorParts = rules.length > 0 ? elementPath.map(listSelectorParts) : [];
     for (const rule of rules) {
       if (matchesRule(selectorParts, rule)) Object.assign(properties, rule.declarations);
     }
@@ -78,12 +78,12 @@ function listSelectorParts({ name, attributes }: SvgElement): string[] {
   return ['*', name, `#${attributes.id ?? ''}`, ...classNames.map((className) => `.${className}`)];
 }
 
-function matchesRule(lineageParts: readonly string[][], { compounds }: StyleRule): boolean {
+function matchesRule(partsByElement: readonly string[][], { compounds }: StyleRule): boolean {
   let compoundIndex = compounds.length - 1;
-  for (let index = lineageParts.length - 1; index >= 0 && compoundIndex >= 0; index -= 1) {
-    if (compounds[compoundIndex].every((part) => lineageParts[index].includes(part)))
+  for (let index = partsByElement.length - 1; index >= 0 && compoundIndex >= 0; index -= 1) {
+    if (compounds[compoundIndex].every((part) => partsByElement[index].includes(part)))
       compoundIndex -= 1;
-    else if (index === lineageParts.length - 1) return false;
+    else if (index === partsByElement.length - 1) return false;
   }
   return compoundIndex < 0;
 }

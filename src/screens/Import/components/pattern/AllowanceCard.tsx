@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { AllowanceAnswer } from '@app-types/patternImport';
 import Button from '@components/shared/Button';
 import Card from '@components/shared/Card';
 import FormSheet from '@components/shared/FormSheet';
@@ -8,7 +9,7 @@ import ListRow from '@components/shared/ListRow';
 import NumberField from '@components/shared/NumberField';
 import SegmentedControl, { type Option } from '@components/shared/SegmentedControl';
 import TitleBlock from '@components/shared/TitleBlock';
-import { useForm } from '@hooks/useForm';
+import { type FieldProps, useForm } from '@hooks/useForm';
 import { useLayer, useOpenOverlay } from '@hooks/useOverlay';
 import { useUnit } from '@hooks/useUnit';
 import { formatLengthWithUnit } from '@services/units/formatLength';
@@ -16,16 +17,7 @@ import { createOptionalLengthField } from '@services/validation/fields';
 import { INPUT_RANGE } from '@services/validation/limits';
 import { layout } from '@theme/layout';
 
-import type { PatternController } from '../../hooks/usePatternDraft';
-
-interface AllowanceProps {
-  allowanceMm: number | null;
-  onAllowanceChange(allowanceMm: number | null): void;
-}
-
-interface Props extends AllowanceProps {
-  controller: PatternController;
-}
+type Props = FieldProps<AllowanceAnswer>;
 
 const QUESTION = 'Do the outlines include seam allowance?';
 const ANSWER_OPTIONS: readonly Option<boolean | null>[] = [
@@ -33,11 +25,10 @@ const ANSWER_OPTIONS: readonly Option<boolean | null>[] = [
   { value: false, label: 'No, sew lines' },
 ];
 
-export default function AllowanceCard({ controller, ...allowanceProps }: Props): ReactElement {
+export default function AllowanceCard({ value, onChange }: Props): ReactElement {
   const openOverlay = useOpenOverlay();
   const unit = useUnit();
-  const { isAllowanceIncluded } = controller.options;
-  const { allowanceMm } = allowanceProps;
+  const { isIncluded, seamAllowanceMm } = value;
   return (
     <Card>
       <View style={layout.row}>
@@ -45,38 +36,44 @@ export default function AllowanceCard({ controller, ...allowanceProps }: Props):
           title={QUESTION}
           caption="For the pieces drawn with only one line"
           variant="strong"
-          color={isAllowanceIncluded === null ? 'warning' : 'text'}
+          color={isIncluded === null ? 'warning' : 'text'}
         />
       </View>
       <SegmentedControl
         label={QUESTION}
         options={ANSWER_OPTIONS}
-        value={isAllowanceIncluded}
-        onChange={(answer) => controller.changeOptions({ isAllowanceIncluded: answer })}
+        value={isIncluded}
+        onChange={(answer) => onChange({ ...value, isIncluded: answer })}
       />
-      {isAllowanceIncluded === false && (
+      {isIncluded === false && (
         <ListRow
           label="Seam allowance to add"
-          caption={allowanceMm === null ? 'Not set yet' : formatLengthWithUnit(allowanceMm, unit)}
-          onPress={() => openOverlay(<AllowanceSheet {...allowanceProps} />)}
+          caption={
+            seamAllowanceMm === null ? 'Not set yet' : formatLengthWithUnit(seamAllowanceMm, unit)
+          }
+          onPress={() => openOverlay(<AllowanceSheet value={value} onChange={onChange} />)}
         />
       )}
     </Card>
   );
 }
 
-function AllowanceSheet({ allowanceMm, onAllowanceChange }: AllowanceProps): ReactElement {
+function AllowanceSheet({ value, onChange }: Props): ReactElement {
   const { closeLayer } = useLayer();
   const unit = useUnit();
   const form = useForm({
-    allowanceMm: createOptionalLengthField(allowanceMm, unit, INPUT_RANGE.seamAllowanceMm),
+    seamAllowanceMm: createOptionalLengthField(
+      value.seamAllowanceMm,
+      unit,
+      INPUT_RANGE.seamAllowanceMm,
+    ),
   });
 
   function submitAllowance(): void {
     const values = form.validateForm();
     if (!values) return;
     closeLayer();
-    onAllowanceChange(values.allowanceMm);
+    onChange({ ...value, ...values });
   }
 
   return (
@@ -90,7 +87,7 @@ function AllowanceSheet({ allowanceMm, onAllowanceChange }: AllowanceProps): Rea
         hint="You can change it later for each piece and edge."
         unit={unit}
         autoFocus
-        {...form.getFieldProps('allowanceMm')}
+        {...form.getFieldProps('seamAllowanceMm')}
       />
     </FormSheet>
   );

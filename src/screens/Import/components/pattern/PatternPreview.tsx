@@ -1,13 +1,12 @@
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
-import type { ImportSource } from '@app-types/import';
-import type { PatternDraft } from '@app-types/patternImport';
+import type { AllowanceAnswer, PatternDraft } from '@app-types/patternImport';
 import Banner from '@components/shared/Banner';
 import Button from '@components/shared/Button';
 import Card from '@components/shared/Card';
 import TextField from '@components/shared/TextField';
 import { useAppContext } from '@hooks/useAppContext';
-import { createImportedStyle, fillAllowances } from '@services/import/importedStyle';
+import { applyAllowanceAnswer, createImportedStyle } from '@services/import/importedStyle';
 import { findOpenQuestion, findPieceCountProblem } from '@services/import/patternProblems';
 import {
   findRetypeProblem,
@@ -19,21 +18,19 @@ import { formatCount } from '@utils/text';
 import { useImportStyles } from '../../hooks/useImportStyles';
 import { usePatternDraft } from '../../hooks/usePatternDraft';
 import { useSelection } from '../../hooks/useSelection';
-import { useStyleName } from '../../hooks/useStyleName';
 import ContentSummary from '../ContentSummary';
 import PieceTile from '../PieceTile';
 import PreviewLayout from '../PreviewLayout';
+import type { PreviewProps } from '../previewProps';
 import SelectionHeader from '../SelectionHeader';
 import WarningCard from '../WarningCard';
 import AllowanceCard from './AllowanceCard';
 import ScaleSettings from './ScaleSettings';
 import UndecodedNamesBanner from './UndecodedNamesBanner';
 
-interface Props {
-  source: ImportSource;
-  /** As read with the default options. */
+interface Props extends PreviewProps {
+  /** As read at the file's own scale. */
   draft: PatternDraft;
-  destinationControl: ReactNode;
 }
 
 /** A DXF, SVG or rules file as a new style. */
@@ -41,14 +38,17 @@ export default function PatternPreview({
   source: initialSource,
   draft: initialDraft,
   destinationControl,
+  styleName,
 }: Props): ReactElement {
   const { dependencies } = useAppContext();
   const importStyles = useImportStyles();
   const controller = usePatternDraft(initialSource, initialDraft);
-  const { source, options, draft } = controller;
-  const styleName = useStyleName(draft.styleName);
+  const { source, scaleOverride, draft } = controller;
   const [retypedNames, setRetypedNames] = useState<RetypedNames>(new Map());
-  const [allowanceMm, setAllowanceMm] = useState<number | null>(null);
+  const [allowance, setAllowance] = useState<AllowanceAnswer>({
+    isIncluded: null,
+    seamAllowanceMm: null,
+  });
   const { pieces, sizes } = useMemo(
     () => renameRecords(draft, retypedNames),
     [draft, retypedNames],
@@ -57,7 +57,10 @@ export default function PatternPreview({
   const selectedPieces = selection.selectedItems;
 
   function importPattern(): void {
-    const records = { pieces: fillAllowances(selectedPieces, allowanceMm), sizes };
+    const records = {
+      pieces: selectedPieces.map((piece) => applyAllowanceAnswer(piece, allowance)),
+      sizes,
+    };
     importStyles([createImportedStyle(styleName.name, records, dependencies.getCurrentDate())]);
   }
 
@@ -72,7 +75,7 @@ export default function PatternPreview({
       problem={
         styleName.problem ??
         findRetypeProblem({ pieces, sizes }, retypedNames) ??
-        findOpenQuestion(draft, options) ??
+        findOpenQuestion(draft, scaleOverride, allowance) ??
         findPieceCountProblem(selectedPieces.length)
       }
       onConfirm={importPattern}
@@ -92,13 +95,7 @@ export default function PatternPreview({
         />
       )}
       <UndecodedNamesBanner draft={draft} names={retypedNames} onChange={setRetypedNames} />
-      {draft.isAllowanceUnknown && (
-        <AllowanceCard
-          controller={controller}
-          allowanceMm={allowanceMm}
-          onAllowanceChange={setAllowanceMm}
-        />
-      )}
+      {draft.isAllowanceUnknown && <AllowanceCard value={allowance} onChange={setAllowance} />}
       <WarningCard warnings={[...draft.warnings, ...source.warnings]} />
       <SelectionHeader noun="piece" selection={selection} />
     </PreviewLayout>

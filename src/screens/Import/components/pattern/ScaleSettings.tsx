@@ -1,6 +1,7 @@
 import RulerDimensionLine from 'lucide-react-native/icons/ruler-dimension-line';
 import type { ReactElement } from 'react';
 
+import type { ScaleOverride } from '@app-types/patternImport';
 import type { Piece } from '@app-types/style';
 import Button from '@components/shared/Button';
 import type { Option } from '@components/shared/SegmentedControl';
@@ -17,8 +18,8 @@ interface Props {
   pieces: readonly Piece[];
 }
 
-/** A scale in mm per file unit, null for the file's own scale, or a request to measure a piece. */
-type ScaleChoice = number | null | 'measure';
+/** 'measure' asks for one known length. */
+type ScaleChoice = ScaleOverride | 'measure';
 
 const UNIT_OPTIONS: readonly Option<ScaleChoice>[] = LENGTH_UNITS.map((unit) => ({
   value: MM_PER_UNIT[unit],
@@ -26,18 +27,18 @@ const UNIT_OPTIONS: readonly Option<ScaleChoice>[] = LENGTH_UNITS.map((unit) => 
 }));
 
 export default function ScaleSettings({ controller, pieces }: Props): ReactElement {
-  const { draft, options, changeOptions } = controller;
+  const { draft, scaleOverride, changeScale } = controller;
   const openOverlay = useOpenOverlay();
 
-  function changeScale(choice: ScaleChoice): void {
+  function handleChoice(choice: ScaleChoice): void {
     if (choice !== 'measure') {
-      changeOptions({ mmPerFileUnit: choice });
+      changeScale(choice);
       return;
     }
     openOverlay(
       <KnownLengthSheet
         pieces={pieces}
-        onSubmit={(factor) => changeScale(draft.mmPerFileUnit * factor)}
+        onSubmit={(factor) => handleChoice(draft.mmPerFileUnit * factor)}
       />,
     );
   }
@@ -47,8 +48,8 @@ export default function ScaleSettings({ controller, pieces }: Props): ReactEleme
       <PickerRow
         label="Units in the file"
         options={listScaleOptions(controller)}
-        value={options.mmPerFileUnit}
-        onChange={changeScale}
+        value={scaleOverride}
+        onChange={handleChoice}
       />
       {draft.fileUnit === 'unknown' && (
         <Button
@@ -56,7 +57,7 @@ export default function ScaleSettings({ controller, pieces }: Props): ReactEleme
           icon={RulerDimensionLine}
           variant="tinted"
           isCompact
-          onPress={() => changeScale('measure')}
+          onPress={() => handleChoice('measure')}
         />
       )}
     </>
@@ -65,12 +66,11 @@ export default function ScaleSettings({ controller, pieces }: Props): ReactEleme
 
 function listScaleOptions({
   draft: { fileUnit },
-  options,
+  scaleOverride,
 }: PatternController): Option<ScaleChoice>[] {
-  const { mmPerFileUnit } = options;
   const isMeasured =
-    mmPerFileUnit !== null && !UNIT_OPTIONS.some(({ value }) => value === mmPerFileUnit);
-  const measuredOptions = isMeasured ? [{ value: mmPerFileUnit, label: 'From your length' }] : [];
+    scaleOverride !== null && !UNIT_OPTIONS.some(({ value }) => value === scaleOverride);
+  const measuredOptions = isMeasured ? [{ value: scaleOverride, label: 'From your length' }] : [];
   if (fileUnit === 'unknown') return [...measuredOptions, ...UNIT_OPTIONS];
 
   const fileOption = {

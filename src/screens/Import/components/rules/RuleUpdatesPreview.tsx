@@ -1,12 +1,13 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Move from 'lucide-react-native/icons/move';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, useCallback } from 'react';
 
 import type { RulesTable } from '@app-types/csvImport';
-import type { ImportSource } from '@app-types/import';
 import type { StyleTree } from '@app-types/style';
+import ProgressCard from '@components/shared/ProgressCard';
 import SummaryTiles from '@components/shared/SummaryTiles';
+import { useTaskResult } from '@hooks/useTaskResult';
 import {
   applyRuleUpdates,
   planRuleUpdates,
@@ -16,14 +17,18 @@ import { formatCount, formatInteger } from '@utils/text';
 
 import { useImportEdit } from '../../hooks/useImportEdit';
 import PreviewLayout from '../PreviewLayout';
+import type { PreviewProps } from '../previewProps';
 import WarningCard from '../WarningCard';
 import RuleUpdateCard from './RuleUpdateCard';
 
-interface Props {
-  source: ImportSource;
+interface Props extends PreviewProps {
   table: RulesTable;
   tree: StyleTree;
-  destinationControl: ReactNode;
+}
+
+interface SummaryProps {
+  plan: RuleUpdatePlan;
+  recordCount: number;
 }
 
 /** A rules file as updated rules for the open style. */
@@ -34,8 +39,9 @@ export default function RuleUpdatesPreview({
   destinationControl,
 }: Props): ReactElement {
   const importEdit = useImportEdit();
-  const plan = useMemo(() => planRuleUpdates(tree, table), [tree, table]);
-  const { updates, matchedCount } = plan;
+  const createTask = useCallback(() => planRuleUpdates(tree, table), [tree, table]);
+  const { result: plan, fraction } = useTaskResult(createTask);
+  const updates = plan?.updates ?? [];
   const countText = formatCount(updates.length, 'rule');
 
   function updateRules(): void {
@@ -50,30 +56,40 @@ export default function RuleUpdatesPreview({
       source={source}
       items={updates}
       renderItem={(update) => <RuleUpdateCard update={update} />}
-      confirmLabel={`Update ${countText}`}
-      problem={findPlanProblem(plan)}
+      confirmLabel={`Update ${plan ? countText : 'rules'}`}
+      problem={plan ? findPlanProblem(plan) : 'Looking for changed rules…'}
       onConfirm={updateRules}
     >
       {destinationControl}
-      <SummaryTiles
-        tiles={[
-          { icon: Move, tone: 'primary', value: formatInteger(updates.length), label: 'Changed' },
-          {
-            icon: CircleCheck,
-            tone: 'success',
-            value: formatInteger(matchedCount - updates.length),
-            label: 'Kept',
-          },
-          {
-            icon: SearchX,
-            tone: 'warning',
-            value: formatInteger(table.records.length - matchedCount),
-            label: 'Left out',
-          },
-        ]}
-      />
-      <WarningCard warnings={[...plan.warnings, ...source.warnings]} />
+      {plan ? (
+        <PlanSummary plan={plan} recordCount={table.records.length} />
+      ) : (
+        <ProgressCard title="Matching the rules" fraction={fraction} />
+      )}
+      <WarningCard warnings={[...(plan?.warnings ?? []), ...source.warnings]} />
     </PreviewLayout>
+  );
+}
+
+function PlanSummary({ plan: { updates, matchedCount }, recordCount }: SummaryProps): ReactElement {
+  return (
+    <SummaryTiles
+      tiles={[
+        { icon: Move, tone: 'primary', value: formatInteger(updates.length), label: 'Changed' },
+        {
+          icon: CircleCheck,
+          tone: 'success',
+          value: formatInteger(matchedCount - updates.length),
+          label: 'Kept',
+        },
+        {
+          icon: SearchX,
+          tone: 'warning',
+          value: formatInteger(recordCount - matchedCount),
+          label: 'Left out',
+        },
+      ]}
+    />
   );
 }
 

@@ -1,7 +1,6 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import type { CsvTable } from '@app-types/csvImport';
-import type { ImportSource } from '@app-types/import';
 import type { Size, StyleTree } from '@app-types/style';
 import Card from '@components/shared/Card';
 import SwitchRow from '@components/shared/SwitchRow';
@@ -12,16 +11,15 @@ import { createImportedStyle } from '@services/import/importedStyle';
 import { findSizeByName } from '@services/import/sizeChart/chartSteps';
 import { listMappedColumns } from '@services/import/sizeChart/sizeChartDraft';
 import { applySizePlan, hasOnlyBlankSize, planSizes } from '@services/import/sizeChart/sizePlan';
-import { proposeStyleName } from '@services/import/styleName';
 import { formatCount } from '@utils/text';
 
 import { useImportEdit } from '../../hooks/useImportEdit';
 import { useImportStyles } from '../../hooks/useImportStyles';
 import { useSelection } from '../../hooks/useSelection';
 import { useSizeChart } from '../../hooks/useSizeChart';
-import { useStyleName } from '../../hooks/useStyleName';
 import PickerRow from '../PickerRow';
 import PreviewLayout from '../PreviewLayout';
+import type { PreviewProps } from '../previewProps';
 import SelectionHeader from '../SelectionHeader';
 import WarningCard from '../WarningCard';
 import ChartSettings from './ChartSettings';
@@ -29,12 +27,10 @@ import ChartSizeCard from './ChartSizeCard';
 import ColumnChooser from './ColumnChooser';
 import FileExcerpt from './FileExcerpt';
 
-interface Props {
-  source: ImportSource;
+interface Props extends PreviewProps {
   table: CsvTable;
   /** The style that receives the sizes, or null for a new style. */
   tree: StyleTree | null;
-  destinationControl: ReactNode;
 }
 
 export default function SizeChartPreview({
@@ -42,13 +38,13 @@ export default function SizeChartPreview({
   table,
   tree,
   destinationControl,
+  styleName,
 }: Props): ReactElement {
   const { dependencies } = useAppContext();
   const importStyles = useImportStyles();
   const importEdit = useImportEdit();
   const styleSizes = tree?.sizes ?? [];
   const { draft, options, changeOptions } = useSizeChart(table, styleSizes);
-  const styleName = useStyleName(proposeStyleName(table.fileName));
   const [isReplacing, setIsReplacing] = useState(hasOnlyBlankSize(styleSizes));
   const selection = useSelection(draft.sizes);
   const plan = planSizes(tree, selection.selectedItems, {

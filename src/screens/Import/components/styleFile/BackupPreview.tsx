@@ -1,7 +1,6 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ImportSource } from '@app-types/import';
 import type { StyleTree } from '@app-types/style';
 import NestPreview from '@components/pattern/NestPreview';
 import Banner from '@components/shared/Banner';
@@ -15,13 +14,12 @@ import { useDuplicateNotice } from '../../hooks/useDuplicateNotice';
 import { useImportStyles } from '../../hooks/useImportStyles';
 import { useSelection } from '../../hooks/useSelection';
 import PreviewLayout from '../PreviewLayout';
+import type { PreviewProps } from '../previewProps';
 import SelectionHeader from '../SelectionHeader';
 import WarningCard from '../WarningCard';
 
-interface Props {
-  source: ImportSource;
+interface Props extends PreviewProps {
   trees: readonly StyleTree[];
-  destinationControl: ReactNode;
 }
 
 const DRAWING_HEIGHT = 104;

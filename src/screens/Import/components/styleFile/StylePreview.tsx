@@ -1,6 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
-import type { ImportSource } from '@app-types/import';
 import type { StyleTree } from '@app-types/style';
 import Card from '@components/shared/Card';
 import TextField from '@components/shared/TextField';
@@ -13,23 +12,25 @@ import { formatCount } from '@utils/text';
 import { useDuplicateNotice } from '../../hooks/useDuplicateNotice';
 import { useImportStyles } from '../../hooks/useImportStyles';
 import { useSelection } from '../../hooks/useSelection';
-import { useStyleName } from '../../hooks/useStyleName';
 import ContentSummary from '../ContentSummary';
 import PieceTile from '../PieceTile';
 import PreviewLayout from '../PreviewLayout';
+import type { PreviewProps } from '../previewProps';
 import SelectionHeader from '../SelectionHeader';
 import WarningCard from '../WarningCard';
 
-interface Props {
-  source: ImportSource;
+interface Props extends PreviewProps {
   tree: StyleTree;
-  destinationControl: ReactNode;
 }
 
 /** A style file with one style. */
-export default function StylePreview({ source, tree, destinationControl }: Props): ReactElement {
+export default function StylePreview({
+  source,
+  tree,
+  destinationControl,
+  styleName,
+}: Props): ReactElement {
   const importStyles = useImportStyles();
-  const styleName = useStyleName(tree.style.name);
   const selection = useSelection(tree.pieces);
   const importedTree = updateStyle(keepPieces(tree, selection.selectedItems), {
     name: styleName.name,

@@ -15,6 +15,7 @@ import { buildDraftTree, importDxfText, listCoordinates } from '@test/patternImp
 import { measureMaxDistanceMm } from '@test/referenceGeometry';
 import { runTaskSync } from '@utils/task';
 
+import { generateStyle } from '../../../../../dev/seeds/generatedStyles';
 import { DEFAULT_DXF_OPTIONS, type DxfOptions, exportDxf } from '../exportDxf';
 
 const CREATED_AT = new Date(2027, 0, 9, 14, 5);
@@ -199,6 +200,17 @@ it.each(['ruleTable', 'nest'] as const)('grades the markings in the %s form', (g
     ]),
   );
   expect(actual).toEqual(expected);
+});
+
+it('adds no vertex to a polygon with gentle corners', () => {
+  const tree = generateStyle({
+    name: 'Lobes',
+    pieceCount: 1,
+    pointCount: 100,
+    sizeCount: 9,
+    curvePointsPerEdge: 0,
+  });
+  expect(exportTexts(tree)[0].match(/VERTEX\r\n8\r\n14\r\n/g)).toHaveLength(100);
 });
 
 it('keeps text with line breaks and control codes from adding records', () => {

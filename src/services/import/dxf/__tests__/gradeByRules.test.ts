@@ -39,13 +39,16 @@ it('reports that the table is missing when points refer to rules', () => {
   expect([isRuleTableMissing, listNames(sizes)]).toEqual([true, ['M']]);
 });
 
-it('gives an even grade no size break, and reverses its y', () => {
-  expect(importRectangle('-5,-2 0,0 5,2').points[2].rule).toMatchObject({
+it('gives an even grade no size break', () => {
+  expect(importRectangle('-5,0 0,0 5,0').points[2].rule).toMatchObject({
     name: 'Rule 2',
     dxPerStepMm: 5,
-    dyPerStepMm: -2,
     breaks: [],
   });
+});
+
+it('reverses the y of a rule', () => {
+  expect(importRectangle('0,-2 0,0 0,2').points[2].rule?.dyPerStepMm).toBe(-2);
 });
 
 it('gives an uneven grade one size break', () => {
@@ -147,7 +150,7 @@ it('reads a table in inches for a DXF in millimeters', () => {
 });
 
 it('applies a unit override to the rules too', () => {
-  const draft = importDxfText(writeRectangleFile(), SAMPLE_RUL, { mmPerFileUnit: 10 });
+  const draft = importDxfText(writeRectangleFile(), SAMPLE_RUL, 10);
   expect(measureOutline(draft.pieces[0], 1)).toEqual([2125, 3000]);
 });
 

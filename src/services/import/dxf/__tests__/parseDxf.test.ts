@@ -39,8 +39,7 @@ it.each([
 });
 
 it('yields ascending progress up to 1', () => {
-  const options = { mmPerFileUnit: null, isAllowanceIncluded: null };
-  const fractions = [...importDxf({ name: 'test.dxf', text: NEST_DXF }, null, options)];
+  const fractions = [...importDxf({ name: 'test.dxf', text: NEST_DXF }, null, null)];
   expect(fractions).toEqual([...fractions].sort((first, second) => first - second));
   expect(fractions.at(-1)).toBe(1);
 });

@@ -103,9 +103,7 @@ describe('as a new style', () => {
 
   test('a unit override scales positions and increments', () => {
     const { source } = readRules(joinLines(RULES_HEADER, ...ROWS));
-    const draft = runTaskSync(
-      readPatternDraft(source, { mmPerFileUnit: 10, isAllowanceIncluded: null }),
-    );
+    const draft = runTaskSync(readPatternDraft(source, 10));
     expect(draft.pieces[0].points[1]).toMatchObject({ xMm: 2000, rule: { dxPerStepMm: 55 } });
   });
 
@@ -140,7 +138,7 @@ describe('as a new style', () => {
 
 describe('as updated rules', () => {
   function planUpdates(tree: StyleTree, ...lines: string[]) {
-    return planRuleUpdates(tree, readRules(joinLines(...lines)).table);
+    return runTaskSync(planRuleUpdates(tree, readRules(joinLines(...lines)).table));
   }
 
   function buildStyleWithRule(rule: ReturnType<typeof buildRule> | null) {
@@ -152,7 +150,9 @@ describe('as updated rules', () => {
     const tree = buildStyleWithRule(
       buildRule(1 / 3, 0.00005, { breaks, rationale: 'One\r\ntwo ' }),
     );
-    expect(planRuleUpdates(tree, readRules(exportRulesCsv(tree).content).table)).toEqual({
+    expect(
+      runTaskSync(planRuleUpdates(tree, readRules(exportRulesCsv(tree).content).table)),
+    ).toEqual({
       updates: [],
       matchedCount: 1,
       warnings: [],
@@ -205,6 +205,6 @@ describe('as updated rules', () => {
   test('text that did not decode keeps the stored text', () => {
     const tree = buildStyleWithRule(buildRule(0, 0, { name: 'Côté' }));
     const bytes = Buffer.from(joinLines(RULES_HEADER, 'Front,A,1,0,0,Côté,0,0,'), 'latin1');
-    expect(planRuleUpdates(tree, readRules(bytes).table).updates).toEqual([]);
+    expect(runTaskSync(planRuleUpdates(tree, readRules(bytes).table)).updates).toEqual([]);
   });
 });

@@ -89,6 +89,12 @@ describe('layout', () => {
     expect(sizes.map(({ step }) => step)).toEqual([0, 1, 2]);
   });
 
+  test('a range is listed as changed', () => {
+    expect(readChart(['Size,Bust cm', 'M,86-90']).warnings).toEqual([
+      'Each range was read as its midpoint: 86-90.',
+    ]);
+  });
+
   test('unknown columns are listed as left out', () => {
     expect(readChart(['Size,Bust mm,Inseam', 'M,920,780']).warnings).toEqual(['Left out: Inseam.']);
   });
@@ -103,6 +109,7 @@ describe('headings', () => {
     ['backLengthMm', 'backLengthMm'],
     ['Nape to waist', 'backLengthMm'],
     ['Größe', 'name'],
+    ['胸围cm', 'bustMm'],
   ])('%s is %s', (heading, expectedField) => {
     expect(recognizeField(heading)).toBe(expectedField);
   });
@@ -147,6 +154,14 @@ describe('unit', () => {
     ['36 1/2', 927.1],
     ['36½"', 927.1],
     ['"1,020"', 1020],
+    ['86-90', 880],
+    ['86 – 90 cm', 880],
+    ['86cm~90cm', 880],
+    ['"86,5-90,5"', 885],
+    ['35 to 37', 914.4],
+    ['35"-37"', 914.4],
+    ['35 1/2-36 1/2', 914.4],
+    ['36-1/2', 927.1],
   ])('a bust of %s is %d mm', (text, expectedMm) => {
     expect(readChart(['Size,Bust', `M,${text}`]).sizes[0].bustMm).toBe(expectedMm);
   });
@@ -214,7 +229,9 @@ describe('several charts', () => {
 
 test.each([
   [['Size,Bust', 'S,88', 'M,about 92'], 'Cell B3 (Bust) has “about 92”'],
-  [['Size,S,M', 'Bust,88,86-90'], 'Cell C2 (Bust) has “86-90”'],
+  [['Size,S,M', 'Bust,88,90-86'], 'Cell C2 (Bust) has “90-86”'],
+  [['Size,Bust', 'M,12-40'], 'Cell B2 (Bust) has “12-40”'],
+  [['Size,Bust', 'M,34in-36cm'], 'Cell B2 (Bust) has “34in-36cm”'],
   [['Size,Bust (in)', 'M,36/38'], 'Cell B2 (Bust) has “36/38”'],
   [['Size,Bust (cm)', 'M,920'], 'not a body measurement in centimeters'],
   [['Size,Bust', 'S,88', ',92'], 'Cell A3 (Size name) is empty'],

@@ -34,14 +34,12 @@ describe('units', () => {
   });
 
   it('applies the scale from a known length', () => {
-    expect(measureShapes(RECTANGLE, 'viewBox="0 0 100 100"', { mmPerFileUnit: 10 })).toEqual([
-      [200, 300],
-    ]);
+    expect(measureShapes(RECTANGLE, 'viewBox="0 0 100 100"', 10)).toEqual([[200, 300]]);
   });
 
   it('keeps the ids of the pieces at another scale', () => {
     const [ids, scaledIds] = [null, 25.4].map((mmPerFileUnit) =>
-      importSvgText(SAMPLE_SVG, { mmPerFileUnit }).pieces.map(({ id }) => id),
+      importSvgText(SAMPLE_SVG, mmPerFileUnit).pieces.map(({ id }) => id),
     );
     expect(scaledIds).toEqual(ids);
   });

@@ -1,8 +1,8 @@
 import type { Position } from '@app-types/geometry';
 import { computeBounds, getBoundsCenter } from '@services/geometry/bounds';
 
-import { isOnLine } from './regions';
-import type { Polyline } from './types';
+import { isOnLine } from '../polyline/regions';
+import type { Polyline } from '../types';
 
 function doMarksTouch(first: Polyline, second: Polyline): boolean {
   return (

@@ -8,7 +8,7 @@ import {
 } from '@services/geometry/vectors';
 import { findMinimumBy, getCyclicItem, listCyclicIndexes } from '@utils/arrays';
 
-import type { GradedPolyline } from './types';
+import type { GradedPolyline } from '../types';
 
 /** Sliding along a line changes its shape far less than moving across it. */
 const TANGENTIAL_ERROR_WEIGHT = 0.1;
@@ -38,20 +38,34 @@ export function selectPoints(
   requiredIndexes: readonly number[],
   maxCount: number,
 ): PointSelection {
+  const { positionsBySize, toleranceMm } = line;
+  const extremeSizes = {
+    ...line,
+    positionsBySize: [positionsBySize[0], getCyclicItem(positionsBySize, -1)],
+  };
+
+  /** A span that misses the smallest or the largest size is split, whatever the other sizes do. */
+  function checkSpan(startIndex: number, endIndex: number): Span {
+    const span = measureSpan(extremeSizes, startIndex, endIndex);
+    return span.errorMm > toleranceMm ? span : measureSpan(line, startIndex, endIndex);
+  }
+
   const indexes = completeIndexes(line, requiredIndexes);
   const spans = indexes
     .slice(0, line.isClosed ? undefined : -1)
-    .map((startIndex, index) => measureSpan(line, startIndex, getCyclicItem(indexes, index + 1)));
-
-  for (;;) {
-    const span = findMinimumBy(spans, ({ errorMm }) => -errorMm);
-    if (!span || span.errorMm <= line.toleranceMm || indexes.length >= maxCount) {
-      return { indexes: sortAscending(indexes), errorMm: span?.errorMm ?? 0 };
-    }
+    .map((startIndex, index) => checkSpan(startIndex, getCyclicItem(indexes, index + 1)));
+  while (indexes.length < maxCount) {
+    const span = findMinimumBy(spans, ({ errorMm }) => -errorMm, -toleranceMm);
+    if (!span) break;
     indexes.push(span.worstIndex);
-    spans[spans.indexOf(span)] = measureSpan(line, span.startIndex, span.worstIndex);
-    spans.push(measureSpan(line, span.worstIndex, span.endIndex));
+    spans[spans.indexOf(span)] = checkSpan(span.startIndex, span.worstIndex);
+    spans.push(checkSpan(span.worstIndex, span.endIndex));
   }
+
+  const errorsMm = spans.map(({ startIndex, endIndex, errorMm }) =>
+    errorMm > toleranceMm ? measureSpan(line, startIndex, endIndex).errorMm : errorMm,
+  );
+  return { indexes: sortAscending(indexes), errorMm: Math.max(0, ...errorsMm) };
 }
 
 function sortAscending(indexes: Iterable<number>): number[] {

@@ -64,6 +64,8 @@ export interface Contour extends Polyline {
   readonly tags: string;
   /** A filled shape without a stroke, such as a logo or outlined text. */
   readonly isFillOnly?: boolean;
+  /** A ring whose lines do not quite meet in the file. */
+  readonly hasClosedGaps?: boolean;
 }
 
 export interface Label extends Position {

@@ -1,26 +1,27 @@
-import type { LineSegment, Position } from '@app-types/geometry';
+import type { LineSegment } from '@app-types/geometry';
 import { getBoundsCenter } from '@services/geometry/bounds';
 import { getPolygonSegment } from '@services/geometry/polygons';
 import { computeDistanceMm } from '@services/geometry/vectors';
 import { findMinimumBy, groupBy } from '@utils/arrays';
 
-import { computeExtentMm, listTurnDegrees } from './measurePolyline';
 import { locateNotchMarks } from './notchMarks';
 import { isTestSquare } from './pageElements';
-import { indexPositions } from './positionIndex';
+import { listTurnDegrees } from '../polyline/measurePolyline';
+import { indexPositions } from '../polyline/positionIndex';
 import {
   containsLine,
   getLineBounds,
   isAlongLine,
   isOnLine,
+  isSmallMark,
+  listEnds,
   ON_LINE_TOLERANCE_MM,
-} from './regions';
-import { createCorner } from './samplePath';
-import type { Contour, PieceGeometry, Polyline, SourceMarking } from './types';
+} from '../polyline/regions';
+import { createCorner } from '../polyline/samplePath';
+import type { Contour, PieceGeometry, Polyline, SourceMarking } from '../types';
 
-/** Anything smaller is a notch, a symbol or a letter. */
-const MIN_LINE_EXTENT_MM = 16;
 const MIN_ARROW_VERTEX_COUNT = 5;
+const MAX_ARROWHEAD_MM = 16;
 const MIN_ARROWHEAD_TURN_DEGREES = 130;
 
 type Role = 'notch' | 'fold' | 'grainline' | 'drillHole' | 'internalLine' | 'duplicate' | 'unused';
@@ -55,22 +56,23 @@ export function readDetails(
   }
 
   function getRole(contour: Contour): Role {
-    const isSmall = computeExtentMm(contour.vertices) < MIN_LINE_EXTENT_MM;
+    const isSmall = isSmallMark(contour);
     if (isSmall && /notch/i.test(contour.tags)) return 'notch';
     if (isSmall && /drill/i.test(contour.tags)) return 'drillHole';
     if (isSmall && contour.isClosed) return 'unused';
-    if (edges.some((edge) => isAlongLine(contour, edge))) {
-      return /fold|mirror/i.test(contour.tags) ? 'fold' : 'duplicate';
-    }
+    if (isFoldMark(contour, edges)) return 'fold';
+    if (edges.some((edge) => isAlongLine(contour, edge))) return 'duplicate';
     if (isSmall) return isNotch(contour) ? 'notch' : 'unused';
     const isArtwork = contour.isFillOnly || /logo/i.test(contour.tags) || isTestSquare(contour, []);
     if (isArtwork || !containsLine(outline, contour)) return 'unused';
-    return /grain/i.test(contour.tags) || isArrow(contour) ? 'grainline' : 'internalLine';
+    return hasGrainlineTag(contour) || isArrow(contour) ? 'grainline' : 'internalLine';
   }
 
   const contoursByRole = groupBy(contours, getRole);
   contoursByRole.delete('unused');
   const internalLines = contoursByRole.get('internalLine') ?? [];
+  const foldMarks = contoursByRole.get('fold') ?? [];
+  const grainlines = contoursByRole.get('grainline') ?? foldMarks.filter(hasGrainlineTag);
   return {
     markings: [
       ...(sewLine ? [createMarking('sewLine', sewLine)] : []),
@@ -78,10 +80,8 @@ export function readDetails(
       ...(contoursByRole.get('drillHole') ?? []).map(createDrillHole),
     ],
     notches: locateNotchMarks(contoursByRole.get('notch') ?? [], outline),
-    foldLines: (contoursByRole.get('fold') ?? []).flatMap(
-      (line) => findLongestSegment([line]) ?? [],
-    ),
-    grainline: findLongestSegment(contoursByRole.get('grainline') ?? []),
+    foldLines: foldMarks.flatMap((mark) => findLongestSegment([createChord(mark)]) ?? []),
+    grainline: findLongestSegment(grainlines),
     usedContours: [...contoursByRole.values()].flat(),
   };
 }
@@ -98,8 +98,19 @@ export function createDrillHole(symbol: Polyline): SourceMarking {
   return { kind: 'drillHole', vertices: [center], isClosed: false };
 }
 
-function listEnds({ vertices }: Contour): Position[] {
-  return [vertices[0], vertices[vertices.length - 1]];
+function createChord(line: Polyline): Polyline {
+  return { vertices: listEnds(line).map(createCorner), isClosed: false };
+}
+
+function hasGrainlineTag({ tags }: Contour): boolean {
+  return /grain/i.test(tags);
+}
+
+/** True for a line tagged as a fold that lies along one of `edges`, or stands on it as a bracket. */
+function isFoldMark(contour: Contour, edges: readonly Polyline[]): boolean {
+  if (contour.isClosed || !/fold|mirror/i.test(contour.tags)) return false;
+  const chord = createChord(contour);
+  return edges.some((edge) => isAlongLine(chord, edge));
 }
 
 /** True for a slit or a V that starts on `outline` or is centered on it. */
@@ -116,7 +127,7 @@ function isArrow(contour: Contour): boolean {
   return (
     listTurnDegrees(vertices, false).some((degrees) => degrees >= MIN_ARROWHEAD_TURN_DEGREES) &&
     vertices.every((vertex) =>
-      [shaft.start, shaft.end].some((end) => computeDistanceMm(vertex, end) < MIN_LINE_EXTENT_MM),
+      [shaft.start, shaft.end].some((end) => computeDistanceMm(vertex, end) < MAX_ARROWHEAD_MM),
     )
   );
 }

@@ -8,7 +8,7 @@ import { createPiece, createPoint } from '@services/records/factories';
 import { getCyclicItem, listCyclicIndexes } from '@utils/arrays';
 
 import { SAMPLING_TOLERANCE_MM } from './samplePath';
-import type { Polyline, Vertex } from './types';
+import type { Polyline, Vertex } from '../types';
 
 /** With the sampling errors of both curves, this stays below 0.25 mm. */
 const FIT_TOLERANCE_MM = 0.15;
@@ -45,16 +45,11 @@ export function fitCurves(polyline: Polyline): Polyline {
       ];
       if (spanIndexes.length === 2 && !node.controlsToNext) return;
       const segment = { nodes: [node, vertices[endIndex]], isClosed: false };
-      if (
-        isWithinTolerance(
-          segment,
-          spanIndexes.map((index) => vertices[index]),
-        )
-      )
-        return;
+      const span = spanIndexes.map((index) => vertices[index]);
+      if (isWithinTolerance(segment, span)) return;
 
       if (spanIndexes.length > 2) {
-        isKnot[spanIndexes[spanIndexes.length >> 1]] = true;
+        isKnot[spanIndexes[Math.floor(spanIndexes.length / 2)]] = true;
         isChanged = true;
       } else if (!hasCurvePoints || isStraightRun(knots, knotIndex)) {
         for (const index of spanIndexes) vertices[index] = { ...vertices[index], isCorner: true };

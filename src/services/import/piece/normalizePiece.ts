@@ -1,31 +1,33 @@
 import { MAX_COUNT } from '@services/validation/limits';
 import { sumBy } from '@utils/arrays';
 
+import { convertRetracedLines } from './retracedLines';
 import {
   markShapeCorners,
   MAX_BACKWARD_STEP_MM,
   mergeRepeatedVertices,
   removeBackwardSteps,
   simplifyPolyline,
-} from './cleanPolyline';
-import { fitCurves } from './fitCurves';
-import { insertNotches, insertValidationSamples } from './insertVertices';
-import { markFold } from './markFolds';
-import { createCorner } from './samplePath';
-import type { Polyline, SourcePiece } from './types';
+} from '../polyline/cleanPolyline';
+import { fitCurves } from '../polyline/fitCurves';
+import { insertNotches, insertValidationSamples } from '../polyline/insertVertices';
+import { markFold } from '../polyline/markFolds';
+import { createCorner } from '../polyline/samplePath';
+import type { Polyline, SourcePiece } from '../types';
 
 const SIMPLIFICATION_TOLERANCES_MM = [0.02, 0.05, 0.1, 0.2];
 /** A line with fewer vertices may be a sparse spline, which straight segments would not follow. */
 const MIN_SIMPLIFIED_VERTEX_COUNT = 300;
+const ON_FOLD_PATTERN = /\bon ?(the )?fold|^fold$/im;
 
-/** Cleans the lines of `piece`, and marks their corners, notches and folds on their vertices. */
-export function normalizePiece(piece: SourcePiece): SourcePiece {
+/** Cleans the lines of `source`, and marks their corners, notches and folds on their vertices. */
+export function normalizePiece(source: SourcePiece): SourcePiece {
+  const piece = convertRetracedLines({ ...source, outline: mergeRepeatedVertices(source.outline) });
   const warnings = [...piece.warnings];
   const markings = [...piece.markings];
 
-  const mergedOutline = mergeRepeatedVertices(piece.outline);
-  let outline = removeBackwardSteps(mergedOutline);
-  if (outline.vertices.length < mergedOutline.vertices.length) {
+  let outline = removeBackwardSteps(piece.outline);
+  if (outline.vertices.length < piece.outline.vertices.length) {
     warnings.push(`backward steps under ${MAX_BACKWARD_STEP_MM} mm were removed from the outline.`);
   }
   outline = insertNotches(normalizeLine(outline), piece.notches);
@@ -40,7 +42,7 @@ export function normalizePiece(piece: SourcePiece): SourcePiece {
     markings.push({ kind: 'internalLine', vertices, isClosed: false });
     warnings.push('the mirror line is not on an edge, so it became an internal line, not a fold.');
   }
-  if (piece.foldLines.length === 0 && /\bon (the )?fold/i.test(piece.notes)) {
+  if (piece.foldLines.length === 0 && ON_FOLD_PATTERN.test(piece.notes)) {
     warnings.push('the label says “on fold”, but the file marks no fold. Set it on that edge.');
   }
 

@@ -7,9 +7,8 @@ import { exportSizeChartCsv } from '@services/export/sizeChartCsv';
 import { findIntegrityProblem } from '@services/styleFile/integrity';
 import { createStyleFile } from '@services/styleFile/styleFile';
 import { styleTreeSchema } from '@services/styleFile/styleSchema';
-import { UserError } from '@services/validation/userError';
 import { buildTriangleStyle } from '@test/builders';
-import { buildInputFile, buildZip, joinLines } from '@test/importFiles';
+import { attemptImport, buildInputFile, buildZip, joinLines } from '@test/importFiles';
 import { runTaskSync } from '@utils/task';
 
 import { importWithDefaults } from '../../../../dev/scripts/importWithDefaults';
@@ -67,19 +66,9 @@ function mutateFile({ name, bytes }: InputFile): fc.Arbitrary<InputFile> {
   });
 }
 
-/** Null when the file is rejected with a message for the user. Any other error propagates. */
-function attemptImport(file: InputFile) {
-  try {
-    return importWithDefaults([file]).tree;
-  } catch (error) {
-    if (error instanceof UserError) return null;
-    throw error;
-  }
-}
-
 test.each(FILES)('a mutation of $name ends in a valid style or a message', (file) => {
   const property = fc.property(mutateFile(file), (mutatedFile) => {
-    const importedTree = attemptImport(mutatedFile);
+    const importedTree = attemptImport(() => importWithDefaults([mutatedFile]).tree);
     if (!importedTree) return;
     expect(styleTreeSchema.safeParse(importedTree).error).toBeUndefined();
     expect(findIntegrityProblem(importedTree)).toBeNull();
@@ -92,7 +81,8 @@ test('a mutation of a zip never changes the imported pieces', () => {
   const zip = buildInputFile('rules.zip', buildZip({ 'rules.csv': rulesCsv }));
   const expectedPieces = importWithDefaults([zip]).tree.pieces;
   const property = fc.property(mutateFile(zip), (mutatedZip) => {
-    expect(attemptImport(mutatedZip)?.pieces ?? expectedPieces).toEqual(expectedPieces);
+    const pieces = attemptImport(() => importWithDefaults([mutatedZip]).tree.pieces);
+    expect(pieces ?? expectedPieces).toEqual(expectedPieces);
   });
   fc.assert(property, { ...RUN_OPTIONS, numRuns: 5000 });
 });

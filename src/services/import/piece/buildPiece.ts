@@ -12,8 +12,8 @@ import { formatCount } from '@utils/text';
 
 import { buildPoints, type PointContext, roundPosition } from './buildPoints';
 import { fitPiece, listLines, normalizePiece } from './normalizePiece';
-import { assertPlausibleExtent } from './samplePath';
-import type { GradedPolyline, Polyline, SourcePiece } from './types';
+import { assertPlausibleExtent } from '../polyline/samplePath';
+import type { GradedPolyline, Polyline, SourcePiece } from '../types';
 
 /** The tolerance of a line whose file gives the position of every vertex in every size. */
 export const EXACT_GRADE_TOLERANCE_MM = 0.07;

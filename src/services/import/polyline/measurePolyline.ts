@@ -1,8 +1,16 @@
 import type { Position } from '@app-types/geometry';
 import { computeBounds, getHeightMm, getWidthMm } from '@services/geometry/bounds';
-import { computeDistanceMm, interpolatePositions } from '@services/geometry/vectors';
+import {
+  computeDistanceMm,
+  computeDotProduct,
+  interpolatePositions,
+  subtractVectors,
+} from '@services/geometry/vectors';
 
-import type { Polyline } from './types';
+import type { Polyline } from '../types';
+
+/** The mean cosine between corresponding segments of two lines that have the same vertex order. */
+const MIN_DIRECTION_AGREEMENT = 0.9;
 
 /** The longer side of the bounds of `positions`. */
 export function computeExtentMm(positions: readonly Position[]): number {
@@ -79,4 +87,23 @@ export function sampleEvenly(polyline: Polyline, count: number): Position[] {
   return Array.from({ length: count }, (_, index) =>
     getPosition(((index + 0.5) / count) * lengthMm),
   );
+}
+
+/** Compares the segments of two lines of equal vertex count by index. */
+export function doDirectionsAgree(
+  first: readonly Position[],
+  second: readonly Position[],
+): boolean {
+  let dotProductSum = 0;
+  let lengthProductSum = 0;
+  for (let index = 1; index < first.length; index += 1) {
+    dotProductSum += computeDotProduct(
+      subtractVectors(first[index], first[index - 1]),
+      subtractVectors(second[index], second[index - 1]),
+    );
+    lengthProductSum +=
+      computeDistanceMm(first[index], first[index - 1]) *
+      computeDistanceMm(second[index], second[index - 1]);
+  }
+  return dotProductSum >= MIN_DIRECTION_AGREEMENT * lengthProductSum;
 }

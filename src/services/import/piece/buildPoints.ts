@@ -7,9 +7,9 @@ import { MAX_COUNT } from '@services/validation/limits';
 import { getCyclicItem, listCyclicIndexes } from '@utils/arrays';
 import { roundToDecimals } from '@utils/numbers';
 
-import { isInsideFold, straightenFolds } from './markFolds';
-import { selectPoints } from './selectPoints';
-import type { GradedPolyline, Vertex } from './types';
+import { isInsideFold, straightenFolds } from '../polyline/markFolds';
+import { selectPoints } from '../polyline/selectPoints';
+import type { GradedPolyline, Vertex } from '../types';
 
 /** Absorbs the rounding of coordinates to 0.01 mm, which would otherwise become size breaks. */
 const MOVEMENT_TOLERANCE_MM = 0.02;

@@ -50,6 +50,15 @@ describe('open paths', () => {
     ]);
   });
 
+  it.each([
+    ['one path', ['M0 0H200V300H0V1.5']],
+    ['two paths', ['M0 0H200V150', 'M200 151.5V300H0V0']],
+  ])('are closed across a gap of 1.5 mm in %s, with a warning', (_, pathData) => {
+    expect(importSvgContent(drawPaths(...pathData)).warnings).toEqual([
+      'Piece 1: gaps of up to 2 mm in the outline were closed.',
+    ]);
+  });
+
   it('are reported when they do not close', () => {
     expect(importSvgContent(PANEL + drawPaths('M500 0h200v300h-200v-290')).warnings).toEqual([
       expect.stringContaining('Left out: 1 other line'),
@@ -138,6 +147,19 @@ it('reads no notch from a short link of a longer line', () => {
   ).toEqual([]);
 });
 
+it('reads a fold bracket that stands on an edge', () => {
+  const bracket = '<path marker-start="url(#cutonfold)" d="M100 150h15v200h-15"/>';
+  expect(isCutOnFold(importSvgContent(PANEL + bracket).pieces[0])).toBe(true);
+});
+
+it('reports a long label that mentions a fold which the drawing does not mark', () => {
+  const label =
+    '<text x="150" y="200">Cut 1 on the fold from the main fabric and from the lining</text>';
+  expect(importSvgContent(PANEL + label).warnings).toEqual([
+    expect.stringContaining('the file marks no fold'),
+  ]);
+});
+
 it('reads an arrow as the grainline', () => {
   expect(
     importSvgContent(PANEL + drawPaths('M200 150V350l-3 -8h6l-3 8')).pieces[0].grainline,
@@ -154,6 +176,16 @@ it.each([
     'the text inside it',
     `<g id="layer1">${PANEL}</g><text x="150" y="200">&#196;rmel</text>`,
     'Ärmel',
+  ],
+  ...['Grain Line', 'Place on fold', '141.03 mm'].map((text) => [
+    `the text after "${text}"`,
+    `${PANEL}<text x="150" y="200">${text}</text><text x="150" y="220">Yoke</text>`,
+    'Yoke',
+  ]),
+  [
+    'text along a path inside it',
+    `${PANEL}<defs><path id="a" d="M150 200h90"/></defs><text><textPath href="#a">Yoke</textPath></text>`,
+    'Yoke',
   ],
   ['its number', `<g id="g12">${PANEL}</g>`, 'Piece 1'],
 ])('names a piece by %s', (_, content, expectedName) => {

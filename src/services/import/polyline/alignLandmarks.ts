@@ -121,29 +121,29 @@ function computeCost(first: Landmark, second: Landmark): number {
 }
 
 /** The cost that pairing two landmarks saves over leaving both unmatched. */
-function computeSaving(first: Landmark, second: Landmark): number {
+function computeScore(first: Landmark, second: Landmark): number {
   const unmatchedCost =
     first.hasNotch && second.hasNotch ? UNMATCHED_NOTCH_COST : UNMATCHED_CORNER_COST;
   return 2 * unmatchedCost - computeCost(first, second);
 }
 
-/** The order-preserving pairs with the largest total saving (Needleman-Wunsch). */
+/** The order-preserving pairs with the largest total score (Needleman-Wunsch). */
 function pairLandmarks(first: readonly Landmark[], second: readonly Landmark[]): Landmark[][] {
-  const areInStep =
+  const canPairByIndex =
     first.length === second.length &&
     first.every((landmark, index) => computeCost(landmark, second[index]) < NOTCH_MISMATCH_COST);
-  if (areInStep) return first.map((landmark, index) => [landmark, second[index]]);
+  if (canPairByIndex) return first.map((landmark, index) => [landmark, second[index]]);
 
-  const savings = Array.from(
+  const scores = Array.from(
     { length: first.length + 1 },
     () => new Float64Array(second.length + 1),
   );
   for (let row = first.length - 1; row >= 0; row -= 1) {
     for (let column = second.length - 1; column >= 0; column -= 1) {
-      savings[row][column] = Math.max(
-        savings[row + 1][column],
-        savings[row][column + 1],
-        savings[row + 1][column + 1] + computeSaving(first[row], second[column]),
+      scores[row][column] = Math.max(
+        scores[row + 1][column],
+        scores[row][column + 1],
+        scores[row + 1][column + 1] + computeScore(first[row], second[column]),
       );
     }
   }
@@ -151,9 +151,9 @@ function pairLandmarks(first: readonly Landmark[], second: readonly Landmark[]):
   const pairs: Landmark[][] = [];
   let [row, column] = [0, 0];
   while (row < first.length && column < second.length) {
-    if (savings[row][column] === savings[row + 1][column]) {
+    if (scores[row][column] === scores[row + 1][column]) {
       row += 1;
-    } else if (savings[row][column] === savings[row][column + 1]) {
+    } else if (scores[row][column] === scores[row][column + 1]) {
       column += 1;
     } else {
       pairs.push([first[row], second[column]]);

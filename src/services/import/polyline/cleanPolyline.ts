@@ -5,7 +5,7 @@ import { getCyclicItem } from '@utils/arrays';
 
 import { computeTurnDegrees, listTurnDegrees } from './measurePolyline';
 import { areCoincident } from './samplePath';
-import type { Polyline, Vertex } from './types';
+import type { Polyline, Vertex } from '../types';
 
 export const MAX_BACKWARD_STEP_MM = 0.5;
 const MIN_REVERSAL_DEGREES = 150;
@@ -17,7 +17,7 @@ const ISOLATED_TURN = { degrees: 8, neighborRatio: 3 };
 const SHALLOW_TURN = { degrees: 2, segmentMm: 40 };
 
 /** `kept` with the attributes that either vertex has. */
-function mergeVertices(kept: Vertex, removed: Vertex): Vertex {
+export function mergeVertices(kept: Vertex, removed: Vertex): Vertex {
   return {
     ...kept,
     isCorner: kept.isCorner || removed.isCorner,

@@ -2,8 +2,14 @@ import type { Bounds } from '@app-types/geometry';
 import { getHeightMm, getWidthMm } from '@services/geometry/bounds';
 import { sumBy } from '@utils/arrays';
 
-import { containsLine, containsPosition, getArea, getLineBounds, isSewLineOf } from './regions';
-import type { Contour, Label } from './types';
+import {
+  containsLine,
+  containsPosition,
+  getArea,
+  getLineBounds,
+  isSewLineOf,
+} from '../polyline/regions';
+import type { Contour, Label } from '../types';
 
 /** The short side and the long side. */
 type Dimensions = readonly [number, number];

@@ -15,9 +15,9 @@ import { formatInteger } from '@utils/text';
 import { formatShortList } from '../messages';
 import { proposeStyleName } from '../styleName';
 import type { BuiltPiece } from './buildPiece';
-import { computeExtentMm } from './measurePolyline';
+import { computeExtentMm } from '../polyline/measurePolyline';
 
-const DEFAULT_SIZE_NAME = 'Base';
+export const DEFAULT_SIZE_NAME = 'Base';
 const MAX_DRAFT_PIECE_COUNT = 500;
 /** The largest piece of a garment is normally within this range. */
 const USUAL_EXTENT_MM = { min: 120, max: 5000 };
@@ -59,20 +59,15 @@ export function buildSizes(names: readonly string[], baseIndex: number): Size[] 
   );
 }
 
-/** Makes the names unique, and applies `isAllowanceIncluded` to the pieces without a sew line. */
+/** The pieces under unique names, and their warnings as sentences. */
 export function assemblePieces(
   builtPieces: readonly BuiltPiece[],
-  isAllowanceIncluded: boolean,
 ): Pick<PatternDraft, 'pieces' | 'warnings' | 'isAllowanceUnknown'> {
   const fileNames = builtPieces.map(
     ({ piece }, index) => cleanName(piece.name) || `Piece ${index + 1}`,
   );
   const names = createUniqueNames(fileNames, MAX_TEXT_LENGTH.name);
-  const pieces = builtPieces.map(({ piece }, index) => ({
-    ...piece,
-    name: names[index],
-    isAllowanceIncluded: piece.isAllowanceIncluded || isAllowanceIncluded,
-  }));
+  const pieces = builtPieces.map(({ piece }, index) => ({ ...piece, name: names[index] }));
 
   const pieceWarnings = builtPieces.flatMap(({ warnings }, index) => {
     const clauses = new Set(warnings);

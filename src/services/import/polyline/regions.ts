@@ -4,12 +4,13 @@ import { computeSignedArea, isInsidePolygon } from '@services/geometry/polygons'
 import { indexSegments, type ProjectPosition } from '@services/geometry/segmentIndex';
 import { memoizeByIdentity } from '@utils/memoize';
 
-import { sampleEvenly } from './measurePolyline';
-import type { Polyline } from './types';
+import { computeExtentMm, sampleEvenly } from './measurePolyline';
+import type { Polyline } from '../types';
 
 /** A position this near to a line is on it. */
 export const ON_LINE_TOLERANCE_MM = 0.5;
 
+const MIN_LINE_EXTENT_MM = 16;
 const SAMPLE_COUNT = 24;
 /** Most of a cut line is within a seam allowance of its sew line, and all of it within a hem. */
 const MAX_SEAM_GAP_MM = 27;
@@ -31,6 +32,15 @@ export const getLineBounds = memoizeByIdentity((line: Polyline): Bounds =>
 export const getArea = memoizeByIdentity((line: Polyline): number =>
   Math.abs(computeSignedArea(line.vertices)),
 );
+
+/** True for a line of the size of a notch, a symbol or a letter. */
+export function isSmallMark({ vertices }: Polyline): boolean {
+  return computeExtentMm(vertices) < MIN_LINE_EXTENT_MM;
+}
+
+export function listEnds({ vertices }: Polyline): Position[] {
+  return [vertices[0], vertices[vertices.length - 1]];
+}
 
 export function computeGapMm(position: Position, line: Polyline): number {
   return getProjector(line)(position).distanceMm;

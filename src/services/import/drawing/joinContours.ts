@@ -3,12 +3,14 @@ import { computeSignedArea } from '@services/geometry/polygons';
 import { computeDistanceMm, interpolatePositions } from '@services/geometry/vectors';
 import { getCyclicItem, groupBy } from '@utils/arrays';
 
-import { measurePolyline } from './measurePolyline';
-import { indexPositions } from './positionIndex';
-import { createCorner } from './samplePath';
-import type { Contour, Vertex } from './types';
+import { measurePolyline } from '../polyline/measurePolyline';
+import { indexPositions } from '../polyline/positionIndex';
+import { isSmallMark } from '../polyline/regions';
+import { createCorner } from '../polyline/samplePath';
+import type { Contour, Vertex } from '../types';
 
 export const JOIN_TOLERANCE_MM = 0.5;
+export const MAX_GAP_MM = 2;
 /** The direction in which a contour leaves a junction is measured over this length. */
 const DIRECTION_LENGTH_MM = 5;
 
@@ -32,12 +34,26 @@ interface HalfEdge {
  */
 export function joinContours(contours: readonly Contour[]): Contour[] {
   const groups = [...groupBy(contours, (contour) => contour.groupKey).values()];
-  const joinedGroups = groups.length > 1 ? groups.flatMap(closeRings) : contours;
-  return closeRings(joinedGroups).sort((first, second) => first.index - second.index);
+  const joinedGroups =
+    groups.length > 1 ? groups.flatMap((group) => closeRings(group, JOIN_TOLERANCE_MM)) : contours;
+  return closeRings(joinedGroups, JOIN_TOLERANCE_MM).sort(compareIndexes);
 }
 
-function closeRings(contours: readonly Contour[]): Contour[] {
-  const { edges, unusedContours } = buildGraph(contours);
+/** Joins the lines of a hand drawing, whose ends miss each other by up to `MAX_GAP_MM`. */
+export function closeGaps(contours: readonly Contour[]): Contour[] {
+  const openLines = new Set(contours.filter((line) => !line.isClosed && !isSmallMark(line)));
+  const joinedLines = closeRings([...openLines], MAX_GAP_MM).map((line) =>
+    line.isClosed ? { ...line, hasClosedGaps: true } : line,
+  );
+  return [...contours.filter((line) => !openLines.has(line)), ...joinedLines].sort(compareIndexes);
+}
+
+function compareIndexes(first: Contour, second: Contour): number {
+  return first.index - second.index;
+}
+
+function closeRings(contours: readonly Contour[], toleranceMm: number): Contour[] {
+  const { edges, unusedContours } = buildGraph(contours, toleranceMm);
   const visitedEdges = new Set<HalfEdge>();
   const rings: Contour[] = [];
   for (const firstEdge of edges) {
@@ -45,9 +61,7 @@ function closeRings(contours: readonly Contour[]): Contour[] {
       const vertices = joinVertices(cycle);
       // The traversal runs clockwise around the outside of a component only.
       if (computeSignedArea(vertices) <= JOIN_TOLERANCE_MM ** 2) continue;
-      const members = cycle
-        .map((edge) => edge.contour)
-        .sort((first, second) => first.index - second.index);
+      const members = cycle.map((edge) => edge.contour).sort(compareIndexes);
       if (members[0] === members[1]) continue;
       members.forEach((member) => unusedContours.delete(member));
       const names = members[0].names.filter((name) =>
@@ -60,11 +74,14 @@ function closeRings(contours: readonly Contour[]): Contour[] {
 }
 
 /** `unusedContours` starts as all contours, except those that repeat another. */
-function buildGraph(contours: readonly Contour[]): {
+function buildGraph(
+  contours: readonly Contour[],
+  toleranceMm: number,
+): {
   edges: HalfEdge[];
   unusedContours: Set<Contour>;
 } {
-  const junctionIndex = indexPositions<Junction>([], JOIN_TOLERANCE_MM);
+  const junctionIndex = indexPositions<Junction>([], toleranceMm);
   const unusedContours = new Set(contours);
   const edges: HalfEdge[] = [];
 

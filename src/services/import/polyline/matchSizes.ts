@@ -4,7 +4,7 @@ import { getCyclicItem, groupBy } from '@utils/arrays';
 
 import { alignLandmarks } from './alignLandmarks';
 import { findIntervalIndex, type MeasuredPolyline, measurePolyline } from './measurePolyline';
-import type { GradedPolyline, Polyline, Vertex } from './types';
+import type { GradedPolyline, Polyline, Vertex } from '../types';
 
 const MIN_VERTEX_SPACING_MM = 0.08;
 
@@ -88,10 +88,10 @@ function addMissingVertices(
     vertices.push(start);
     let previousMm = sample.distancesMm[index];
     const endMm = sample.distancesMm[index + 1];
-    function hasRoom({ distanceMm }: { distanceMm: number }): boolean {
+    function hasMinSpacing({ distanceMm }: { distanceMm: number }): boolean {
       return Math.min(distanceMm - previousMm, endMm - distanceMm) >= MIN_VERTEX_SPACING_MM;
     }
-    const candidates = candidatesBySegment.get(index)?.filter(hasRoom);
+    const candidates = candidatesBySegment.get(index)?.filter(hasMinSpacing);
     if (!candidates?.length) return;
 
     const sizeSpan = [
@@ -102,7 +102,7 @@ function addMissingVertices(
     const isStraight = start.isCorner && getCyclicItem(sample.vertices, index + 1).isCorner;
     for (const spanIndex of findSignificantIndexes(sizeSpan, toleranceMm).slice(1, -1)) {
       const candidate = candidates[spanIndex - 1];
-      if (!hasRoom(candidate)) continue;
+      if (!hasMinSpacing(candidate)) continue;
       const { xMm, yMm } = sample.getPosition(candidate.distanceMm);
       vertices.push({ xMm, yMm, isCorner: isStraight || candidate.vertex.isCorner });
       previousMm = candidate.distanceMm;

@@ -4,10 +4,17 @@ import { getCyclicItem } from '@utils/arrays';
 import type { Task } from '@utils/task';
 import { formatInteger } from '@utils/text';
 
-import { computeExtentMm } from './measurePolyline';
 import { isPageFrame } from './pageElements';
-import { containsLine, getArea, isAlongLine, isDartOf, isOnLine, isSewLineOf } from './regions';
-import type { Contour } from './types';
+import { computeExtentMm } from '../polyline/measurePolyline';
+import {
+  containsLine,
+  getArea,
+  isAlongLine,
+  isDartOf,
+  isOnLine,
+  isSewLineOf,
+} from '../polyline/regions';
+import type { Contour } from '../types';
 
 /** A ring is a symbol or a letter when it is small both in itself and beside the largest ring. */
 const MIN_PIECE_EXTENT = { lengthMm: 20, ratio: 0.1 };

@@ -3,7 +3,7 @@ import { computeSignedLineDistanceMm, findNearestOnSegment } from '@services/geo
 import { computeDistanceMm } from '@services/geometry/vectors';
 import { getCyclicItem } from '@utils/arrays';
 
-import type { Polyline, Vertex } from './types';
+import type { Polyline, Vertex } from '../types';
 
 const FOLD_TOLERANCE_MM = 0.5;
 /** Excludes the first short segment of an edge that leaves the fold. */
@@ -49,17 +49,33 @@ export function straightenFolds(
   vertices: readonly Vertex[],
   positions: readonly Position[],
 ): Position[] {
-  function findFoldEnd(startIndex: number, direction: number): Position {
+  return positions.map((position, index) =>
+    isInsideFold(vertices[index])
+      ? findNearestOnSegment(position, getFoldChord(vertices, positions, index))
+      : position,
+  );
+}
+
+/** One line for each fold. `positions` is by vertex index. */
+export function listFoldChords(
+  vertices: readonly Vertex[],
+  positions: readonly Position[],
+): LineSegment[] {
+  return [...vertices.keys()]
+    .filter((index) => vertices[index].isFoldStart && !isInsideFold(vertices[index]))
+    .map((index) => getFoldChord(vertices, positions, index));
+}
+
+/** From end to end of the fold that includes the segment at `segmentIndex`. */
+function getFoldChord(
+  vertices: readonly Vertex[],
+  positions: readonly Position[],
+  segmentIndex: number,
+): LineSegment {
+  function findEnd(startIndex: number, direction: number): Position {
     let index = startIndex;
     while (isInsideFold(getCyclicItem(vertices, index))) index += direction;
     return getCyclicItem(positions, index);
   }
-  return positions.map((position, index) =>
-    isInsideFold(vertices[index])
-      ? findNearestOnSegment(position, {
-          start: findFoldEnd(index, -1),
-          end: findFoldEnd(index, 1),
-        })
-      : position,
-  );
+  return { start: findEnd(segmentIndex, -1), end: findEnd(segmentIndex + 1, 1) };
 }

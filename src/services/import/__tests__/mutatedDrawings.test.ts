@@ -4,7 +4,6 @@ import type { PatternDraft } from '@app-types/patternImport';
 import { auditStyle } from '@services/audit/auditStyle';
 import { listPointsWithoutRule } from '@services/records/lookup';
 import { createStyleFile, parseStyleFile } from '@services/styleFile/styleFile';
-import { UserError } from '@services/validation/userError';
 import {
   NEST_DXF,
   PLAIN_DXF,
@@ -12,6 +11,7 @@ import {
   SAMPLE_RUL,
   SAMPLE_SVG,
 } from '@test/fixtures/patternFiles';
+import { attemptImport } from '@test/importFiles';
 import { buildDraftTree, importDxfText, importSvgText } from '@test/patternImports';
 import { runTaskSync } from '@utils/task';
 
@@ -68,40 +68,40 @@ function createMutations(text: string): fc.Arbitrary<string> {
   });
 }
 
-/** Null when the import ends in a message for the user. Any other error fails the test. */
-function tryImport(importText: ImportText, text: string): PatternDraft | null {
-  try {
-    return importText(text);
-  } catch (error) {
-    if (error instanceof UserError) return null;
-    throw error;
-  }
-}
-
 describe.each(FILES)('%s', (_, text, importText) => {
-  it('ends in a valid style or a message after any mutation', () => {
-    const drafts = fc
+  describe('that imports after a mutation', () => {
+    const trees = fc
       .sample(createMutations(text), { seed: 6, numRuns: RUN_COUNT })
-      .flatMap((mutatedText) => tryImport(importText, mutatedText) ?? []);
-    expect(drafts.length).toBeGreaterThan(0);
-    for (const tree of drafts.map(buildDraftTree)) {
-      const fileText = Buffer.from(createStyleFile('test', [tree]).content).toString();
-      expect(runTaskSync(parseStyleFile(fileText))).toEqual([tree]);
-      expect(runTaskSync(auditStyle(tree)).checks).toContainEqual({
-        code: 'baseSize',
-        passed: true,
-        items: [],
-      });
-      expect(
-        tree.sizes.length > 1 ? tree.pieces.flatMap((piece) => listPointsWithoutRule(piece)) : [],
-      ).toEqual([]);
-    }
+      .flatMap((mutatedText) => attemptImport(() => importText(mutatedText)) ?? [])
+      .map(buildDraftTree);
+
+    it('can be saved and reopened', () => {
+      expect.hasAssertions();
+      for (const tree of trees) {
+        const fileText = Buffer.from(createStyleFile('test', [tree]).content).toString();
+        expect(runTaskSync(parseStyleFile(fileText))).toEqual([tree]);
+      }
+    });
+
+    it('has a base size in the audit', () => {
+      const checks = trees.flatMap((tree) => runTaskSync(auditStyle(tree)).checks);
+      expect(checks.filter(({ code, passed }) => code === 'baseSize' && passed)).toHaveLength(
+        trees.length,
+      );
+    });
+
+    it('has a rule on every point if it is graded', () => {
+      const pieces = trees.filter(({ sizes }) => sizes.length > 1).flatMap((tree) => tree.pieces);
+      expect(pieces.flatMap((piece) => listPointsWithoutRule(piece))).toEqual([]);
+    });
   });
 
   it('is never imported in part when it is cut off', () => {
     const completeDraft = importText(text);
     for (let length = 0; length < text.length; length += 1) {
-      expect([null, completeDraft]).toContainEqual(tryImport(importText, text.slice(0, length)));
+      expect([null, completeDraft]).toContainEqual(
+        attemptImport(() => importText(text.slice(0, length))),
+      );
     }
   });
 });
