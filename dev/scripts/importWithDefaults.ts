@@ -16,7 +16,7 @@ import { assertStyleWithinLimits } from '@services/validation/recordLimits';
 import { UserError } from '@services/validation/userError';
 import { runTaskSync } from '@utils/task';
 
-export interface DefaultImport {
+interface DefaultImport {
   readonly tree: StyleTree;
   readonly warnings: readonly string[];
 }

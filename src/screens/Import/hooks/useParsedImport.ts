@@ -10,7 +10,7 @@ import { runTaskAsync, TaskCanceledError } from '@utils/task';
 export const READ_FAILURE_MESSAGE =
   'The file could not be read. Choose it again, or export a new copy.';
 
-export type ParseState =
+type ParseState =
   | { readonly status: 'reading'; readonly fraction: number }
   | { readonly status: 'failed'; readonly message: string }
   | ({ readonly status: 'parsed' } & ParsedImport);

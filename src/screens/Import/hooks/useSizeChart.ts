@@ -8,7 +8,7 @@ import {
   DEFAULT_CHART_OPTIONS,
 } from '@services/import/sizeChart/sizeChartDraft';
 
-export interface SizeChartController {
+interface SizeChartController {
   readonly draft: SizeChartDraft;
   readonly options: SizeChartOptions;
   changeOptions(changes: Partial<SizeChartOptions>): void;

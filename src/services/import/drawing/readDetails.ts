@@ -20,6 +20,13 @@ import {
 import { createCorner } from '../polyline/samplePath';
 import type { Contour, PieceGeometry, Polyline, SourceMarking } from '../types';
 
+const TAG_PATTERNS = {
+  notch: /notch/gi,
+  drillHole: /drill/gi,
+  fold: /fold|mirror/gi,
+  grainline: /grain/gi,
+  logo: /logo/gi,
+};
 const MIN_ARROW_VERTEX_COUNT = 5;
 const MAX_ARROWHEAD_MM = 16;
 const MIN_ARROWHEAD_TURN_DEGREES = 130;
@@ -32,7 +39,7 @@ export interface Details extends Omit<PieceGeometry, 'outline'> {
 
 /** Reads the notches, grainline and markings of a piece from the `contours` near its outline. */
 export function readDetails(
-  outline: Polyline,
+  outline: Contour,
   sewLine: Polyline | null,
   contours: readonly Contour[],
 ): Details {
@@ -44,6 +51,14 @@ export function readDetails(
       .flatMap(listEnds),
     ON_LINE_TOLERANCE_MM,
   );
+
+  /** A word that the outline has too comes from the piece's name, as in "Notched collar". */
+  function hasTag(contour: Contour, tag: keyof typeof TAG_PATTERNS): boolean {
+    const [count, outlineCount] = [contour, outline].map(
+      ({ tags }) => tags.match(TAG_PATTERNS[tag])?.length ?? 0,
+    );
+    return count > outlineCount;
+  }
 
   /** A short line that another line continues is a part of that line. */
   function isNotch(contour: Contour): boolean {
@@ -57,22 +72,23 @@ export function readDetails(
 
   function getRole(contour: Contour): Role {
     const isSmall = isSmallMark(contour);
-    if (isSmall && /notch/i.test(contour.tags)) return 'notch';
-    if (isSmall && /drill/i.test(contour.tags)) return 'drillHole';
+    if (isSmall && hasTag(contour, 'notch')) return 'notch';
+    if (isSmall && hasTag(contour, 'drillHole')) return 'drillHole';
     if (isSmall && contour.isClosed) return 'unused';
-    if (isFoldMark(contour, edges)) return 'fold';
+    if (hasTag(contour, 'fold') && isChordOnEdge(contour, edges)) return 'fold';
     if (edges.some((edge) => isAlongLine(contour, edge))) return 'duplicate';
     if (isSmall) return isNotch(contour) ? 'notch' : 'unused';
-    const isArtwork = contour.isFillOnly || /logo/i.test(contour.tags) || isTestSquare(contour, []);
+    const isArtwork = contour.isFillOnly || hasTag(contour, 'logo') || isTestSquare(contour, []);
     if (isArtwork || !containsLine(outline, contour)) return 'unused';
-    return hasGrainlineTag(contour) || isArrow(contour) ? 'grainline' : 'internalLine';
+    return hasTag(contour, 'grainline') || isArrow(contour) ? 'grainline' : 'internalLine';
   }
 
   const contoursByRole = groupBy(contours, getRole);
   contoursByRole.delete('unused');
   const internalLines = contoursByRole.get('internalLine') ?? [];
   const foldMarks = contoursByRole.get('fold') ?? [];
-  const grainlines = contoursByRole.get('grainline') ?? foldMarks.filter(hasGrainlineTag);
+  const grainlines =
+    contoursByRole.get('grainline') ?? foldMarks.filter((mark) => hasTag(mark, 'grainline'));
   return {
     markings: [
       ...(sewLine ? [createMarking('sewLine', sewLine)] : []),
@@ -102,15 +118,9 @@ function createChord(line: Polyline): Polyline {
   return { vertices: listEnds(line).map(createCorner), isClosed: false };
 }
 
-function hasGrainlineTag({ tags }: Contour): boolean {
-  return /grain/i.test(tags);
-}
-
-/** True for a line tagged as a fold that lies along one of `edges`, or stands on it as a bracket. */
-function isFoldMark(contour: Contour, edges: readonly Polyline[]): boolean {
-  if (contour.isClosed || !/fold|mirror/i.test(contour.tags)) return false;
-  const chord = createChord(contour);
-  return edges.some((edge) => isAlongLine(chord, edge));
+/** True for a straight line along one of `edges`, and for a bracket that ends on one. */
+function isChordOnEdge(contour: Contour, edges: readonly Polyline[]): boolean {
+  return !contour.isClosed && edges.some((edge) => isAlongLine(createChord(contour), edge));
 }
 
 /** True for a slit or a V that starts on `outline` or is centered on it. */

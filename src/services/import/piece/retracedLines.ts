@@ -57,7 +57,7 @@ function extractSpurs(ring: Polyline): { outline: Polyline; spurs: Polyline[] } 
       continue;
     }
 
-    const spur = spurs.find((candidate) => areCoincident(getCyclicItem(candidate, -1), tip));
+    const spur = spurs.findLast((candidate) => areCoincident(getCyclicItem(candidate, -1), tip));
     if (spur) spur.push(createCorner(base));
     else spurs.push([createCorner(tip), createCorner(base)]);
 
@@ -66,7 +66,8 @@ function extractSpurs(ring: Polyline): { outline: Polyline; spurs: Polyline[] } 
       vertices.splice(vertices.indexOf(next), 1);
     }
     vertices.splice(vertices.indexOf(tip), 1);
-    index = 0;
+    // Either neighbor may now be a tip, and the one after the last vertex is the first.
+    index = index < vertices.length ? Math.max(0, index - 1) : 0;
   }
   return {
     outline: { ...ring, vertices },

@@ -37,7 +37,7 @@ export interface ChartContext {
   readonly nameIndex: number;
 }
 
-export type ChartSizes = Pick<SizeChartDraft, 'unit' | 'sizes' | 'warnings'>;
+type ChartSizes = Pick<SizeChartDraft, 'unit' | 'sizes' | 'warnings'>;
 
 /** Returns null when the unit is unknown. Throws a `UserError` for a cell that cannot be read. */
 export function readChartSizes(

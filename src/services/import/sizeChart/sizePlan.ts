@@ -17,12 +17,12 @@ interface SizeChanges {
   readonly problem: string | null;
 }
 
-export interface SizePlan extends SizeChanges {
+interface SizePlan extends SizeChanges {
   /** 'fixed' when shared names decide the steps, and 'missing' while the user has to choose. */
   readonly baseChoice: 'fixed' | 'missing' | 'free';
 }
 
-export interface SizePlanOptions {
+interface SizePlanOptions {
   readonly isReplacing: boolean;
   readonly baseSizeName: string | null;
 }

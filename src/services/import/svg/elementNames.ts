@@ -5,7 +5,7 @@ const GENERATED_NAME_PATTERN =
   /^(svg|g|group|layer|ebene|calque|capa|page|surface|artboard|vector|shape|patch|axes|figure|path|rect|rectangle|polygon|polyline|line|circle|ellipse|use|symbol|fs|XMLID|SVGID|id)?[\s\d_.-]*$/i;
 /** Names that say what a line is for, and not which piece it is. */
 const ROLE_NAME_PATTERN =
-  /^(cut|cutting|sew|sewing|seam|stitch|out)[\s_-]*(lines?|allowance)?[\s\d_-]*$/i;
+  /^(cut|cutting|sew|sewing|seam|stitch|out)[\s_-]*(lines?|allowance)?[\s\d_-]*$|\b(cut|seam)line\b/i;
 const SIZE_NAME_PATTERN = /^(?:size[\s_-]*(\S.*)|(\d?X*[SL]|M))$/i;
 const TAG_ATTRIBUTE_NAMES = [
   'id',

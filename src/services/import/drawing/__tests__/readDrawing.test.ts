@@ -147,6 +147,11 @@ it('reads no notch from a short link of a longer line', () => {
   ).toEqual([]);
 });
 
+it('reads no fold from the name of the group around a piece', () => {
+  const content = `<g id="Foldover_cuff">${PANEL}${drawPaths('M100 100h200')}</g>`;
+  expect(isCutOnFold(importSvgContent(content).pieces[0])).toBe(false);
+});
+
 it('reads a fold bracket that stands on an edge', () => {
   const bracket = '<path marker-start="url(#cutonfold)" d="M100 150h15v200h-15"/>';
   expect(isCutOnFold(importSvgContent(PANEL + bracket).pieces[0])).toBe(true);
@@ -185,6 +190,11 @@ it.each([
   [
     'text along a path inside it',
     `${PANEL}<defs><path id="a" d="M150 200h90"/></defs><text><textPath href="#a">Yoke</textPath></text>`,
+    'Yoke',
+  ],
+  [
+    'the group around its cut line',
+    `<g data-name="Yoke"><g id="piece-1-cutline-1">${PANEL}</g></g>`,
     'Yoke',
   ],
   ['its number', `<g id="g12">${PANEL}</g>`, 'Piece 1'],
