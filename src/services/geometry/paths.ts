@@ -45,6 +45,28 @@ export function computePathLengthMm(path: Path): number {
 }
 
 export function flattenPath(path: Path, toleranceMm = FLATTENING_TOLERANCE_MM): FlattenedPath {
+  return divideCurves(path, (curve) => countFlatteningIntervals(curve, toleranceMm));
+}
+
+/** Flattens `paths`, the sizes of one path, so that their vertices correspond by index. */
+export function flattenSizes(paths: readonly Path[]): (readonly Position[])[] {
+  const intervalCounts = paths[0].nodes.map((_, nodeIndex) =>
+    paths.reduce((count, path) => {
+      const curve = getSegmentCurve(path, nodeIndex);
+      return curve
+        ? Math.max(count, countFlatteningIntervals(curve, FLATTENING_TOLERANCE_MM))
+        : count;
+    }, 1),
+  );
+  return paths.map(
+    (path) => divideCurves(path, (_, nodeIndex) => intervalCounts[nodeIndex]).vertices,
+  );
+}
+
+function divideCurves(
+  path: Path,
+  countIntervals: (curve: CubicBezier, nodeIndex: number) => number,
+): FlattenedPath {
   if (!hasCurves(path)) return { vertices: path.nodes, getVertexIndex: (nodeIndex) => nodeIndex };
 
   const vertices: Position[] = [];
@@ -54,7 +76,7 @@ export function flattenPath(path: Path, toleranceMm = FLATTENING_TOLERANCE_MM): 
     vertices.push({ xMm, yMm });
     const curve = getSegmentCurve(path, nodeIndex);
     if (!curve) return;
-    const intervalCount = countFlatteningIntervals(curve, toleranceMm);
+    const intervalCount = countIntervals(curve, nodeIndex);
     for (let interval = 1; interval < intervalCount; interval += 1) {
       vertices.push(evaluateBezier(curve, interval / intervalCount));
     }

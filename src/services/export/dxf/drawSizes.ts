@@ -2,12 +2,8 @@ import type { Path, Position } from '@app-types/geometry';
 import type { Piece } from '@app-types/style';
 import { hasSeparateCutLine } from '@services/cutLine/allowance';
 import { computeCutLine } from '@services/cutLine/cutLine';
-import {
-  countFlatteningIntervals,
-  type CubicBezier,
-  evaluateBezier,
-} from '@services/geometry/bezier';
-import { CONTACT_TOLERANCE_MM, FLATTENING_TOLERANCE_MM } from '@services/geometry/tolerance';
+import { flattenSizes } from '@services/geometry/paths';
+import { CONTACT_TOLERANCE_MM } from '@services/geometry/tolerance';
 import { computeDistanceMm } from '@services/geometry/vectors';
 import { getFoldLines } from '@services/grading/folds';
 import { gradePiece } from '@services/grading/gradePiece';
@@ -46,29 +42,6 @@ export function drawPathSizes(paths: readonly Path[]): Task<Polyline[]> {
   return mapAsTask(flattenSizes(paths), (positions) =>
     classifyVertices(positions, paths[0].isClosed),
   );
-}
-
-/** Divides each curve into as many segments in every size as its most curved size needs. */
-function flattenSizes(paths: readonly Path[]): Position[][] {
-  const positionsBySize = paths.map((): Position[] => []);
-  paths[0].nodes.forEach((_, nodeIndex) => {
-    const curves: CubicBezier[] = [];
-    paths.forEach(({ nodes }, sizeIndex) => {
-      const node = nodes[nodeIndex];
-      positionsBySize[sizeIndex].push(node);
-      if (node.controlsToNext)
-        curves.push([node, ...node.controlsToNext, getCyclicItem(nodes, nodeIndex + 1)]);
-    });
-    const intervalCount = Math.max(
-      ...curves.map((curve) => countFlatteningIntervals(curve, FLATTENING_TOLERANCE_MM)),
-    );
-    curves.forEach((curve, sizeIndex) => {
-      for (let interval = 1; interval < intervalCount; interval += 1) {
-        positionsBySize[sizeIndex].push(evaluateBezier(curve, interval / intervalCount));
-      }
-    });
-  });
-  return positionsBySize;
 }
 
 /** Tells the curve points of a flattened line from its turn points. */
