@@ -5,6 +5,7 @@ import type { StyleTree } from '@app-types/style';
 import { BASE_STEP } from '@services/grading/steps';
 import { LAYER } from '@services/import/dxf/layers';
 import { layOutNest, PIECE_GAP_MM, type PiecePlacement } from '@services/nest/layout';
+import { MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_MEGABYTES } from '@services/validation/limits';
 import { UserError } from '@services/validation/userError';
 import { mapSubtasks } from '@utils/subtasks';
 import { mapAsTask, scaleProgress, type Task } from '@utils/task';
@@ -99,6 +100,7 @@ function* writeBlocks(tree: StyleTree, { grading }: DxfOptions, baseIndex: numbe
   );
   const createBlockName = createBlockNamer();
   const ruleNumbers: RuleNumbers = new Map();
+  let byteCount = 0;
 
   function* writePiece({
     piece,
@@ -116,13 +118,24 @@ function* writeBlocks(tree: StyleTree, { grading }: DxfOptions, baseIndex: numbe
     };
     const task = mapAsTask(grading === 'nest' ? sizes : [sizes[baseIndex]], (size) => {
       const name = createBlockName(exportedPiece.name, size.name);
-      return { name, text: formatBlock(name, formatPieceRecords(exportedPiece, size)) };
+      const text = formatBlock(name, formatPieceRecords(exportedPiece, size));
+      byteCount += text.length;
+      if (grading === 'nest') assertNestSize(byteCount);
+      return { name, text };
     });
     return yield* scaleProgress(task, 0.7, 1);
   }
 
   const blocksByPiece = yield* scaleProgress(mapSubtasks(placements, writePiece), 0.2, 1);
   return { blocks: blocksByPiece.flat(), ruleNumbers };
+}
+
+/** A larger file could exhaust a phone's memory, and could not be imported again. */
+function assertNestSize(byteCount: number): void {
+  if (byteCount <= MAX_IMPORT_BYTE_COUNT) return;
+  throw new UserError(
+    `This graded nest would be over ${MAX_IMPORT_MEGABYTES} MB. Choose Sample + RUL instead.`,
+  );
 }
 
 function listStyleTexts(
