@@ -57,11 +57,9 @@ export async function pinchCanvas({ x: focalX, y: focalY }: ScreenPosition, scal
 
 /** The size outlines on screen, in drawing order. */
 export function listDrawnLines(lineKind: 'sew' | 'cut') {
-  return screen
-    .queryAllByTestId(`${lineKind}-line`)
-    .map(({ props }) => ({
-      pathData: props.d,
-      color: props.stroke.payload,
-      strokeWidth: props.strokeWidth,
-    }));
+  return screen.queryAllByTestId(`${lineKind}-line`).map(({ props }) => ({
+    pathData: props.d,
+    color: props.stroke.payload,
+    strokeWidth: props.strokeWidth,
+  }));
 }

@@ -5,7 +5,7 @@ import type { Repositories } from '@app-types/repositories';
 
 import { buildPickedFile, type FakeFiles } from './fakes/fakeFiles';
 import { renderApp } from './renderApp';
-import { pressButton } from './userActions';
+import { findTab, pressButton } from './userActions';
 
 /** Presses a button that opens the file picker, and picks `inputFiles`. */
 export async function chooseFiles(
@@ -32,6 +32,6 @@ export async function renderImport(...inputFiles: InputFile[]) {
 export async function confirmImport(repositories: Repositories, buttonName: string) {
   await waitFor(() => expect(screen.getByRole('button', { name: buttonName })).toBeEnabled());
   await pressButton(buttonName);
-  await screen.findByRole('tab', { name: 'Pieces' });
+  await findTab('Pieces');
   return loadStoredTrees(repositories)[0];
 }

@@ -7,11 +7,11 @@ import { diffStyleTrees } from '@services/editing/diffStyleTrees';
 import { formatStyleTitle } from '@services/records/labels';
 
 import App from '../App';
-import { loadFontFile } from '../dev/scripts/fontFiles';
 import { createTestId } from './builders';
 import { createFakeFiles } from './fakes/fakeFiles';
 import { createInMemoryRepositories } from './fakes/inMemoryRepositories';
-import { openTab, pressButton } from './userActions';
+import { findTab, openTab, pressButton } from './userActions';
+import { loadFontFile } from '../dev/scripts/fontFiles';
 
 export const CURRENT_DATE = new Date('2027-01-09T12:00:00.000Z');
 
@@ -52,6 +52,7 @@ export async function renderWorkspace(
 ) {
   const environment = await renderApp({ styles: [tree, ...styles], unit });
   await pressButton(formatStyleTitle(tree.style));
+  await findTab('Pieces');
   if (tab) await openTab(tab);
   return {
     ...environment,

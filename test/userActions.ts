@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { TAB_ROLE } from '@navigation/WorkspaceTabBar';
+
 import type { FakeFiles } from './fakes/fakeFiles';
 
 export async function pressControl(role: string, name: string | RegExp) {
@@ -16,7 +18,11 @@ export async function chooseOption(name: string | RegExp) {
 }
 
 export async function openTab(name: string) {
-  await pressControl('tab', name);
+  await pressControl(TAB_ROLE, name);
+}
+
+export function findTab(name: string) {
+  return screen.findByRole(TAB_ROLE, { name });
 }
 
 /** Delivers two presses before React renders, as a busy JavaScript thread would. */

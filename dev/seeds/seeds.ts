@@ -8,6 +8,7 @@ import { loadExampleStyle } from '@services/styleFile/example';
 
 import { CHECK_SEEDS } from './checkSeeds';
 import { createLimitsStyle } from './generatedStyles';
+import { createLargeCurvedStyle } from '../../bench/styles';
 
 const POINT_NAMES_WITHOUT_RULE = ['Bust dart upper', 'Cap top'];
 
@@ -31,6 +32,7 @@ const SEEDS: Record<string, () => StyleTree[]> = {
   ],
   issues: () => [createStyleWithIssues()],
   ...CHECK_SEEDS,
+  curved: () => [createLargeCurvedStyle()],
   limits: () => [createLimitsStyle()],
   five: () => createSkirts(5),
   many: () => createSkirts(500),

@@ -5,6 +5,8 @@ import { showFailure } from '@components/shared/toasts';
 
 import { useAppContext } from './useAppContext';
 
+export const OPEN_FAILURE_MESSAGE = 'Could not open this style';
+
 /** Returns a function that loads a style and shows its workspace directly above the style list. */
 export function useShowStyle(): (styleId: string) => void {
   const navigation = useNavigation();
@@ -15,7 +17,7 @@ export function useShowStyle(): (styleId: string) => void {
       try {
         openStyleStore.getState().loadStyle(styleId);
       } catch (error) {
-        showFailure(error, 'Could not open this style');
+        showFailure(error, OPEN_FAILURE_MESSAGE);
         return;
       }
       navigation.navigate('StyleList', undefined, { pop: true });

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigationState, useRoute } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { WorkspaceTabParamList } from '@app-types/navigation';
@@ -26,7 +26,7 @@ export default function WorkspaceNavigator(): ReactElement {
       </OpenStyleScene>
       <Tab.Navigator
         backBehavior="history"
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, lazy: false }}
         screenLayout={({ children }) => <TabScene>{children}</TabScene>}
         tabBar={(props) => <WorkspaceTabBar {...props} />}
       >
@@ -40,17 +40,23 @@ export default function WorkspaceNavigator(): ReactElement {
   );
 }
 
-/** Tabs are transparent over one backdrop, so a tab that is not selected must hide itself. */
+/**
+ * Tabs are transparent over one backdrop, so a tab that is not selected must hide itself. It mounts
+ * in a background render after the first tab has painted, so that a tap only has to reveal it.
+ */
 function TabScene({ children }: { children: ReactNode }): ReactElement {
   const { key } = useRoute();
   const isSelected = useNavigationState((state) => state.routes[state.index].key === key);
+  const hasFirstTabPainted = useDeferredValue(true, false);
   return (
-    <View style={[layout.contentColumn, !isSelected && styles.hidden]}>
-      <OpenStyleScene>{children}</OpenStyleScene>
+    <View style={[layout.contentColumn, styles.scene, !isSelected && styles.hidden]}>
+      {(isSelected || hasFirstTabPainted) && <OpenStyleScene>{children}</OpenStyleScene>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // The navigator toggles pointer events on each switch; the content need not inherit that.
+  scene: { pointerEvents: 'auto' },
   hidden: { opacity: 0 },
 });

@@ -5,8 +5,8 @@ import Layers from 'lucide-react-native/icons/layers';
 import Move from 'lucide-react-native/icons/move';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Shapes from 'lucide-react-native/icons/shapes';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import type { WorkspaceTabParamList } from '@app-types/navigation';
 import Text from '@components/shared/Text';
@@ -14,13 +14,28 @@ import Touchable from '@components/shared/Touchable';
 import { layout } from '@theme/layout';
 import { colors, dimensions, radius, spacing } from '@theme/theme';
 
-const TABS: readonly { name: keyof WorkspaceTabParamList; label: string; icon: LucideIcon }[] = [
+interface Tab {
+  name: keyof WorkspaceTabParamList;
+  label: string;
+  icon: LucideIcon;
+}
+
+interface TabButtonProps {
+  tab: Tab;
+  isSelected: boolean;
+  onSelect(name: Tab['name']): void;
+}
+
+const TABS: readonly Tab[] = [
   { name: 'Pieces', label: 'Pieces', icon: Shapes },
   { name: 'Rules', label: 'Rules', icon: Move },
   { name: 'Sizes', label: 'Sizes', icon: Ruler },
   { name: 'Nest', label: 'Nest', icon: Layers },
   { name: 'Audit', label: 'Audit & Export', icon: ClipboardCheck },
 ];
+
+/** iOS has no accessibility trait for a tab. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Unlike the stock bar, it widens a tab whose label is long instead of truncating the label. */
 export default function WorkspaceTabBar({
@@ -31,31 +46,42 @@ export default function WorkspaceTabBar({
   return (
     <View style={[layout.topDivider, styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {TABS.map(({ name, label, icon: Icon }) => {
-          const isSelected = state.routes[state.index].name === name;
-          const color = isSelected ? 'primary' : 'mutedText';
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-label={label}
-              aria-selected={isSelected}
-              onPress={() => navigation.navigate(name)}
-              style={styles.tab}
-            >
-              <View style={[styles.iconPill, isSelected && styles.selectedIconPill]}>
-                <Icon size={21} color={colors[color]} />
-              </View>
-              <Text variant="footnote" color={color} numberOfLines={1} style={styles.label}>
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {TABS.map((tab) => (
+          <TabButton
+            key={tab.name}
+            tab={tab}
+            isSelected={state.routes[state.index].name === tab.name}
+            onSelect={navigation.navigate}
+          />
+        ))}
       </View>
     </View>
   );
 }
+
+const TabButton = memo(function TabButton({
+  tab: { name, label, icon: Icon },
+  isSelected,
+  onSelect,
+}: TabButtonProps): ReactElement {
+  const color = isSelected ? 'primary' : 'mutedText';
+  return (
+    <Touchable
+      role={TAB_ROLE}
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={() => onSelect(name)}
+      style={styles.tab}
+    >
+      <View style={[styles.iconPill, isSelected && styles.selectedIconPill]}>
+        <Icon size={21} color={colors[color]} />
+      </View>
+      <Text variant="footnote" color={color} numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
 
 const styles = StyleSheet.create({
   bar: { alignItems: 'center', backgroundColor: colors.card },

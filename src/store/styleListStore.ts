@@ -8,6 +8,7 @@ import { diffStyleTrees } from '@services/editing/diffStyleTrees';
 import { createStyleTree } from '@services/records/factories';
 import { sortByLastEdit, summarizeStyle } from '@services/records/summaries';
 import { assertStyleWithinLimits } from '@services/validation/recordLimits';
+import { upsertRecord } from '@utils/arrays';
 
 import type { OpenStyleState } from './openStyleStore';
 
@@ -44,7 +45,9 @@ export function createStyleListStore(
       summaries: repository.listSummaries(),
 
       refreshSummaries() {
-        set({ summaries: repository.listSummaries() });
+        const { tree } = openStyle.getState();
+        if (!tree) return;
+        set({ summaries: sortByLastEdit(upsertRecord(get().summaries, summarizeStyle(tree))) });
       },
 
       readStyle: (styleId, maxPieceCount) => repository.loadStyleTree(styleId, maxPieceCount),

@@ -12,7 +12,7 @@ import {
   setHips,
 } from '../checkBuilders';
 import { renderWorkspace } from '../renderApp';
-import { pressButton, runAudit } from '../userActions';
+import { findTab, pressButton, runAudit } from '../userActions';
 
 async function renderAdvice(tree: StyleTree) {
   const environment = await renderWorkspace(tree);
@@ -73,7 +73,7 @@ describe('Worth checking', () => {
 
     await pressButton(/^Front\. All of its rules are zero/);
 
-    expect(screen.getByRole('tab', { name: 'Rules' })).toBeSelected();
+    expect(await findTab('Rules')).toBeSelected();
   });
 
   it('links a falling chart value to the form of its size', async () => {

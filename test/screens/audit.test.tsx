@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildPiece, buildRule, buildSize, buildStyle, buildTriangleStyle } from '../builders';
 import { renderWorkspace } from '../renderApp';
 import {
+  findTab,
   fillFields,
   openTab,
   pressButton,
@@ -103,7 +104,7 @@ describe('an offending item', () => {
 
     await pressButton('Front in S: The points are all on one line.');
 
-    expect(screen.getByRole('tab', { name: 'Rules' })).toBeSelected();
+    expect(await findTab('Rules')).toBeSelected();
   });
 });
 

@@ -7,7 +7,13 @@ import { buildStyle, buildTriangleStyle } from '@test/builders';
 import { chooseFiles, confirmImport, loadStoredTrees, renderImport } from '@test/importActions';
 import { buildInputFile } from '@test/importFiles';
 import { renderApp } from '@test/renderApp';
-import { fillFields, pressButton, pressButtonTwice, pressControl } from '@test/userActions';
+import {
+  fillFields,
+  pressButton,
+  pressButtonTwice,
+  pressControl,
+  findTab,
+} from '@test/userActions';
 
 function buildStyleFile(...trees: StyleTree[]) {
   const { name, content } = createStyleFile('Shared', trees);
@@ -65,7 +71,7 @@ test('going back with a typed name asks first', async () => {
 test('a double tap imports once', async () => {
   const { repositories } = await renderImport(BODICE_FILE);
   await pressButtonTwice('Import 1 piece');
-  await screen.findByRole('tab', { name: 'Pieces' });
+  await findTab('Pieces');
   expect(loadStoredTrees(repositories)).toHaveLength(1);
 });
 

@@ -9,6 +9,7 @@ import { locateOnCanvas, measureCanvas, tapCanvas } from '../canvasActions';
 import { addWaistSeam, buildRange, buildSkirtStyle } from '../checkBuilders';
 import { renderWorkspace } from '../renderApp';
 import {
+  findTab,
   chooseOption,
   fillFields,
   pressButton,
@@ -49,7 +50,7 @@ describe('the list of seams', () => {
 
     await pressButton('Go to Pieces');
 
-    expect(screen.getByRole('tab', { name: 'Pieces' })).toBeSelected();
+    expect(await findTab('Pieces')).toBeSelected();
   });
 
   it('asks for sizes while the style has none', async () => {

@@ -85,7 +85,7 @@ export default function PiecesScreen(): ReactElement {
         renderItem={({ item }) => <PieceCard piece={item} />}
         ListHeaderComponent={header}
         initialNumToRender={7}
-        windowSize={5}
+        windowSize={3}
         contentContainerStyle={[layout.scrollContent, layout.aboveFloatingButton]}
       />
       {!isAtLimit && <FloatingButton {...addButtonProps} />}

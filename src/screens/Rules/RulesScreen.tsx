@@ -95,7 +95,7 @@ export default function RulesScreen({
         )
       }
       initialNumToRender={8}
-      windowSize={5}
+      windowSize={3}
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
       ListEmptyComponent={

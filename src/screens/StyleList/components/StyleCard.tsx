@@ -15,7 +15,8 @@ import Touchable from '@components/shared/Touchable';
 import StyleDrawing from '@components/style/StyleDrawing';
 import { useOpenStyleMenu } from '@components/style/useOpenStyleMenu';
 import { useAppContext } from '@hooks/useAppContext';
-import { useShowStyle } from '@hooks/useShowStyle';
+import { useOperation } from '@hooks/useOperation';
+import { OPEN_FAILURE_MESSAGE, useShowStyle } from '@hooks/useShowStyle';
 import { formatStyleTitle } from '@services/records/labels';
 import { layout } from '@theme/layout';
 import { dimensions, spacing } from '@theme/theme';
@@ -35,6 +36,7 @@ const AUDIT_BADGES: Record<AuditStatus, BadgeProps> = {
 export default memo(function StyleCard({ summary }: Props): ReactElement {
   const { dependencies } = useAppContext();
   const showStyle = useShowStyle();
+  const runOperation = useOperation();
   const openStyleMenu = useOpenStyleMenu();
   const title = formatStyleTitle(summary);
   const badge = AUDIT_BADGES[summary.lastAuditStatus];
@@ -42,7 +44,14 @@ export default memo(function StyleCard({ summary }: Props): ReactElement {
     formatCount(summary.pieceCount, 'piece'),
     formatEditDate(summary.updatedAt, dependencies.getCurrentDate()),
   );
-  const openAction = { label: 'Open', icon: FolderOpen, onPress: () => showStyle(summary.id) };
+  const openAction = {
+    label: 'Open',
+    icon: FolderOpen,
+    onPress: () =>
+      runOperation({ title: 'Opening', failureMessage: OPEN_FAILURE_MESSAGE }, () =>
+        showStyle(summary.id),
+      ),
+  };
 
   return (
     <Card isFlush>

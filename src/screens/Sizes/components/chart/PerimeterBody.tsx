@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler } from 'react-native-reanimated';
 
-import type { Size } from '@app-types/style';
+import type { Piece, Size } from '@app-types/style';
 import Text from '@components/shared/Text';
 import { useStyleTree } from '@hooks/useStyleTree';
 import { useUnit } from '@hooks/useUnit';
@@ -15,15 +15,23 @@ import { colors, radius, spacing } from '@theme/theme';
 
 import type { PerimeterColumns } from './usePerimeterColumns';
 
+interface SizeColumnProps {
+  pieces: readonly Piece[];
+  size: Size;
+  width: number;
+}
+
 interface Props {
+  pieces: readonly Piece[];
   columns: PerimeterColumns;
 }
 
 /** The matrix's pinned piece names and its size columns, which are computed as they scroll in. */
 export default function PerimeterBody({
+  pieces,
   columns: { pinnedWidth, columnWidth, scrollOffset },
 }: Props): ReactElement {
-  const { pieces, sizes } = useStyleTree();
+  const { sizes } = useStyleTree();
   const handleScroll = useAnimatedScrollHandler(({ contentOffset }) =>
     scrollOffset.set(contentOffset.x),
   );
@@ -41,7 +49,7 @@ export default function PerimeterBody({
       <Animated.FlatList
         horizontal
         data={sizes}
-        renderItem={({ item }) => <SizeColumn size={item} width={columnWidth} />}
+        renderItem={({ item }) => <SizeColumn pieces={pieces} size={item} width={columnWidth} />}
         getItemLayout={(_, index) => ({ index, length: columnWidth, offset: index * columnWidth })}
         initialNumToRender={4}
         maxToRenderPerBatch={2}
@@ -54,13 +62,10 @@ export default function PerimeterBody({
 }
 
 const SizeColumn = memo(function SizeColumn({
+  pieces,
   size,
   width,
-}: {
-  size: Size;
-  width: number;
-}): ReactElement {
-  const { pieces } = useStyleTree();
+}: SizeColumnProps): ReactElement {
   const unit = useUnit();
   const isBase = size.step === BASE_STEP;
   return (

@@ -81,8 +81,8 @@ export default function SizeChartCard({ action, children }: Props): ReactElement
           </Text>
           {sizes.map((size) => renderRow(size, <SizeName size={size} />))}
         </View>
-        <ScrollView aria-hidden horizontal bounces={false} contentContainerStyle={layout.grow}>
-          <View style={layout.grow}>
+        <ScrollView horizontal bounces={false} contentContainerStyle={layout.grow}>
+          <View aria-hidden style={layout.grow}>
             <View style={styles.table}>
               {HEADINGS.map((heading) => (
                 <Text

@@ -30,7 +30,7 @@ export default function PieceStrip({ selectedPiece, highlights, onSelect }: Prop
     <FlatList
       horizontal
       role="radiogroup"
-      aria-label="Piece"
+      accessibilityLabel="Piece"
       data={pieces}
       extraData={selectedPiece}
       initialNumToRender={6}

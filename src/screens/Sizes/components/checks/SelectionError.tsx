@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
-import Text from '@components/shared/Text';
+import AlertText from '@components/shared/AlertText';
 import { useFormScope } from '@hooks/useFormScope';
 
 interface Props {
@@ -15,9 +15,7 @@ export default function SelectionError({ message }: Props): ReactElement {
   useEffect(() => scope?.scrollIntoView(frameRef), [scope, message]);
   return (
     <View ref={frameRef} collapsable={false}>
-      <Text role="alert" aria-live="polite" variant="caption" color="danger">
-        {message}
-      </Text>
+      <AlertText message={message} />
     </View>
   );
 }
