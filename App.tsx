@@ -57,6 +57,7 @@ export default function App({ dependencies }: Props): ReactElement | null {
           <Toaster
             position="top-center"
             theme="light"
+            fullWindowOverlay={false}
             swipeToDismissDirection="up"
             toastOptions={TOAST_OPTIONS}
           />

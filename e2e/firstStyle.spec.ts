@@ -1,7 +1,6 @@
+import { expect, type Page, test } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
-
-import { expect, type Page, test } from '@playwright/test';
 import { parse } from 'papaparse';
 
 import exampleFile from '@assets/example.sizerun.json';

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { FileGateway } from '@app-types/dependencies';
 
@@ -16,7 +17,9 @@ export const files: FileGateway = {
 
   // No type filter: neither system has a registered type for DXF or RUL files.
   async pickFiles() {
-    const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: true });
+    // Android reads the picked URI directly: Expo Go may not read the copy that the picker makes.
+    const copyToCacheDirectory = Platform.OS === 'ios';
+    const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory });
     return (assets ?? []).map(({ name, uri }) => {
       const file = new File(uri);
       return { name, byteCount: file.size, readBytes: () => file.bytes() };

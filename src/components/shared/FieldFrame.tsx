@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import AlertText from './AlertText';
 import Text from './Text';
 
 export interface FieldFrameProps {
@@ -30,7 +31,6 @@ export default function FieldFrame({
   style,
   children,
 }: Props): ReactElement {
-  const message = error ?? hint;
   return (
     <View ref={ref} collapsable={false} style={[styles.frame, style]}>
       {!isLabelHidden && (
@@ -44,16 +44,12 @@ export default function FieldFrame({
         </Text>
       )}
       {children}
-      {message ? (
-        <Text
-          role={error ? 'alert' : undefined}
-          aria-live="polite"
-          variant="caption"
-          color={error ? 'danger' : 'mutedText'}
-        >
-          {message}
+      {error !== undefined && <AlertText message={error} />}
+      {error === undefined && hint !== undefined && (
+        <Text variant="caption" color="mutedText">
+          {hint}
         </Text>
-      ) : null}
+      )}
     </View>
   );
 }

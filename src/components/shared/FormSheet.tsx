@@ -1,6 +1,5 @@
-import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
 import {
-  Keyboard,
   type LayoutChangeEvent,
   ScrollView,
   StyleSheet,
@@ -10,6 +9,7 @@ import {
 import { KeyboardToolbar } from 'react-native-keyboard-controller';
 
 import { type FocusedField, type FormScope, FormScopeContext } from '@hooks/useFormScope';
+import { useTypingField } from '@hooks/useTypingField';
 import { layout } from '@theme/layout';
 import { spacing } from '@theme/theme';
 
@@ -38,7 +38,7 @@ export default function FormSheet({
   ...sheetProps
 }: Props): ReactElement {
   const { height: windowHeight } = useWindowDimensions();
-  const [focusedField, setFocusedField] = useState<FocusedField | null>(null);
+  const { typingField, reportFocus, finishTyping } = useTypingField();
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const visibleRangeRef = useRef({ top: 0, height: 0 });
@@ -54,27 +54,19 @@ export default function FormSheet({
         });
       });
     }
-    return { scrollIntoView, reportFocus: setFocusedField };
-  }, []);
+    return { scrollIntoView, reportFocus };
+  }, [reportFocus]);
 
   useEffect(() => {
-    if (!focusedField) return undefined;
-    scope.scrollIntoView(focusedField.frameRef);
-    const subscription = Keyboard.addListener('keyboardDidHide', () => setFocusedField(null));
-    return () => subscription.remove();
-  }, [scope, focusedField]);
+    if (typingField) scope.scrollIntoView(typingField.frameRef);
+  }, [scope, typingField]);
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     visibleRangeRef.current.height = nativeEvent.layout.height;
-    if (focusedField) scope.scrollIntoView(focusedField.frameRef);
+    if (typingField) scope.scrollIntoView(typingField.frameRef);
   }
 
-  function finishTyping(): void {
-    Keyboard.dismiss();
-    setFocusedField(null);
-  }
-
-  const drawingHeight = focusedField
+  const drawingHeight = typingField
     ? Math.min(TYPING_DRAWING_HEIGHT.max, windowHeight - TYPING_RESERVED_HEIGHT)
     : Math.round(windowHeight * drawingHeightFraction);
 
@@ -100,8 +92,8 @@ export default function FormSheet({
         </KeyboardToolbar.Group>
       </ScrollView>
       {footer && <View style={[layout.footer, layout.topDivider]}>{footer}</View>}
-      {focusedField && (
-        <KeyboardBar onFractionPress={focusedField.appendFraction} onDone={finishTyping} />
+      {typingField && (
+        <KeyboardBar onFractionPress={typingField.appendFraction} onDone={finishTyping} />
       )}
     </BottomSheet>
   );

@@ -109,6 +109,7 @@ const styles = StyleSheet.create({
     paddingRight: 10,
     borderRadius: radius.input,
   },
-  transparentPicker: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+  // A screen reader may skip a view whose opacity is exactly 0.
+  transparentPicker: { position: 'absolute', width: '100%', height: '100%', opacity: 0.01 },
   wheelItem: { fontFamily: fontFamilies.medium, color: colors.text },
 });

@@ -48,7 +48,7 @@ export default function StoreProvider({ dependencies, onRetry, children }: Props
   return (
     <Screen>
       <ActivityIndicator
-        aria-label="Opening your styles"
+        accessibilityLabel="Opening your styles"
         size="large"
         color={colors.primary}
         style={layout.fill}

@@ -19,10 +19,19 @@ export default function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[styles[variant], { color: colors[color], textAlign: align }, style]}
+      style={[
+        styles[variant],
+        { color: colors[color], textAlign: align },
+        textProps.adjustsFontSizeToFit && styles.shrinkable,
+        style,
+      ]}
       {...textProps}
     />
   );
 }
 
-const styles = StyleSheet.create(typography);
+const styles = StyleSheet.create({
+  ...typography,
+  // With a fixed line height, iOS shrinks the font to 4 pt when the frame rounds slightly short.
+  shrinkable: { lineHeight: undefined },
+});

@@ -1,19 +1,26 @@
+import { AccessibilityInfo } from 'react-native';
 import { toast } from 'sonner-native';
 
 import { UserError } from '@services/validation/userError';
 
 export const SAVE_FAILURE_MESSAGE = 'Could not save';
 
+/** A repeated message replaces its toast instead of stacking. */
+function showToast(kind: 'success' | 'info' | 'error', message: string): void {
+  toast[kind](message, { id: message });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
 export function showSuccess(message: string): void {
-  toast.success(message);
+  showToast('success', message);
 }
 
 export function showNotice(message: string): void {
-  toast.info(message, { id: message });
+  showToast('info', message);
 }
 
 export function showError(message: string): void {
-  toast.error(message, { id: message });
+  showToast('error', message);
 }
 
 /** Shows the message of a `UserError`. Any other error is logged and shown as `failureMessage`. */

@@ -1,5 +1,5 @@
-import type { LengthUnit } from '@app-types/settings';
 import type { LineKind } from '@app-types/grading';
+import type { LengthUnit } from '@app-types/settings';
 import type { Piece } from '@app-types/style';
 import { getEdgeAllowanceMm, hasSeparateCutLine } from '@services/cutLine/allowance';
 import { isCutOnFold } from '@services/grading/folds';

@@ -5,6 +5,7 @@ import type { Piece } from '@app-types/style';
 import SegmentedControl, { type Option } from '@components/shared/SegmentedControl';
 import { useBackButton } from '@hooks/useBackButton';
 import { listPiecePoints } from '@services/records/lookup';
+import { layout } from '@theme/layout';
 import { spacing } from '@theme/theme';
 
 import EditorCanvas from './canvas/EditorCanvas';
@@ -37,7 +38,7 @@ export default function PieceEditor({ piece }: Props): ReactElement {
 
   return (
     <>
-      <View style={[styles.drawing, styles.section]}>
+      <View style={[isFullScreen ? layout.fill : styles.drawing, styles.section]}>
         <EditorCanvas
           piece={piece}
           {...selectionProps}
@@ -46,7 +47,7 @@ export default function PieceEditor({ piece }: Props): ReactElement {
         />
       </View>
       {!isFullScreen && (
-        <View style={styles.panels}>
+        <View style={layout.fill}>
           <View style={styles.section}>
             <SegmentedControl
               label="Panel"
@@ -67,6 +68,5 @@ export default function PieceEditor({ piece }: Props): ReactElement {
 const styles = StyleSheet.create({
   section: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   // Room for the canvas's buttons and status line above an outline warning.
-  drawing: { flex: 1, minHeight: 262 },
-  panels: { flex: 1.1 },
+  drawing: { height: '44%', minHeight: 262 },
 });

@@ -2,6 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import AlertText from '@components/shared/AlertText';
 import IconCircle from '@components/shared/IconCircle';
 import ProgressBar from '@components/shared/ProgressBar';
 import Text from '@components/shared/Text';
@@ -32,9 +33,7 @@ export default function PagePreview({ result, fraction }: Props): ReactElement {
   return (
     <View style={[layout.centered, styles.panel]}>
       <IconCircle icon={TriangleAlert} tone="warning" />
-      <Text role="alert" aria-live="polite" variant="caption" align="center">
-        {result.message}
-      </Text>
+      <AlertText message={result.message} color="text" align="center" />
     </View>
   );
 }
