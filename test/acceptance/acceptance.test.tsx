@@ -1,10 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { XMLParser } from 'fast-xml-parser';
 
-import { listDrawnLines, measureCanvas } from '../canvasActions';
 import { networkApi } from '../networkGuard';
-import { renderApp } from '../renderApp';
-import { fillFields, openTab, pressButton, runAudit, waitForSharedFile } from '../userActions';
 import {
   addSize,
   editRevisionCopy,
@@ -12,6 +9,9 @@ import {
   enterGradedBodice,
   setSeamAllowance,
 } from './bodiceSteps';
+import { listDrawnLines, measureCanvas } from '../ui/canvasActions';
+import { renderApp } from '../ui/renderApp';
+import { fillFields, openTab, pressButton, runAudit, waitForSharedFile } from '../ui/userActions';
 
 describe('the acceptance checks of the specification', () => {
   it('1: starts with an empty style list and a New style button', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { chooseOption, fillFields, openTab, pressButton } from '../userActions';
+import { chooseOption, fillFields, openTab, pressButton } from '../ui/userActions';
 
 /** Check 2: style "Bodice" with piece "Front" through A(0,0), B(200,0) and C(200,300). */
 export async function enterBodice() {

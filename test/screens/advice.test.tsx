@@ -11,8 +11,8 @@ import {
   buildSkirtStyle,
   setHips,
 } from '../checkBuilders';
-import { renderWorkspace } from '../renderApp';
-import { findTab, pressButton, runAudit } from '../userActions';
+import { renderWorkspace } from '../ui/renderApp';
+import { findTab, pressButton, runAudit } from '../ui/userActions';
 
 async function renderAdvice(tree: StyleTree) {
   const environment = await renderWorkspace(tree);

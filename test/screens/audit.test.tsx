@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildPiece, buildRule, buildSize, buildStyle, buildTriangleStyle } from '../builders';
-import { renderWorkspace } from '../renderApp';
+import { renderWorkspace } from '../ui/renderApp';
 import {
   findTab,
   fillFields,
@@ -11,7 +11,7 @@ import {
   pressControl,
   runAudit,
   waitForSharedFile,
-} from '../userActions';
+} from '../ui/userActions';
 
 const TRIANGLE = [
   [0, 0],

@@ -12,9 +12,9 @@ import {
   buildTriangleStyle,
   createTestId,
 } from '../builders';
-import { CANVAS_SIZE, locateOnCanvas, measureCanvas } from '../canvasActions';
-import { renderApp } from '../renderApp';
-import { pickOption, pressButton } from '../userActions';
+import { CANVAS_SIZE, locateOnCanvas, measureCanvas } from '../ui/canvasActions';
+import { renderApp } from '../ui/renderApp';
+import { pickOption, pressButton } from '../ui/userActions';
 
 const CANVAS_LABEL = 'Front in both styles';
 

@@ -2,14 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import type { Piece } from '@app-types/style';
 import { buildTriangleStyle } from '@test/builders';
-import { renderWorkspace } from '@test/renderApp';
+import { renderWorkspace } from '@test/ui/renderApp';
 import {
   chooseOption,
   pressButton,
   pressButtonTwice,
   runAudit,
   waitForSharedFile,
-} from '@test/userActions';
+} from '@test/ui/userActions';
 
 async function openDxfSheet(pieceFields: Partial<Piece> = {}) {
   const tree = buildTriangleStyle();

@@ -4,8 +4,8 @@ import { UserError } from '@services/validation/userError';
 
 import App from '../../App';
 import { buildTriangleStyle } from '../builders';
-import { createTestEnvironment, renderWorkspace } from '../renderApp';
-import { fillFields, pressButton, runAudit } from '../userActions';
+import { createTestEnvironment, renderWorkspace } from '../ui/renderApp';
+import { fillFields, pressButton, runAudit } from '../ui/userActions';
 
 async function failSizeSave() {
   const environment = await renderWorkspace(buildTriangleStyle(), { tab: 'Sizes' });

@@ -2,10 +2,16 @@ import { screen } from '@testing-library/react-native';
 
 import type { StyleTree } from '@app-types/style';
 import { buildSize, buildTriangleStyle } from '@test/builders';
-import { chooseFiles, confirmImport, renderImport } from '@test/importActions';
 import { buildInputFile, joinLines, RULES_HEADER } from '@test/importFiles';
-import { renderWorkspace } from '@test/renderApp';
-import { chooseOption, fillFields, pickOption, pressButton, pressControl } from '@test/userActions';
+import { chooseFiles, confirmImport, renderImport } from '@test/ui/importActions';
+import { renderWorkspace } from '@test/ui/renderApp';
+import {
+  chooseOption,
+  fillFields,
+  pickOption,
+  pressButton,
+  pressControl,
+} from '@test/ui/userActions';
 
 const RULES_LINES = [
   RULES_HEADER,

@@ -4,16 +4,16 @@ import type { StyleTree } from '@app-types/style';
 import { loadExampleStyle } from '@services/styleFile/example';
 import { createStyleFile } from '@services/styleFile/styleFile';
 import { buildStyle, buildTriangleStyle } from '@test/builders';
-import { chooseFiles, confirmImport, loadStoredTrees, renderImport } from '@test/importActions';
 import { buildInputFile } from '@test/importFiles';
-import { renderApp } from '@test/renderApp';
+import { chooseFiles, confirmImport, loadStoredTrees, renderImport } from '@test/ui/importActions';
+import { renderApp } from '@test/ui/renderApp';
 import {
   fillFields,
   pressButton,
   pressButtonTwice,
   pressControl,
   findTab,
-} from '@test/userActions';
+} from '@test/ui/userActions';
 
 function buildStyleFile(...trees: StyleTree[]) {
   const { name, content } = createStyleFile('Shared', trees);

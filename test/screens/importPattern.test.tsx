@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildTriangleStyle } from '@test/builders';
-import { chooseFiles, confirmImport, renderImport } from '@test/importActions';
 import {
   buildDxfAndRul,
   buildInputFile,
@@ -9,7 +8,14 @@ import {
   buildSvgOfTriangles,
   insertLatin1Name,
 } from '@test/importFiles';
-import { chooseOption, fillFields, pickOption, pressButton, pressControl } from '@test/userActions';
+import { chooseFiles, confirmImport, renderImport } from '@test/ui/importActions';
+import {
+  chooseOption,
+  fillFields,
+  pickOption,
+  pressButton,
+  pressControl,
+} from '@test/ui/userActions';
 
 const [DXF, RUL] = buildDxfAndRul(buildTriangleStyle(), 'bodice');
 const SVG = buildInputFile('apron.svg', buildSvg('mm'));

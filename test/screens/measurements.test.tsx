@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import type { StyleTree } from '@app-types/style';
 
-import { locateOnCanvas, measureCanvas, tapCanvas } from '../canvasActions';
 import { addWidthMeasurement, buildRange, buildSkirtStyle, setHips } from '../checkBuilders';
-import { renderWorkspace } from '../renderApp';
+import { locateOnCanvas, measureCanvas, tapCanvas } from '../ui/canvasActions';
+import { renderWorkspace } from '../ui/renderApp';
 import {
   chooseOption,
   fillFields,
@@ -12,7 +12,7 @@ import {
   pressButton,
   runAudit,
   waitForSharedFile,
-} from '../userActions';
+} from '../ui/userActions';
 
 const CANVAS_LABEL = 'Drawing of Back';
 

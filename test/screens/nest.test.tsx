@@ -8,8 +8,8 @@ import {
   measureCanvas,
   pinchCanvas,
   tapCanvas,
-} from '../canvasActions';
-import { renderWorkspace } from '../renderApp';
+} from '../ui/canvasActions';
+import { renderWorkspace } from '../ui/renderApp';
 import {
   chooseOption,
   pickOption,
@@ -17,7 +17,7 @@ import {
   pressControl,
   runAudit,
   waitForSharedFile,
-} from '../userActions';
+} from '../ui/userActions';
 
 const CANVAS_LABEL = 'Nest drawing';
 

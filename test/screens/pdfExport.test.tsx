@@ -9,8 +9,8 @@ import { buildTriangleStyle } from '../builders';
 import { addWaistSeam, buildSkirtStyle } from '../checkBuilders';
 import type { FakeFiles } from '../fakes/fakeFiles';
 import { buildPanel } from '../pdfBuilders';
-import { renderWorkspace } from '../renderApp';
-import { chooseOption, pressButton, pressControl, runAudit } from '../userActions';
+import { renderWorkspace } from '../ui/renderApp';
+import { chooseOption, pressButton, pressControl, runAudit } from '../ui/userActions';
 
 const EXPORT_TIMEOUT = { timeout: 60_000 };
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildPiece, buildTriangleStyle } from '../builders';
-import { dragCanvas, locateOnCanvas, measureCanvas, tapCanvas } from '../canvasActions';
-import { chooseOption, fillFields, pressButton } from '../userActions';
-import { renderPieceEditor } from './renderPieceEditor';
+import { dragCanvas, locateOnCanvas, measureCanvas, tapCanvas } from '../ui/canvasActions';
+import { renderPieceEditor } from '../ui/renderPieceEditor';
+import { chooseOption, fillFields, pressButton } from '../ui/userActions';
 
 async function renderCanvas(tree?) {
   const environment = await renderPieceEditor(tree);

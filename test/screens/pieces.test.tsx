@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildPiece, buildStyleTree, buildTriangleStyle } from '../builders';
-import { renderWorkspace } from '../renderApp';
+import { renderWorkspace } from '../ui/renderApp';
+import { renderPieceEditor } from '../ui/renderPieceEditor';
 import {
   chooseOption,
   fillFields,
@@ -9,8 +10,7 @@ import {
   pressButton,
   pressButtonTwice,
   pressControl,
-} from '../userActions';
-import { renderPieceEditor } from './renderPieceEditor';
+} from '../ui/userActions';
 
 async function renderDetails() {
   const environment = await renderPieceEditor();

@@ -1,14 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPiece, buildTriangleStyle } from '../builders';
+import { renderPieceEditor } from '../ui/renderPieceEditor';
 import {
   chooseOption,
   fillFields,
   pressButton,
   pressButtonTwice,
   pressControl,
-} from '../userActions';
-import { renderPieceEditor } from './renderPieceEditor';
+} from '../ui/userActions';
 
 async function typePoint(x: number | string, y: number | string) {
   await fillFields({ 'x (mm)': x, 'y (mm)': y });

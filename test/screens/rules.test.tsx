@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 import * as directions from '@components/rule/directions';
 
 import { buildPiece, buildRule, buildStyle, buildTriangleStyle } from '../builders';
-import { listDrawnLines, locateOnCanvas, measureCanvas, tapCanvas } from '../canvasActions';
-import { renderWorkspace } from '../renderApp';
-import { chooseOption, fillFields, pickOption, pressButton, pressControl } from '../userActions';
+import { listDrawnLines, locateOnCanvas, measureCanvas, tapCanvas } from '../ui/canvasActions';
+import { renderWorkspace } from '../ui/renderApp';
+import { chooseOption, fillFields, pickOption, pressButton, pressControl } from '../ui/userActions';
 
 const NO_RULE = { rule: null };
 

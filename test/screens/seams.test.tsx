@@ -5,9 +5,9 @@ import type { LengthUnit } from '@app-types/settings';
 import type { StyleTree } from '@app-types/style';
 
 import { buildStyleTree } from '../builders';
-import { locateOnCanvas, measureCanvas, tapCanvas } from '../canvasActions';
 import { addWaistSeam, buildRange, buildSkirtStyle } from '../checkBuilders';
-import { renderWorkspace } from '../renderApp';
+import { locateOnCanvas, measureCanvas, tapCanvas } from '../ui/canvasActions';
+import { renderWorkspace } from '../ui/renderApp';
 import {
   findTab,
   chooseOption,
@@ -15,7 +15,7 @@ import {
   pressButton,
   pressButtonTwice,
   pressControl,
-} from '../userActions';
+} from '../ui/userActions';
 
 async function renderSeams(tree: StyleTree, unit?: LengthUnit) {
   const environment = await renderWorkspace(tree, { tab: 'Sizes', unit });

@@ -1,8 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPiece, buildRule, buildStyle, buildTriangleStyle } from '../builders';
-import { renderApp, renderWorkspace } from '../renderApp';
-import { chooseOption, fillFields, openTab, pressButton, waitForSharedFile } from '../userActions';
+import { renderApp, renderWorkspace } from '../ui/renderApp';
+import {
+  chooseOption,
+  fillFields,
+  openTab,
+  pressButton,
+  waitForSharedFile,
+} from '../ui/userActions';
 
 function buildUnroundedStyle() {
   const piece = buildPiece(

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildSize, buildStyle, buildTriangleStyle } from '../builders';
-import { renderWorkspace } from '../renderApp';
-import { chooseOption, fillFields, pickOption, pressButton } from '../userActions';
+import { renderWorkspace } from '../ui/renderApp';
+import { chooseOption, fillFields, pickOption, pressButton } from '../ui/userActions';
 
 async function renderSizes(overrides = {}, styles = []) {
   const { loadStoredTree } = await renderWorkspace(buildTriangleStyle(overrides), {

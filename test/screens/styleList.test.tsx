@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildStyle, buildTriangleStyle } from '../builders';
-import { renderApp } from '../renderApp';
-import { fillFields, pressButton, pressButtonTwice, waitForSharedFile } from '../userActions';
+import { renderApp } from '../ui/renderApp';
+import { fillFields, pressButton, pressButtonTwice, waitForSharedFile } from '../ui/userActions';
 
 async function renderStyleMenu() {
   const environment = await renderApp({ styles: [buildTriangleStyle()] });

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { TAB_ROLE } from '@navigation/WorkspaceTabBar';
 
-import type { FakeFiles } from './fakes/fakeFiles';
+import type { FakeFiles } from '../fakes/fakeFiles';
 
 export async function pressControl(role: string, name: string | RegExp) {
   await fireEvent.press(await screen.findByRole(role, { name }));

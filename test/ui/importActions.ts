@@ -3,9 +3,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import type { InputFile } from '@app-types/files';
 import type { Repositories } from '@app-types/repositories';
 
-import { buildPickedFile, type FakeFiles } from './fakes/fakeFiles';
 import { renderApp } from './renderApp';
 import { findTab, pressButton } from './userActions';
+import { buildPickedFile, type FakeFiles } from '../fakes/fakeFiles';
 
 /** Presses a button that opens the file picker, and picks `inputFiles`. */
 export async function chooseFiles(

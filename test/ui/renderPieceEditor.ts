@@ -1,6 +1,6 @@
 import { buildTriangleStyle } from '../builders';
-import { renderWorkspace } from '../renderApp';
-import { pressButton } from '../userActions';
+import { renderWorkspace } from './renderApp';
+import { pressButton } from './userActions';
 
 /** Opens the editor of the first piece of `tree`. */
 export async function renderPieceEditor(tree = buildTriangleStyle()) {

@@ -6,12 +6,12 @@ import type { StyleTree } from '@app-types/style';
 import { diffStyleTrees } from '@services/editing/diffStyleTrees';
 import { formatStyleTitle } from '@services/records/labels';
 
-import App from '../App';
-import { createTestId } from './builders';
-import { createFakeFiles } from './fakes/fakeFiles';
-import { createInMemoryRepositories } from './fakes/inMemoryRepositories';
+import App from '../../App';
+import { createTestId } from '../builders';
 import { findTab, openTab, pressButton } from './userActions';
-import { loadFontFile } from '../dev/scripts/fontFiles';
+import { loadFontFile } from '../../dev/scripts/fontFiles';
+import { createFakeFiles } from '../fakes/fakeFiles';
+import { createInMemoryRepositories } from '../fakes/inMemoryRepositories';
 
 export const CURRENT_DATE = new Date('2027-01-09T12:00:00.000Z');
 
