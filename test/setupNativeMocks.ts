@@ -1,4 +1,4 @@
-import { configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native/pure';
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
@@ -18,3 +18,7 @@ jest.mock('@exodus/bytes/encoding-lite.js', () => {
 });
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// The library's own hook yields to the event loop before it unmounts, so a pending timer of a list
+// or an overlay would update state outside act(). This hook is registered first and unmounts at once.
+afterEach(cleanup);

@@ -32,7 +32,14 @@ describe('the audit', () => {
     expect(haptics.playLightImpact).toHaveBeenCalledTimes(1);
   });
 
-  it('stores its status, and neither it nor an export changes updatedAt', async () => {
+  it('stores its status without changing updatedAt', async () => {
+    const tree = buildTriangleStyle();
+    const { loadStoredTree } = await renderAudit(tree);
+
+    expect(loadStoredTree().style).toEqual({ ...tree.style, lastAuditStatus: 'pass' });
+  });
+
+  it('keeps the stored style as it is through an export', async () => {
     const tree = buildTriangleStyle();
     const { files, loadStoredTree } = await renderAudit(tree);
 
@@ -84,10 +91,15 @@ describe('an offending item', () => {
     expect(screen.getByLabelText(fieldLabel)).toBeOnTheScreen();
   });
 
-  it('opens the editor of an open outline, from which Back returns to the audit', async () => {
+  it('opens the editor of an open outline', async () => {
     await renderAudit(buildTriangleStyle({ pieces: [buildPiece(TRIANGLE.slice(1))] }));
     await pressButton('Front: An outline needs at least 3 points.');
     expect(screen.getByRole('button', { name: 'Add point' })).toBeOnTheScreen();
+  });
+
+  it('is still listed after Back from the editor', async () => {
+    await renderAudit(buildTriangleStyle({ pieces: [buildPiece(TRIANGLE.slice(1))] }));
+    await pressButton('Front: An outline needs at least 3 points.');
 
     await pressButton('Back');
 

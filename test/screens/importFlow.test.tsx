@@ -5,7 +5,7 @@ import { loadExampleStyle } from '@services/styleFile/example';
 import { createStyleFile } from '@services/styleFile/styleFile';
 import { buildStyle, buildTriangleStyle } from '@test/builders';
 import { buildInputFile } from '@test/importFiles';
-import { chooseFiles, confirmImport, loadStoredTrees, renderImport } from '@test/ui/importActions';
+import { chooseFiles, confirmImport, renderImport } from '@test/ui/importActions';
 import { renderApp } from '@test/ui/renderApp';
 import {
   fillFields,
@@ -15,12 +15,15 @@ import {
   findTab,
 } from '@test/ui/userActions';
 
+import { loadAllStyles } from '../stores';
+
 function buildStyleFile(...trees: StyleTree[]) {
   const { name, content } = createStyleFile('Shared', trees);
   return buildInputFile(name, content);
 }
 
 const BODICE_FILE = buildStyleFile(buildTriangleStyle());
+const TRUNCATED_FILE = { ...BODICE_FILE, bytes: BODICE_FILE.bytes.slice(0, 200) };
 const BACKUP_FILE = buildStyleFile(
   ...['Coat', 'Skirt', 'Vest'].map((name) => buildTriangleStyle({ style: buildStyle({ name }) })),
 );
@@ -33,7 +36,7 @@ test('canceling the picker stays on the style list', async () => {
 test('the preview shows real dimensions and stores nothing', async () => {
   const { repositories } = await renderImport(BODICE_FILE);
   expect(await screen.findByText('200 × 300 mm')).toBeOnTheScreen();
-  expect(loadStoredTrees(repositories)).toEqual([]);
+  expect(loadAllStyles(repositories)).toEqual([]);
 });
 
 test('the style is stored under the typed name', async () => {
@@ -72,7 +75,7 @@ test('a double tap imports once', async () => {
   const { repositories } = await renderImport(BODICE_FILE);
   await pressButtonTwice('Import 1 piece');
   await findTab('Pieces');
-  expect(loadStoredTrees(repositories)).toHaveLength(1);
+  expect(loadAllStyles(repositories)).toHaveLength(1);
 });
 
 test('a style that is already stored is added as a copy', async () => {
@@ -81,7 +84,7 @@ test('a style that is already stored is added as a copy', async () => {
   await chooseFiles(files, 'Import', buildStyleFile(tree));
   await screen.findByText(/You already have Bodice Rev 1/);
   await confirmImport(repositories, 'Import 1 piece');
-  expect(loadStoredTrees(repositories)).toHaveLength(2);
+  expect(loadAllStyles(repositories)).toHaveLength(2);
   expect(repositories.styles.loadStyleTree(tree.style.id)).toEqual(tree);
 });
 
@@ -100,7 +103,7 @@ test('a backup imports the selected styles', async () => {
   await pressButton('Import 2 styles');
   await screen.findByRole('heading', { name: 'Styles' });
   expect(
-    loadStoredTrees(repositories)
+    loadAllStyles(repositories)
       .map(({ style }) => style.name)
       .sort(),
   ).toEqual(['Coat', 'Vest']);
@@ -112,13 +115,17 @@ test('a failed write stores no style and keeps the preview', async () => {
   repositories.failNextWrite();
   await pressButton('Import 3 styles');
   await screen.findByText('Could not save');
-  expect(loadStoredTrees(repositories)).toEqual([]);
+  expect(loadAllStyles(repositories)).toEqual([]);
   expect(await screen.findByRole('button', { name: 'Import 3 styles' })).toBeEnabled();
 });
 
-test('a rejected file names its cause and another can be chosen', async () => {
-  const { files } = await renderImport({ ...BODICE_FILE, bytes: BODICE_FILE.bytes.slice(0, 200) });
-  await screen.findByText(/it is cut off/);
+test('a rejected file names its cause', async () => {
+  await renderImport(TRUNCATED_FILE);
+  expect(await screen.findByText(/it is cut off/)).toBeOnTheScreen();
+});
+
+test('another file can be chosen after a rejected one', async () => {
+  const { files } = await renderImport(TRUNCATED_FILE);
   await chooseFiles(files, 'Choose another file', BODICE_FILE);
   expect(await screen.findByRole('button', { name: 'Import 1 piece' })).toBeEnabled();
 });

@@ -85,6 +85,8 @@ test('sew lines are stored with the typed allowance', async () => {
 test('a piece stays unselected when the file is read again', async () => {
   const { repositories } = await renderImport(SVG);
   await pressControl('checkbox', 'Pocket');
+  await pickOption('Units in the file', 'Centimeters');
+  await screen.findByText('1000 × 1200 mm');
   await chooseOption('Yes, cut lines');
   const { pieces } = await confirmImport(repositories, 'Import 1 piece');
   expect(pieces.map(({ name }) => name)).toEqual(['Front']);

@@ -179,14 +179,22 @@ describe('the camera of the nest', () => {
     expect(locatePosition(100, 100)).toEqual({ x: expect.closeTo(10), y: expect.closeTo(20) });
   });
 
-  it('zooms and fits with buttons', async () => {
+  it('zooms in with a button', async () => {
     await renderNest();
     const pixelsPerMm = measurePixelsPerMm();
 
     await pressButton('Zoom in');
+
     expect(measurePixelsPerMm()).toBeGreaterThan(pixelsPerMm);
+  });
+
+  it('fits the nest again with a button', async () => {
+    await renderNest();
+    const pixelsPerMm = measurePixelsPerMm();
+    await pressButton('Zoom in');
 
     await pressButton('Fit to view');
+
     expect(measurePixelsPerMm()).toBeCloseTo(pixelsPerMm);
   });
 });

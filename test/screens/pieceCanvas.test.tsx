@@ -5,7 +5,7 @@ import { dragCanvas, locateOnCanvas, measureCanvas, tapCanvas } from '../ui/canv
 import { renderPieceEditor } from '../ui/renderPieceEditor';
 import { chooseOption, fillFields, pressButton } from '../ui/userActions';
 
-async function renderCanvas(tree?) {
+async function renderCanvas(tree = buildTriangleStyle()) {
   const environment = await renderPieceEditor(tree);
   await measureCanvas('Piece drawing');
   return environment;
@@ -76,10 +76,16 @@ describe('the piece drawing', () => {
     expect(loadStoredTree()).toEqual(tree);
   });
 
-  it('opens a tapped edge with its length, and stores its finish and allowance', async () => {
+  it('opens a tapped edge with its length', async () => {
+    await renderCanvas();
+    await tapCanvas(locatePosition(200, 150));
+
+    expect(screen.getByText('Edge of 300.0 mm')).toBeOnTheScreen();
+  });
+
+  it('stores the finish and allowance of a tapped edge', async () => {
     const { loadStoredPiece } = await renderCanvas();
     await tapCanvas(locatePosition(200, 150));
-    expect(screen.getByText('Edge of 300.0 mm')).toBeOnTheScreen();
 
     await chooseOption('Hem');
     await fillFields({ 'Allowance (mm)': 40 });

@@ -117,11 +117,14 @@ describe('the seam form', () => {
     ]);
   });
 
-  it('ignores a tap on a dart leg or far from every edge', async () => {
+  it.each([
+    ['on a dart leg', 124, 32],
+    ['far from every edge', 180, 200],
+  ])('ignores a tap %s', async (_, xMm, yMm) => {
     await renderSeams(buildSkirtStyle());
 
     await pressButton('Add seam');
-    await tapPiece('Front', [124, 32], [180, 200]);
+    await tapPiece('Front', [xMm, yMm]);
 
     expect(screen.getByRole('radio', { name: 'Side A' })).toHaveTextContent(/No edges yet/);
   });

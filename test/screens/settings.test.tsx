@@ -2,13 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPiece, buildRule, buildStyle, buildTriangleStyle } from '../builders';
 import { renderApp, renderWorkspace } from '../ui/renderApp';
-import {
-  chooseOption,
-  fillFields,
-  openTab,
-  pressButton,
-  waitForSharedFile,
-} from '../ui/userActions';
+import { chooseOption, fillFields, pressButton, waitForSharedFile } from '../ui/userActions';
 
 function buildUnroundedStyle() {
   const piece = buildPiece(
@@ -43,15 +37,14 @@ describe('the unit setting', () => {
   });
 
   it.each([
-    ['point', ['Front', 'Edit B']],
-    ['rule', ['Front · B']],
-    ['size', ['Size M']],
+    ['point', 'Pieces', ['Front', 'Edit B']],
+    ['rule', 'Rules', ['Front · B']],
+    ['size', 'Sizes', ['Size M']],
   ])(
     'leaves the style as it was when an untouched %s form is saved in inches',
-    async (formName, buttonNames) => {
+    async (_, tab, buttonNames) => {
       const tree = buildUnroundedStyle();
-      const { loadStoredTree } = await renderWorkspace(tree, { unit: 'in' });
-      await openTab({ point: 'Pieces', rule: 'Rules', size: 'Sizes' }[formName]);
+      const { loadStoredTree } = await renderWorkspace(tree, { tab, unit: 'in' });
       for (const name of buttonNames) await pressButton(name);
 
       await pressButton('Save');

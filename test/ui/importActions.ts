@@ -6,6 +6,7 @@ import type { Repositories } from '@app-types/repositories';
 import { renderApp } from './renderApp';
 import { findTab, pressButton } from './userActions';
 import { buildPickedFile, type FakeFiles } from '../fakes/fakeFiles';
+import { loadAllStyles } from '../stores';
 
 /** Presses a button that opens the file picker, and picks `inputFiles`. */
 export async function chooseFiles(
@@ -15,10 +16,6 @@ export async function chooseFiles(
 ) {
   files.queuePick(inputFiles.map(({ name, bytes }) => buildPickedFile(name, bytes)));
   await pressButton(buttonName);
-}
-
-export function loadStoredTrees({ styles }: Repositories) {
-  return styles.listSummaries().map(({ id }) => styles.loadStyleTree(id));
 }
 
 /** Renders the empty app and picks `inputFiles` from the style list. */
@@ -33,5 +30,5 @@ export async function confirmImport(repositories: Repositories, buttonName: stri
   await waitFor(() => expect(screen.getByRole('button', { name: buttonName })).toBeEnabled());
   await pressButton(buttonName);
   await findTab('Pieces');
-  return loadStoredTrees(repositories)[0];
+  return loadAllStyles(repositories)[0];
 }

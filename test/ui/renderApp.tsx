@@ -3,7 +3,6 @@ import { render, screen } from '@testing-library/react-native';
 import type { AppDependencies } from '@app-types/dependencies';
 import type { LengthUnit } from '@app-types/settings';
 import type { StyleTree } from '@app-types/style';
-import { diffStyleTrees } from '@services/editing/diffStyleTrees';
 import { formatStyleTitle } from '@services/records/labels';
 
 import App from '../../App';
@@ -12,8 +11,9 @@ import { findTab, openTab, pressButton } from './userActions';
 import { loadFontFile } from '../../dev/scripts/fontFiles';
 import { createFakeFiles } from '../fakes/fakeFiles';
 import { createInMemoryRepositories } from '../fakes/inMemoryRepositories';
+import { insertStyles } from '../stores';
 
-export const CURRENT_DATE = new Date('2027-01-09T12:00:00.000Z');
+const CURRENT_DATE = new Date('2027-01-09T12:00:00.000Z');
 
 interface AppOptions {
   styles?: readonly StyleTree[];
@@ -22,7 +22,7 @@ interface AppOptions {
 
 export function createTestEnvironment({ styles = [], unit }: AppOptions = {}) {
   const repositories = createInMemoryRepositories();
-  repositories.styles.applyChanges(styles.flatMap((tree) => diffStyleTrees(null, tree)));
+  insertStyles(repositories, styles);
   if (unit) repositories.settings.saveSettings({ unit });
   const files = createFakeFiles();
   const haptics = { playLightImpact: jest.fn() };
