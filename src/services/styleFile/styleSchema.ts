@@ -21,6 +21,10 @@ const name = createNameField('').schema;
 const lengthMm = createRangeSchema({ min: -MAX_STORED_LENGTH_MM, max: MAX_STORED_LENGTH_MM });
 const unsignedLengthMm = createRangeSchema({ min: 0, max: MAX_STORED_LENGTH_MM });
 const step = createRangeSchema(INPUT_RANGE.step).int();
+/** Stored in UTC, because styles are sorted by this text. */
+const dateTime = z.iso
+  .datetime({ offset: true })
+  .transform((text) => (text.endsWith('Z') ? text : new Date(text).toISOString()));
 const position = z.object({ xMm: lengthMm, yMm: lengthMm });
 const increment = z.object({ dxPerStepMm: lengthMm, dyPerStepMm: lengthMm });
 
@@ -116,8 +120,8 @@ export const styleTreeSchema = z.object({
     revisionLabel: z.string().regex(/^Rev [1-9]\d{0,8}$/, 'Expected a label such as "Rev 2"'),
     parentStyleId: id.nullable(),
     familyId: id,
-    createdAt: z.iso.datetime(),
-    updatedAt: z.iso.datetime(),
+    createdAt: dateTime,
+    updatedAt: dateTime,
     lastAuditStatus: z.enum(['notRun', 'pass', 'issues']),
   }),
   pieces: z.array(pieceSchema),

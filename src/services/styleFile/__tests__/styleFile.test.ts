@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import type { StyleTree } from '@app-types/style';
 import { UserError } from '@services/validation/userError';
 import { styleTrees } from '@test/arbitraries/styleTrees';
-import { buildPiece, buildSize, buildStyleTree } from '@test/builders';
+import { buildPiece, buildSize, buildStyle, buildStyleTree } from '@test/builders';
 import { VERSION_1_STYLES } from '@test/storage/version1Styles';
 import { runTaskSync } from '@utils/task';
 
@@ -51,6 +51,17 @@ describe('writing and then reading', () => {
 });
 
 describe('parseStyleFile', () => {
+  it('converts dates with an offset to UTC', () => {
+    const style = buildStyle({
+      createdAt: '2026-12-01T10:00:00+02:00',
+      updatedAt: '2026-12-01T22:30:00.123456-05:00',
+    });
+    expect(readText(writeText([buildStyleTree({ style })]))[0].style).toMatchObject({
+      createdAt: '2026-12-01T08:00:00.000Z',
+      updatedAt: '2026-12-02T03:30:00.123Z',
+    });
+  });
+
   it.each([
     ['an empty file', '', 'cut off or is not valid JSON'],
     ['a truncated file', VALID_TEXT.slice(0, -20), 'cut off or is not valid JSON'],
