@@ -66,6 +66,10 @@ export interface Contour extends Polyline {
   readonly isFillOnly?: boolean;
   /** A ring whose lines do not quite meet in the file. */
   readonly hasClosedGaps?: boolean;
+  /** The open contours from which a ring was joined. */
+  readonly parts?: readonly Contour[];
+  /** What the file's metadata states about the piece, such as "Cut 1 on fold". */
+  readonly cutInstruction?: string;
 }
 
 export interface Label extends Position {

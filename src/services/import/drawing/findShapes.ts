@@ -22,6 +22,7 @@ const MIN_PIECE_EXTENT = { lengthMm: 20, ratio: 0.1 };
 const MIN_THICKNESS_RATIO = 0.002;
 /** Rings are compared in pairs. */
 const MAX_RING_COUNT = 1000;
+const SEW_LINE_TAG_PATTERN = /\b(seam|sew|sewing|stitch|stitching)[ -]?line/i;
 
 /** The rings of a drawing that belong to one possible piece. */
 export interface Shape {
@@ -55,7 +56,7 @@ export function* findShapes(contours: readonly Contour[], page: Bounds | null): 
     ({ isClosed, vertices }) => !isClosed && vertices.length > 3,
   );
   const shapes = parallelRingLists.flatMap((list): Shape[] => {
-    if (list.length === 1) return [pairOpenCutLine(list[0], openContours)];
+    if (list.length === 1) return [pairOpenLine(list[0], openContours)];
     if (list.length === 2) return [{ outline: list[0], sewLine: list[1] }];
     // Three or more parallel rings are the sizes of a nest.
     return list.map((outline) => ({ outline, sewLine: null }));
@@ -92,14 +93,19 @@ function listPieceSizedRings(contours: readonly Contour[]): Contour[] {
   return distinctRings;
 }
 
-/** A piece on the fold may have an open cut line that starts and ends on its sew line. */
-function pairOpenCutLine(ring: Contour, openContours: readonly Contour[]): Shape {
+/** A piece on the fold may have an open cut line that ends on its sew line, or the reverse. */
+function pairOpenLine(ring: Contour, openContours: readonly Contour[]): Shape {
   for (const contour of openContours) {
     const openSide = { start: getCyclicItem(contour.vertices, -1), end: contour.vertices[0] };
     if (!isOnLine(openSide.start, ring) || !isOnLine(openSide.end, ring)) continue;
-    const outline = { ...contour, isClosed: true };
-    if (isSewLineOf(ring, outline) && !isAlongLine(contour, ring))
-      return { outline, sewLine: ring, openSide };
+    if (isAlongLine(contour, ring)) continue;
+    const closedContour = { ...contour, isClosed: true };
+    if (isSewLineOf(ring, closedContour))
+      return { outline: closedContour, sewLine: ring, openSide };
+    // Without its name, an open sew line cannot be told from the fold bracket of a narrow piece.
+    if (SEW_LINE_TAG_PATTERN.test(contour.tags) && isSewLineOf(closedContour, ring)) {
+      return { outline: ring, sewLine: closedContour };
+    }
   }
   return { outline: ring, sewLine: null };
 }

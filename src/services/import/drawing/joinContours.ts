@@ -67,7 +67,7 @@ function closeRings(contours: readonly Contour[], toleranceMm: number): Contour[
       const names = members[0].names.filter((name) =>
         members.every((member) => member.names.includes(name)),
       );
-      rings.push({ ...members[0], vertices, isClosed: true, names });
+      rings.push({ ...members[0], vertices, isClosed: true, names, parts: members });
     }
   }
   return [...rings, ...unusedContours];

@@ -1,21 +1,26 @@
 import type { Position } from '@app-types/geometry';
 import { computeBounds, getBoundsCenter } from '@services/geometry/bounds';
 
-import { isOnLine } from '../polyline/regions';
+import { computeGapMm, isOnLine } from '../polyline/regions';
 import type { Polyline } from '../types';
 
-function doMarksTouch(first: Polyline, second: Polyline): boolean {
-  return (
-    first.vertices.some((vertex) => isOnLine(vertex, second)) ||
-    second.vertices.some((vertex) => isOnLine(vertex, first))
-  );
+/** On a curve, the middle between the two ends of a V is this near to the outline. */
+const MAX_NOTCH_GAP_MM = 2;
+
+/** One position for each notch that is drawn with lines. */
+export function locateNotchMarks(marks: readonly Polyline[], outline: Polyline): Position[] {
+  return clusterMarks(marks).map((cluster) => locateCluster(cluster, outline));
 }
 
-/**
- * One position for each notch that is drawn with lines. Lines that touch, as in a V or a T, are one
- * notch, which is centered on their ends on `outline`, or else on all of their vertices.
- */
-export function locateNotchMarks(marks: readonly Polyline[], outline: Polyline): Position[] {
+/** Drops the marks that lead from one edge to another, across a dart or a narrow piece. */
+export function removeSpanningMarks(marks: readonly Polyline[], outline: Polyline): Polyline[] {
+  return clusterMarks(marks)
+    .filter((cluster) => computeGapMm(locateCluster(cluster, outline), outline) <= MAX_NOTCH_GAP_MM)
+    .flat();
+}
+
+/** Groups the lines that touch, as those of a V or a T do. */
+function clusterMarks(marks: readonly Polyline[]): Polyline[][] {
   let clusters: Polyline[][] = [];
   for (const mark of marks) {
     const touching = clusters.filter((cluster) =>
@@ -26,9 +31,19 @@ export function locateNotchMarks(marks: readonly Polyline[], outline: Polyline):
       [...touching.flat(), mark],
     ];
   }
-  return clusters.map((cluster) => {
-    const vertices = cluster.flatMap((mark) => mark.vertices);
-    const outlineVertices = vertices.filter((vertex) => isOnLine(vertex, outline));
-    return getBoundsCenter(computeBounds(outlineVertices.length > 0 ? outlineVertices : vertices));
-  });
+  return clusters;
+}
+
+function doMarksTouch(first: Polyline, second: Polyline): boolean {
+  return (
+    first.vertices.some((vertex) => isOnLine(vertex, second)) ||
+    second.vertices.some((vertex) => isOnLine(vertex, first))
+  );
+}
+
+/** The center of the ends on `outline`, or else of all vertices. */
+function locateCluster(cluster: readonly Polyline[], outline: Polyline): Position {
+  const vertices = cluster.flatMap((mark) => mark.vertices);
+  const outlineVertices = vertices.filter((vertex) => isOnLine(vertex, outline));
+  return getBoundsCenter(computeBounds(outlineVertices.length > 0 ? outlineVertices : vertices));
 }

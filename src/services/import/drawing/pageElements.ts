@@ -7,9 +7,11 @@ import {
   containsPosition,
   getArea,
   getLineBounds,
+  isOnLine,
   isSewLineOf,
+  listEnds,
 } from '../polyline/regions';
-import type { Contour, Label } from '../types';
+import type { Contour, Label, Polyline } from '../types';
 
 /** The short side and the long side. */
 type Dimensions = readonly [number, number];
@@ -37,6 +39,7 @@ const TEST_SQUARE_PATTERN = /\b(test|scale|calibrat|control)/i;
 const FRAME_PATTERN = /\b(frame|artboard|background)\b/i;
 const MIN_RECTANGLE_FILL_RATIO = 0.995;
 const MIN_PAGE_FILL_RATIO = 0.98;
+const MIN_GRID_CELLS_PER_SIDE = 4;
 /** The pieces in a frame cover at least this much of it; the markings in a piece cover less. */
 const MIN_FRAME_CONTENT_RATIO = 0.15;
 
@@ -63,6 +66,25 @@ export function isTestSquare(ring: Contour, labels: readonly Label[]): boolean {
     (hasDimensions(ring, TEST_SQUARE_DIMENSIONS_MM) ||
       TEST_SQUARE_PATTERN.test(ring.tags) ||
       labels.some((label) => TEST_SQUARE_PATTERN.test(label.text) && containsPosition(ring, label)))
+  );
+}
+
+/** True for a rectangle that `innerLines` divide into square cells. */
+export function isCalibrationGrid(ring: Contour, innerLines: readonly Polyline[]): boolean {
+  if (!isRectangle(ring)) return false;
+  const bounds = getLineBounds(ring);
+  const dividerBounds = innerLines
+    .filter((line) => listEnds(line).every((end) => isOnLine(end, ring)))
+    .map((line) => getLineBounds(line));
+  const columnCount =
+    1 + dividerBounds.filter((divider) => getWidthMm(divider) <= DIMENSION_TOLERANCE_MM).length;
+  const rowCount =
+    1 + dividerBounds.filter((divider) => getHeightMm(divider) <= DIMENSION_TOLERANCE_MM).length;
+  const cellWidthMm = getWidthMm(bounds) / columnCount;
+  const cellHeightMm = getHeightMm(bounds) / rowCount;
+  return (
+    Math.min(columnCount, rowCount) >= MIN_GRID_CELLS_PER_SIDE &&
+    Math.abs(cellWidthMm - cellHeightMm) <= DIMENSION_TOLERANCE_MM
   );
 }
 

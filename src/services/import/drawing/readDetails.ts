@@ -4,7 +4,7 @@ import { getPolygonSegment } from '@services/geometry/polygons';
 import { computeDistanceMm } from '@services/geometry/vectors';
 import { findMinimumBy, groupBy } from '@utils/arrays';
 
-import { locateNotchMarks } from './notchMarks';
+import { locateNotchMarks, removeSpanningMarks } from './notchMarks';
 import { isTestSquare } from './pageElements';
 import { listTurnDegrees } from '../polyline/measurePolyline';
 import { indexPositions } from '../polyline/positionIndex';
@@ -31,6 +31,7 @@ const MIN_ARROW_VERTEX_COUNT = 5;
 const MAX_ARROWHEAD_MM = 16;
 const MIN_ARROWHEAD_TURN_DEGREES = 130;
 
+type Tag = keyof typeof TAG_PATTERNS;
 type Role = 'notch' | 'fold' | 'grainline' | 'drillHole' | 'internalLine' | 'duplicate' | 'unused';
 
 export interface Details extends Omit<PieceGeometry, 'outline'> {
@@ -45,29 +46,11 @@ export function readDetails(
 ): Details {
   const edges = sewLine ? [outline, sewLine] : [outline];
 
-  const lineEnds = indexPositions(
-    contours
-      .filter((contour) => !contour.isClosed && !isTickOn(contour, outline))
-      .flatMap(listEnds),
-    ON_LINE_TOLERANCE_MM,
-  );
+  const notchTicks = new Set(listNotchTicks(contours, outline));
 
   /** A word that the outline has too comes from the piece's name, as in "Notched collar". */
-  function hasTag(contour: Contour, tag: keyof typeof TAG_PATTERNS): boolean {
-    const [count, outlineCount] = [contour, outline].map(
-      ({ tags }) => tags.match(TAG_PATTERNS[tag])?.length ?? 0,
-    );
-    return count > outlineCount;
-  }
-
-  /** A short line that another line continues is a part of that line. */
-  function isNotch(contour: Contour): boolean {
-    return (
-      isTickOn(contour, outline) &&
-      listEnds(contour).every(
-        (end) => isOnLine(end, outline) || lineEnds.findItems(end).length === 0,
-      )
-    );
+  function hasTag(contour: Contour, tag: Tag): boolean {
+    return countTag(contour, tag) > countTag(outline, tag);
   }
 
   function getRole(contour: Contour): Role {
@@ -77,7 +60,7 @@ export function readDetails(
     if (isSmall && contour.isClosed) return 'unused';
     if (hasTag(contour, 'fold') && isChordOnEdge(contour, edges)) return 'fold';
     if (edges.some((edge) => isAlongLine(contour, edge))) return 'duplicate';
-    if (isSmall) return isNotch(contour) ? 'notch' : 'unused';
+    if (isSmall) return notchTicks.has(contour) ? 'notch' : 'unused';
     const isArtwork = contour.isFillOnly || hasTag(contour, 'logo') || isTestSquare(contour, []);
     if (isArtwork || !containsLine(outline, contour)) return 'unused';
     return hasTag(contour, 'grainline') || isArrow(contour) ? 'grainline' : 'internalLine';
@@ -96,10 +79,41 @@ export function readDetails(
       ...(contoursByRole.get('drillHole') ?? []).map(createDrillHole),
     ],
     notches: locateNotchMarks(contoursByRole.get('notch') ?? [], outline),
-    foldLines: foldMarks.flatMap((mark) => findLongestSegment([createChord(mark)]) ?? []),
+    foldLines: [...listFoldParts(outline), ...foldMarks].flatMap(
+      (mark) => findLongestSegment([createChord(mark)]) ?? [],
+    ),
     grainline: findLongestSegment(grainlines),
     usedContours: [...contoursByRole.values()].flat(),
   };
+}
+
+function countTag({ tags }: Contour, tag: Tag): number {
+  return tags.match(TAG_PATTERNS[tag])?.length ?? 0;
+}
+
+/** The straight lines named as a fold among those from which `outline` was joined. */
+function listFoldParts(outline: Contour): Contour[] {
+  const { parts = [] } = outline;
+  const plainPart = findMinimumBy(parts, (part) => countTag(part, 'fold')) ?? outline;
+  return parts.filter(
+    (part) =>
+      countTag(part, 'fold') > countTag(plainPart, 'fold') && isChordOnEdge(part, [outline]),
+  );
+}
+
+/** The short lines that are notches by their shape. One that a line continues is part of that line. */
+function listNotchTicks(contours: readonly Contour[], outline: Polyline): Polyline[] {
+  const openLines = contours.filter((contour) => !contour.isClosed);
+  const lineEnds = indexPositions(
+    openLines.filter((line) => !isTickOn(line, outline)).flatMap(listEnds),
+    ON_LINE_TOLERANCE_MM,
+  );
+  const ticks = openLines
+    .filter((line) => isSmallMark(line) && isTickOn(line, outline) && !isAlongLine(line, outline))
+    .filter((tick) =>
+      listEnds(tick).every((end) => isOnLine(end, outline) || lineEnds.findItems(end).length === 0),
+    );
+  return removeSpanningMarks(ticks, outline);
 }
 
 function createMarking(

@@ -6,14 +6,15 @@ import { formatCount } from '@utils/text';
 
 import { findShapes, type Shape } from './findShapes';
 import { closeGaps, joinContours, MAX_GAP_MM } from './joinContours';
-import { isTestSquare } from './pageElements';
+import { isCalibrationGrid, isTestSquare } from './pageElements';
 import { type Details, readDetails } from './readDetails';
-import { findCutQuantity, findNameText, listNotes } from './readLabels';
+import { findCutQuantity, findLabelNames, listNotes } from './readLabels';
 import { sampleEvenly } from '../polyline/measurePolyline';
 import {
   computeGapMm,
   containsPosition,
   getLineBounds,
+  isOverlay,
   ON_LINE_TOLERANCE_MM,
 } from '../polyline/regions';
 import type { Contour, Label, SourcePiece } from '../types';
@@ -28,8 +29,8 @@ interface Drawing {
 export interface DrawnPiece extends SourcePiece {
   /** The `index` of the contour that is the outline. */
   readonly contourIndex: number;
-  /** True for a page frame or a test square. */
-  readonly isPageElement: boolean;
+  /** True for a shape that is probably no piece, such as a page frame or a test square. */
+  readonly isUnselected: boolean;
 }
 
 interface DrawingContent {
@@ -38,9 +39,10 @@ interface DrawingContent {
 }
 
 const PAGE_ELEMENT_WARNING = 'not selected, because it looks like a page frame or a test square.';
+const OVERLAY_WARNING = 'not selected, because it looks like a line drawn on another piece.';
 const GAP_WARNING = `gaps of up to ${MAX_GAP_MM} mm in the outline were closed.`;
 
-/** The pieces in file order, and then the page elements. */
+/** The pieces in file order, and then the unselected shapes. */
 export function* readDrawing({ labels, page, ...drawing }: Drawing): Task<DrawingContent> {
   const contours = closeGaps(joinContours(drawing.contours));
   const shapes = yield* scaleProgress(findShapes(contours, page), 0, 0.5);
@@ -50,16 +52,28 @@ export function* readDrawing({ labels, page, ...drawing }: Drawing): Task<Drawin
   const unusedContours = new Set(contours.filter(({ index }) => !shapeIndexes.has(index)));
   const contoursByShape = groupByShape([...unusedContours], shapes);
 
-  const task = mapAsTask(shapes, (shape) => {
+  const outlines = shapes.filter((shape) => !shape.isFrame).map((shape) => shape.outline);
+  const labelsByShape = shapes.map(({ outline, isFrame }) =>
+    isFrame ? [] : labels.filter((label) => containsPosition(outline, label)),
+  );
+  const labelNames = findLabelNames(labelsByShape);
+
+  const task = mapAsTask(shapes, (shape, index) => {
     const details = readDetails(shape.outline, shape.sewLine, contoursByShape.get(shape) ?? []);
     details.usedContours.forEach((contour) => unusedContours.delete(contour));
-    const piece = createDrawnPiece(shape, details, findOwnName(shape, shapes), labels);
-    if (shape.isFrame) return markPageElement(piece, 'Page frame');
-    const isSquare = !shape.sewLine && shapes.length > 1 && isTestSquare(shape.outline, labels);
-    return isSquare ? markPageElement(piece, piece.name || 'Test square') : piece;
+    const name = findOwnName(shape, shapes) ?? labelNames[index] ?? '';
+    const piece = createDrawnPiece(shape, details, name, labelsByShape[index]);
+    if (shape.isFrame) return markUnselected(piece, 'Page frame', PAGE_ELEMENT_WARNING);
+    if (shape.sewLine || shapes.length === 1) return piece;
+    if (isTestSquare(shape.outline, labels) || isCalibrationGrid(shape.outline, details.markings)) {
+      return markUnselected(piece, name || 'Test square', PAGE_ELEMENT_WARNING);
+    }
+    return name === '' && isOverlay(shape.outline, outlines)
+      ? markUnselected(piece, 'Overlapping shape', OVERLAY_WARNING)
+      : piece;
   });
   const pieces = yield* scaleProgress(task, 0.5, 1);
-  pieces.sort((first, second) => Number(first.isPageElement) - Number(second.isPageElement));
+  pieces.sort((first, second) => Number(first.isUnselected) - Number(second.isUnselected));
   return { pieces, unusedContourCount: unusedContours.size };
 }
 
@@ -71,18 +85,16 @@ function findOwnName(shape: Shape, shapes: readonly Shape[]): string | undefined
 }
 
 function createDrawnPiece(
-  { outline, openSide, isFrame }: Shape,
+  { outline, openSide }: Shape,
   { markings, notches, foldLines, grainline }: Details,
-  ownName: string | undefined,
+  name: string,
   labels: readonly Label[],
 ): DrawnPiece {
-  const texts = labels
-    .filter((label) => !isFrame && containsPosition(outline, label))
-    .map(({ text }) => text);
+  const texts = labels.map(({ text }) => text).concat(outline.cutInstruction ?? []);
   return {
     id: `piece-${outline.index}`,
     contourIndex: outline.index,
-    name: ownName ?? findNameText(texts) ?? '',
+    name,
     cutQuantity: findCutQuantity(texts),
     mirrored: false,
     notes: listNotes(texts).join('\n'),
@@ -92,12 +104,12 @@ function createDrawnPiece(
     foldLines: openSide && texts.some((text) => /fold/i.test(text)) ? [openSide] : foldLines,
     grainline,
     warnings: outline.hasClosedGaps ? [GAP_WARNING] : [],
-    isPageElement: false,
+    isUnselected: false,
   };
 }
 
-function markPageElement(piece: DrawnPiece, name: string): DrawnPiece {
-  return { ...piece, name, warnings: [PAGE_ELEMENT_WARNING], isPageElement: true };
+function markUnselected(piece: DrawnPiece, name: string, warning: string): DrawnPiece {
+  return { ...piece, name, warnings: [warning], isUnselected: true };
 }
 
 /** Assigns each contour to the shape that holds its middle, or else to the nearest that it overlaps. */

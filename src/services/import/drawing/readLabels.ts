@@ -1,19 +1,46 @@
 import { INPUT_RANGE } from '@services/validation/limits';
+import { groupBy } from '@utils/arrays';
+
+import type { Label } from '../types';
 
 const CUT_QUANTITY_PATTERN = /\bcut\s*[x×:,]?\s*(\d{1,2})\b/i;
 const NOTE_PATTERN = /^(?=.*\p{L}).{3,}$/u;
-/** Text that labels a line of a piece, or gives an instruction or a length. */
-const ANNOTATION_PATTERN =
-  /grain|\bon ?(the )?fold|^fold( ?line)?$|allowance|lengthen|^(waist|hip|bust|hem) ?line$|\d ?(mm|cm|in)$/i;
+/** Text that is no name: an instruction, a line's label, a construction term, a length or a point. */
+const ANNOTATION_PATTERNS = [
+  CUT_QUANTITY_PATTERN,
+  /\bon ?(the )?fold|allowance|lengthen|placement|^size\b/i,
+  /grain|^fold( ?line)?$|^(waist|hip|bust|hem) ?line$/i,
+  /^(cording|boning|gathers?|ease|pleat|tuck|dart|notch|zip(per)?|button(hole)?s?|(top)?stitch(ing)?)$/i,
+  /\d ?(mm|cm|in)$/i,
+  /^[A-Z]{1,2}\d*['′]+$/,
+];
+const GARMENT_PART_PATTERN =
+  /front|back|sleeve|collar|cuff|yoke|pocket|facing|band|bodice|skirt|panel/i;
 const MAX_NAME_LENGTH = 40;
 
-/** The first of the `texts` on a piece that can be its name. */
-export function findNameText(texts: readonly string[]): string | undefined {
-  return listNotes(texts).find(
-    (text) =>
-      text.length <= MAX_NAME_LENGTH &&
-      !CUT_QUANTITY_PATTERN.test(text) &&
-      !ANNOTATION_PATTERN.test(text),
+/**
+ * For each piece, the first of its labels that can be its name. Text that another piece repeats is
+ * an annotation, unless it names a garment part, as on the sizes of one piece.
+ */
+export function findLabelNames(
+  labelsByPiece: readonly (readonly Label[])[],
+): (string | undefined)[] {
+  const labelsByText = groupBy(labelsByPiece.flat(), ({ text }) => text);
+  return labelsByPiece.map((labels) => {
+    const ownLabels = new Set(labels);
+    return listNotes(labels.map(({ text }) => text))
+      .filter(canBeName)
+      .find(
+        (text) =>
+          GARMENT_PART_PATTERN.test(text) ||
+          labelsByText.get(text)?.every((label) => ownLabels.has(label)),
+      );
+  });
+}
+
+function canBeName(text: string): boolean {
+  return (
+    text.length <= MAX_NAME_LENGTH && !ANNOTATION_PATTERNS.some((pattern) => pattern.test(text))
   );
 }
 

@@ -42,7 +42,7 @@ export function* importDxf(
     ...pieces,
     styleName: createStyleName(style.styleName, dxf.name),
     sizes: buildSizes(graded.sizeNames, graded.baseIndex),
-    unselectedPieceIds: style.blocks.filter((block) => block.isPageElement).map(({ id }) => id),
+    unselectedPieceIds: style.blocks.filter((block) => block.isUnselected).map(({ id }) => id),
     warnings: [...style.warnings, ...graded.warnings, ...warnings],
     mmPerFileUnit: style.mmPerFileUnit,
     fileUnit: style.fileUnit,

@@ -21,7 +21,7 @@ export interface PieceBlock extends SourcePiece, PieceText {
   readonly gradeReference: LineSegment | null;
   /** Absent in a plain DXF. */
   readonly blockName?: string;
-  readonly isPageElement?: boolean;
+  readonly isUnselected?: boolean;
 }
 
 type ListLines = (...layers: string[]) => BlockLine[];

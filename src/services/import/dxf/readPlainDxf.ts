@@ -120,8 +120,8 @@ function applyLabels(pieces: readonly DrawnPiece[], sheet: Sheet): PieceBlock[] 
     const block = { ...piece, sizeName: '', category: '', gradeReference: null };
     if (!label) return block;
     const text = readPieceText(label.texts, piece.name);
-    const warnings = [...text.warnings, ...(piece.isPageElement ? [] : piece.warnings)];
-    return { ...block, ...text, warnings, isPageElement: false };
+    const warnings = [...text.warnings, ...(piece.isUnselected ? [] : piece.warnings)];
+    return { ...block, ...text, warnings, isUnselected: false };
   });
 }
 
@@ -153,8 +153,8 @@ function pairByPosition(pieces: readonly DrawnPiece[], { labels }: Sheet): Label
   for (const label of labels) {
     const { nameText } = label;
     const unlabeledPieces = pieces.filter((piece) => !labelsByPiece.has(piece));
-    const nearestPiece = findMinimumBy(unlabeledPieces, ({ outline, isPageElement }) => {
-      if (containsPosition(outline, nameText) && !isPageElement) return 0;
+    const nearestPiece = findMinimumBy(unlabeledPieces, ({ outline, isUnselected }) => {
+      if (containsPosition(outline, nameText) && !isUnselected) return 0;
       const penaltyMm = isInsideBounds(nameText, getLineBounds(outline))
         ? 0
         : OUTSIDE_BOUNDS_PENALTY_MM;

@@ -1,5 +1,10 @@
 import type { Bounds, Position } from '@app-types/geometry';
-import { computeBounds, expandBounds, isInsideBounds } from '@services/geometry/bounds';
+import {
+  computeBounds,
+  doBoundsOverlap,
+  expandBounds,
+  isInsideBounds,
+} from '@services/geometry/bounds';
 import { computeSignedArea, isInsidePolygon } from '@services/geometry/polygons';
 import { indexSegments, type ProjectPosition } from '@services/geometry/segmentIndex';
 import { memoizeByIdentity } from '@utils/memoize';
@@ -82,6 +87,27 @@ export function isDartOf(ring: Polyline, outline: Polyline): boolean {
   return (
     getSamples(ring).filter((sample) => isOnLine(sample, outline)).length >=
     MIN_DART_LEG_RATIO * SAMPLE_COUNT
+  );
+}
+
+/**
+ * True when `ring` lies mostly on much larger `outlines`, as a facing or a stitching line does. A
+ * size of a nest also lies on the next size, which is only a little larger.
+ */
+export function isOverlay(ring: Polyline, outlines: readonly Polyline[]): boolean {
+  const underlyingOutlines = outlines.filter(
+    (outline) => getArea(outline) > getArea(ring) && containsMostOfLine(outline, ring),
+  );
+  return (
+    underlyingOutlines.length > 0 &&
+    underlyingOutlines.every((outline) => getArea(ring) < MIN_SEW_AREA_RATIO * getArea(outline))
+  );
+}
+
+function containsMostOfLine(ring: Polyline, line: Polyline): boolean {
+  return (
+    doBoundsOverlap(getLineBounds(ring), getLineBounds(line)) &&
+    getSamples(line).filter((sample) => containsPosition(ring, sample)).length > SAMPLE_COUNT / 2
   );
 }
 

@@ -3,7 +3,7 @@ import { UserError } from '@services/validation/userError';
 import type { Task } from '@utils/task';
 import { formatInteger } from '@utils/text';
 
-import { getElementName, getElementTags, getSizeName } from './elementNames';
+import { getCutInstruction, getElementName, getElementTags, getSizeName } from './elementNames';
 import { parseNumberList } from './lengths';
 import { getTextContent, listElements, type SvgElement } from './parseSvg';
 import { readSubpaths } from './readSubpaths';
@@ -32,6 +32,7 @@ interface Context {
   /** Innermost first. */
   readonly names: readonly string[];
   readonly sizeName: string;
+  readonly cutInstruction?: string;
 }
 
 const CONTAINER_NAMES = ['svg', 'g', 'a', 'switch'];
@@ -151,11 +152,12 @@ function enterElement(element: SvgElement, properties: Properties, parent: Conte
     groupKey: parent.groupKey,
     names: name === undefined ? parent.names : [name, ...parent.names],
     sizeName: sizeName ?? parent.sizeName,
+    cutInstruction: getCutInstruction(element) ?? parent.cutInstruction,
   };
 }
 
 function readContours(element: SvgElement, context: Context, firstIndex: number): Contour[] {
-  const { groupKey, names, paint, elementPath } = context;
+  const { groupKey, names, paint, elementPath, cutInstruction } = context;
   const subpaths = readSubpaths(getShapeData(element, context.viewport) ?? '', context.transform);
   if (!subpaths) {
     const { id } = element.attributes;
@@ -172,6 +174,7 @@ function readContours(element: SvgElement, context: Context, firstIndex: number)
     names,
     tags,
     isFillOnly,
+    cutInstruction,
   }));
 }
 

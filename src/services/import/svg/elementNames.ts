@@ -12,6 +12,7 @@ const TAG_ATTRIBUTE_NAMES = [
   'class',
   'inkscape:label',
   'data-role',
+  'data-type',
   'data-text',
   'marker-start',
 ];
@@ -53,4 +54,12 @@ export function getElementTags({ attributes }: SvgElement): string {
   return TAG_ATTRIBUTE_NAMES.map((name) => attributes[name])
     .join(' ')
     .replace(/_/g, ' ');
+}
+
+/** The quantity and the fold that Seamly2D states on the group of a piece, worded as a label. */
+export function getCutInstruction({ attributes }: SvgElement): string | undefined {
+  const quantity = attributes['data-quantity'];
+  const isOnFold = attributes['data-on-fold'] === 'true';
+  if (!quantity && !isOnFold) return undefined;
+  return ['Cut', quantity, isOnFold && 'on fold'].filter(Boolean).join(' ');
 }

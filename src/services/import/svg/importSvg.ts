@@ -62,7 +62,7 @@ export function* importSvg(svg: TextFile, scaleOverride: ScaleOverride): Task<Pa
     ...pieces,
     styleName: proposeStyleName(svg.name),
     sizes: buildSizes([DEFAULT_SIZE_NAME], 0),
-    unselectedPieceIds: drawnPieces.filter((piece) => piece.isPageElement).map(({ id }) => id),
+    unselectedPieceIds: drawnPieces.filter((piece) => piece.isUnselected).map(({ id }) => id),
     warnings: [
       ...(isScaleAssumed ? [ASSUMED_SCALE_WARNING] : []),
       ...(hasSizeLayers ? [SIZE_LAYER_WARNING] : []),

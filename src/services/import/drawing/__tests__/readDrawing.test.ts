@@ -1,6 +1,6 @@
 import type { PatternDraft } from '@app-types/patternImport';
 import { exportNestSvg } from '@services/export/nestSvg';
-import { isCutOnFold } from '@services/grading/folds';
+import { getFoldLines, isCutOnFold } from '@services/grading/folds';
 import { buildTriangleStyle } from '@test/builders';
 import {
   importSvgContent,
@@ -122,6 +122,15 @@ it.each([
     'a labeled box',
     '<rect x="800" width="120" height="70"/><text x="810" y="30">Test print</text>',
   ],
+  [
+    'a calibration grid',
+    drawPaths(
+      'M800 0h120v120h-120z',
+      'M830 0v120m30 0V0m30 0v120',
+      'M800 30h120m0 30H800m0 30h120',
+    ),
+  ],
+  ['a stitching line that crosses the edge of a piece', drawPaths('M110 110h60v100L95 230z')],
 ])('lists %s without selecting it', (_, content) => {
   const draft = importSvgContent(content + PANEL + drawPaths('M500 100h250v400z'));
   expect([draft.pieces.length, measureSelectedPieces(draft)]).toEqual([
@@ -131,6 +140,11 @@ it.each([
       [250, 400],
     ],
   ]);
+});
+
+it('selects the smallest size of a nest that crosses the edge of the larger ones', () => {
+  const sizes = drawPaths('M10 0h600v600z', 'M5 0h300v250z', 'M0 0h280v220z');
+  expect(measureSelectedPieces(importSvgContent(sizes))).toContainEqual([280, 220]);
 });
 
 it('reads a short line on the outline as a notch', () => {
@@ -145,6 +159,48 @@ it('reads no notch from a short link of a longer line', () => {
       importSvgContent(PANEL + drawPaths('M300 180h-6', 'M294 180l-60 5')).pieces[0],
     ),
   ).toEqual([]);
+});
+
+it('reads a V of two lines as one notch', () => {
+  const { pieces } = importSvgContent(PANEL + drawPaths('M300 177l-6 3', 'M294 180l6 3'));
+  expect(listNotchCoordinates(pieces[0])).toEqual([[200, 80]]);
+});
+
+it.each([
+  ['a narrow piece', ['M0 0h12v300h-12z', 'M0 150h12']],
+  ['the opening of a dart', ['M0 0H88L100 120L112 0H200V300H0Z', 'M88 0h12', 'M100 0h12']],
+])('reads no notch from short lines across %s', (_, pathData) => {
+  expect(listNotchCoordinates(importSvgContent(drawPaths(...pathData)).pieces[0])).toEqual([]);
+});
+
+describe('the data attributes of Seamly2D', () => {
+  const CUT_LINE = '<g data-type="cutline"><path d="M100 100h200v300h-200"/></g>';
+  const SEW_LINE = '<g data-type="seamline"><path d="M100 110h190v280h-190"/></g>';
+  const FOLD_LINE = '<g data-type="fold_line"><path d="M100 400V100"/></g>';
+
+  it.each([
+    ['after', CUT_LINE + FOLD_LINE],
+    ['before', FOLD_LINE + CUT_LINE],
+  ])('give the fold from a fold line %s the cut line that it closes', (_, content) => {
+    const [piece] = importSvgContent(content).pieces;
+    expect(getFoldLines(piece, 0)).toMatchObject([{ start: { xMm: 0 }, end: { xMm: 0 } }]);
+  });
+
+  it('give a sew line that is open along the fold', () => {
+    expect(importSvgContent(SEW_LINE + CUT_LINE + FOLD_LINE).pieces).toMatchObject([
+      { isAllowanceIncluded: true, markings: [{ kind: 'sewLine' }] },
+    ]);
+  });
+
+  it('give a warning for a fold that has no line', () => {
+    expect(importSvgContent(`<g data-on-fold="true">${PANEL}</g>`).warnings).toEqual([
+      expect.stringContaining('the file marks no fold'),
+    ]);
+  });
+
+  it('give the cut quantity', () => {
+    expect(importSvgContent(`<g data-quantity="2">${PANEL}</g>`).pieces[0].cutQuantity).toBe(2);
+  });
 });
 
 it('reads no fold from the name of the group around a piece', () => {
@@ -182,7 +238,7 @@ it.each([
     `<g id="layer1">${PANEL}</g><text x="150" y="200">&#196;rmel</text>`,
     'Ärmel',
   ],
-  ...['Grain Line', 'Place on fold', '141.03 mm'].map((text) => [
+  ...['Grain Line', 'Place on fold', '141.03 mm', 'cording', "UU'"].map((text) => [
     `the text after "${text}"`,
     `${PANEL}<text x="150" y="200">${text}</text><text x="150" y="220">Yoke</text>`,
     'Yoke',
@@ -200,4 +256,13 @@ it.each([
   ['its number', `<g id="g12">${PANEL}</g>`, 'Piece 1'],
 ])('names a piece by %s', (_, content, expectedName) => {
   expect(listNames(importSvgContent(content).pieces)).toEqual([expectedName]);
+});
+
+it.each([
+  ['quilt here', ['Piece 1', 'Piece 2']],
+  ['Front', ['Front', 'Front 2']],
+])('names two pieces that both say "%s" %j', (text, expectedNames) => {
+  const labels = `<text x="150" y="200">${text}</text><text x="700" y="200">${text}</text>`;
+  const { pieces } = importSvgContent(PANEL + drawPaths('M500 100h250v400z') + labels);
+  expect(listNames(pieces)).toEqual(expectedNames);
 });
