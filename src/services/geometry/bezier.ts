@@ -1,5 +1,7 @@
 import type { Position } from '@app-types/geometry';
 
+import { computeCrossProduct } from './vectors';
+
 /** Start, two control points, end. */
 export type CubicBezier = readonly [Position, Position, Position, Position];
 
@@ -47,6 +49,18 @@ export function computeBezierLengthMm(curve: CubicBezier): number {
     const dy = weight0 * dy0 + weight1 * dy1 + weight2 * dy2;
     return lengthMm + 3 * weight * Math.sqrt(dx * dx + dy * dy);
   }, 0);
+}
+
+/** The signed area that a line from the origin sweeps along `curve` (Green's theorem). */
+export function computeSweptArea(curve: CubicBezier): number {
+  const weightedSum =
+    6 * computeCrossProduct(curve[0], curve[1]) +
+    3 * computeCrossProduct(curve[0], curve[2]) +
+    computeCrossProduct(curve[0], curve[3]) +
+    3 * computeCrossProduct(curve[1], curve[2]) +
+    3 * computeCrossProduct(curve[1], curve[3]) +
+    6 * computeCrossProduct(curve[2], curve[3]);
+  return weightedSum / 20;
 }
 
 /** The number of equal parameter intervals whose chords stay within tolerance (Wang's formula). */

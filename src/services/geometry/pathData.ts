@@ -8,31 +8,37 @@ const DECIMAL_SUFFIXES = Array.from({ length: 100 }, (_, index) => String(index 
 /** Rounds to 0.01 mm, with no exponent, no trailing zero and no negative zero. */
 export function formatCoordinate(valueMm: number): string {
   const hundredths = Math.round(valueMm * 100);
-  const wholeMm = Math.trunc(hundredths / 100);
-  if (hundredths >= 0) return wholeMm + DECIMAL_SUFFIXES[hundredths - 100 * wholeMm];
-  return (wholeMm === 0 ? '-0' : wholeMm) + DECIMAL_SUFFIXES[100 * wholeMm - hundredths];
+  const magnitude = hundredths < 0 ? -hundredths : hundredths;
+  const decimals = magnitude % 100;
+  const text = (magnitude - decimals) / 100 + DECIMAL_SUFFIXES[decimals];
+  return hundredths < 0 ? `-${text}` : text;
 }
 
 /** SVG path data with absolute commands. A closed path ends in Z. */
 export function formatPathData({ nodes, isClosed }: Path, translation: Position = ORIGIN): string {
   if (nodes.length === 0) return '';
   const { xMm: dxMm, yMm: dyMm } = translation;
-  const tokens: string[] = [];
-  function addPosition(command: string, { xMm, yMm }: Position): void {
-    tokens.push(command + formatCoordinate(xMm + dxMm), formatCoordinate(yMm + dyMm));
-  }
-
-  addPosition('M', nodes[0]);
+  const tokens = [
+    'M' + formatCoordinate(nodes[0].xMm + dxMm),
+    formatCoordinate(nodes[0].yMm + dyMm),
+  ];
   const segmentCount = isClosed ? nodes.length : nodes.length - 1;
   for (let index = 0; index < segmentCount; index += 1) {
     const controls = nodes[index].controlsToNext;
     const endIndex = (index + 1) % nodes.length;
+    const endX = formatCoordinate(nodes[endIndex].xMm + dxMm);
+    const endY = formatCoordinate(nodes[endIndex].yMm + dyMm);
     if (controls) {
-      addPosition('C', controls[0]);
-      addPosition('', controls[1]);
-      addPosition('', nodes[endIndex]);
+      tokens.push(
+        'C' + formatCoordinate(controls[0].xMm + dxMm),
+        formatCoordinate(controls[0].yMm + dyMm),
+        formatCoordinate(controls[1].xMm + dxMm),
+        formatCoordinate(controls[1].yMm + dyMm),
+        endX,
+        endY,
+      );
     } else if (endIndex !== 0) {
-      addPosition('L', nodes[endIndex]);
+      tokens.push('L' + endX, endY);
     }
   }
   if (isClosed) tokens.push('Z');

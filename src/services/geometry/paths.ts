@@ -2,13 +2,15 @@ import type { Bounds, Path, PathNode, Position } from '@app-types/geometry';
 
 import {
   computeBezierLengthMm,
+  computeSweptArea,
   countFlatteningIntervals,
   type CubicBezier,
   evaluateBezier,
 } from './bezier';
 import { computeBounds } from './bounds';
+import { computeSignedArea } from './polygons';
 import { FLATTENING_TOLERANCE_MM } from './tolerance';
-import { computeDistanceMm } from './vectors';
+import { computeCrossProduct, computeDistanceMm } from './vectors';
 
 export interface FlattenedPath {
   readonly vertices: readonly Position[];
@@ -42,6 +44,20 @@ export function computePathLengthMm(path: Path): number {
       : computeDistanceMm(nodes[index], nodes[(index + 1) % nodes.length]);
   }
   return lengthMm;
+}
+
+/** The exact area of a closed path: positive when it runs clockwise on a screen. */
+export function computePathSignedArea(path: Path): number {
+  const { nodes } = path;
+  if (!hasCurves(path)) return computeSignedArea(nodes);
+  let area = 0;
+  for (let index = 0; index < nodes.length; index += 1) {
+    const curve = getSegmentCurve(path, index);
+    area += curve
+      ? computeSweptArea(curve)
+      : computeCrossProduct(nodes[index], nodes[(index + 1) % nodes.length]) / 2;
+  }
+  return area;
 }
 
 export function flattenPath(path: Path, toleranceMm = FLATTENING_TOLERANCE_MM): FlattenedPath {

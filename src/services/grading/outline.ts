@@ -1,7 +1,7 @@
 import type { Path, Position } from '@app-types/geometry';
 import type { Piece } from '@app-types/style';
-import { flattenPath } from '@services/geometry/paths';
-import { computeWinding, findNearestSegment, type Polygon } from '@services/geometry/polygons';
+import { computePathSignedArea, flattenPath } from '@services/geometry/paths';
+import { findNearestSegment, type Polygon } from '@services/geometry/polygons';
 import {
   computeCrossProduct,
   computeDirection,
@@ -35,7 +35,7 @@ export const flattenOutline = memoizeByIdentity((piece: Piece, step: number): Fl
 
 /** 1 when the points run clockwise on a screen, -1 when they run counterclockwise. */
 export const getOutlineWinding = memoizeByIdentity((piece: Piece, step: number): number =>
-  computeWinding(flattenOutline(piece, step).vertices),
+  computePathSignedArea(gradePiece(piece, step).outline) < 0 ? -1 : 1,
 );
 
 /** The unit directions, in point order, in which the outline reaches and leaves a point. */

@@ -3,7 +3,13 @@ import { measureMaxDistanceMm } from '@test/referenceGeometry';
 import { parsePositions, toPosition } from '@test/shapeBuilders';
 
 import { formatCoordinate, formatPathData } from '../pathData';
-import { computePathBounds, computePathLengthMm, flattenPath, transformPath } from '../paths';
+import {
+  computePathBounds,
+  computePathLengthMm,
+  computePathSignedArea,
+  flattenPath,
+  transformPath,
+} from '../paths';
 import { findSignificantIndexes } from '../simplify';
 
 /** y = x * x / 90, for x from -90 to 90. */
@@ -81,4 +87,16 @@ it.each([
   [1234567.1, '1234567.1'],
 ])('formatCoordinate writes %d as %s', (valueMm, expectedText) => {
   expect(formatCoordinate(valueMm)).toBe(expectedText);
+});
+
+it('gives a parabolic arch two thirds of the area of its bounds', () => {
+  const controlsToNext = [
+    { xMm: 110, yMm: -100 },
+    { xMm: 210, yMm: -100 },
+  ] as const;
+  const nodes = [
+    { xMm: 10, yMm: 20, controlsToNext },
+    { xMm: 310, yMm: 20 },
+  ];
+  expect(computePathSignedArea({ nodes, isClosed: true })).toBeCloseTo((2 / 3) * 300 * 90, 6);
 });
