@@ -3,7 +3,7 @@ import { createStore } from 'zustand';
 
 import ProgressDialog from '@components/shared/ProgressDialog';
 import { showFailure } from '@components/shared/toasts';
-import { runTaskAsync, type Task, TaskCanceledError } from '@utils/task';
+import { runTaskAsync, TaskCanceledError, type Task, type TaskObserver } from '@utils/task';
 
 import { useAppContext } from './useAppContext';
 
@@ -33,18 +33,18 @@ export function useOperation(): RunOperation {
     isRunningRef.current = true;
 
     const progressStore = createStore(() => ({ fraction: 0, isCanceled: false }));
+    const observer: TaskObserver = {
+      onProgress: (fraction) => progressStore.setState({ fraction }),
+      isCanceled: () => progressStore.getState().isCanceled,
+    };
     const { openOverlay, closeOverlay } = overlayStore.getState();
     const overlayId = openOverlay(
       <ProgressDialog title={title} progressStore={progressStore} isCancelable={isCancelable} />,
     );
     try {
       await waitForPaint();
-      return await performWork((task) =>
-        runTaskAsync(task, {
-          onProgress: (fraction) => progressStore.setState({ fraction }),
-          isCanceled: () => progressStore.getState().isCanceled,
-        }),
-      );
+      const result = await performWork((task) => runTaskAsync(task, observer));
+      return observer.isCanceled() ? null : result;
     } catch (error) {
       if (!(error instanceof TaskCanceledError)) showFailure(error, failureMessage);
       return null;
