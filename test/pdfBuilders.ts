@@ -2,9 +2,9 @@ import type { Piece, StyleTree } from '@app-types/style';
 import { getDefaultPdfOptions } from '@services/export/pdf/exportPdf';
 import type { Graphic, TextLine } from '@services/export/pdf/graphics/graphics';
 import { estimateTextWidthMm } from '@services/export/pdf/graphics/textLayout';
+import { type PageLayout, layOutPages } from '@services/export/pdf/layout/pageLayout';
 import type { PageContext } from '@services/export/pdf/pages/pageContext';
 import type { PdfOptions } from '@services/export/pdf/pdfOptions';
-import { type PagePlan, planPages } from '@services/export/pdf/plan/planPages';
 import { runTaskSync } from '@utils/task';
 
 import { buildTriangleStyle } from './builders';
@@ -16,17 +16,17 @@ export function buildPanel(widthMm: number, heightMm: number, overrides?: Partia
   return buildShape(coordinates, {}, { seamAllowanceMm: 0, ...overrides });
 }
 
-/** Throws the message of a refused plan. */
+/** Throws the message of a refused layout. */
 export function buildPageContext(tree: StyleTree, overrides?: Partial<PdfOptions>): PageContext {
   const options = { ...getDefaultPdfOptions(tree), ...overrides };
-  const plan = runTaskSync(planPages(tree, options));
-  if (plan.status === 'refused') throw new Error(plan.message);
-  return { plan, options, measureText: estimateTextWidthMm };
+  const layout = runTaskSync(layOutPages(tree, options));
+  if (layout.status === 'refused') throw new Error(layout.message);
+  return { layout, options, measureText: estimateTextWidthMm };
 }
 
-/** Plans `pieces` in sizes S, M and L. */
-export function planPieces(pieces: Piece[], overrides?: Partial<PdfOptions>): PagePlan {
-  return buildPageContext(buildTriangleStyle({ pieces }), overrides).plan;
+/** Lays out `pieces` in sizes S, M and L. */
+export function layOutPieces(pieces: Piece[], overrides?: Partial<PdfOptions>): PageLayout {
+  return buildPageContext(buildTriangleStyle({ pieces }), overrides).layout;
 }
 
 export function listTextLines(graphics: readonly Graphic[]): TextLine[] {

@@ -14,7 +14,7 @@ export const CHECK_SEEDS: Record<string, () => StyleTree[]> = {
   mistakes: () => [createMistakenRevision(), loadExampleStyle()],
   checkLimits: () => {
     const parent = createCheckedLimitsStyle();
-    return [createShiftedRevision(parent), parent];
+    return [createDisplacedRevision(parent), parent];
   },
 };
 
@@ -65,7 +65,7 @@ export function createCheckedLimitsStyle(): StyleTree {
 }
 
 /** A revision in which every point and every rule differs. */
-export function createShiftedRevision(tree: StyleTree): StyleTree {
+export function createDisplacedRevision(tree: StyleTree): StyleTree {
   return mapStylePoints(markAsRevision(tree), (point) =>
     transformRule({ ...point, yMm: point.yMm + 6 }, ({ xMm, yMm }) => ({
       xMm: 1.1 * xMm,

@@ -56,7 +56,7 @@ test('PDF at the limits', async ({ page, context }) => {
   const session = await context.newCDPSession(page);
   await session.send('Emulation.setCPUThrottlingRate', { rate: 4 });
   await openPdfSheet(page);
-  await captureScreenshot(page, 'pdf-planning');
+  await captureScreenshot(page, 'pdf-layout-progress');
   await expect(page.getByText(/the limit is 500/)).toBeVisible({ timeout: 90_000 });
   await captureScreenshot(page, 'pdf-too-many-pages');
   await tapOption(page, 'A0');

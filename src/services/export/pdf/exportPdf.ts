@@ -10,6 +10,7 @@ import { mapAsTask, runTaskSync, scaleProgress, type Task } from '@utils/task';
 import { formatFileStem } from '../fileNames';
 import { createPdfWriter, type PdfWriter } from './file/pdfWriter';
 import { type LoadFontBytes, loadTypeface, type Typeface } from './file/typeface';
+import { layOutPages } from './layout/pageLayout';
 import { drawCoverPages } from './pages/coverPages';
 import { drawMeasurementPages } from './pages/measurementPages';
 import type { PageContext } from './pages/pageContext';
@@ -18,7 +19,6 @@ import { drawProjectorPage, GRID_LAYER_NAME } from './pages/projectorPage';
 import { drawTilePage } from './pages/tilePage';
 import { PAPER_FORMATS } from './paperFormats';
 import { type PdfOptions, SCALE_LABELS } from './pdfOptions';
-import { planPages } from './plan/planPages';
 import { replaceUnprintableNames } from './printableNames';
 
 /** A reader clips a piece's drawing to its stated bounds, which must allow for line widths. */
@@ -39,7 +39,7 @@ export function getDefaultPdfOptions(tree: StyleTree, unit: LengthUnit = 'mm'): 
   };
 }
 
-/** `tree` must pass the audit. Rejects with a `UserError` when the page plan is refused. */
+/** `tree` must pass the audit. Rejects with a `UserError` when the page layout is refused. */
 export async function exportPdf(
   tree: StyleTree,
   options: PdfOptions,
@@ -68,10 +68,10 @@ function* writeContent(
   { hasCharacter, measureText }: Typeface,
 ): Task<void> {
   const printableTree = replaceUnprintableNames(tree, hasCharacter).tree;
-  const plan = yield* scaleProgress(planPages(printableTree, options), 0, 0.2);
-  if (plan.status === 'refused') throw new UserError(plan.message);
+  const layout = yield* scaleProgress(layOutPages(printableTree, options), 0, 0.2);
+  if (layout.status === 'refused') throw new UserError(layout.message);
 
-  const context = { plan, options, measureText };
+  const context = { layout, options, measureText };
   yield* scaleProgress(writePieces(writer, context), 0.2, 0.8);
   yield* scaleProgress(writePatternPages(writer, context), 0.8, 0.95);
   if (options.hasMeasurementSheet) {
@@ -80,7 +80,7 @@ function* writeContent(
 }
 
 function* writePieces(writer: PdfWriter, context: PageContext): Task<void> {
-  yield* mapAsTask(context.plan.placements, ({ artwork }) => {
+  yield* mapAsTask(context.layout.placements, ({ artwork }) => {
     const clipBounds = expandBounds(artwork.bounds, PIECE_CLIP_MARGIN_MM);
     writer.addPiece(drawPieceGraphics(artwork, context), clipBounds);
   });
@@ -90,7 +90,7 @@ function* writePatternPages(writer: PdfWriter, context: PageContext): Task<void>
   const isProjector = context.options.paper === 'projector';
   if (!isProjector) drawCoverPages(context).forEach(writer.addPage);
   const drawPage = isProjector ? drawProjectorPage : drawTilePage;
-  yield* mapAsTask(context.plan.tiles, (tile) => writer.addPage(drawPage(tile, context)));
+  yield* mapAsTask(context.layout.tiles, (tile) => writer.addPage(drawPage(tile, context)));
 }
 
 /** Seams and measurements span pieces, so the sheet covers all pieces in the chosen sizes. */
@@ -99,7 +99,7 @@ function* writeMeasurementPages(
   tree: StyleTree,
   context: PageContext,
 ): Task<void> {
-  const sheet = buildMeasurementSheet({ ...tree, sizes: context.plan.selection.sizes });
+  const sheet = buildMeasurementSheet({ ...tree, sizes: context.layout.selection.sizes });
   const pages = yield* scaleProgress(drawMeasurementPages(sheet, context), 0, 0.5);
   yield* scaleProgress(mapAsTask(pages, writer.addPage), 0.5, 1);
 }

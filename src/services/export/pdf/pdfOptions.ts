@@ -12,7 +12,7 @@ export const SCALE_LABELS: Record<PrintScale, string> = {
   0.25: 'Quarter scale',
 };
 
-/** The options that determine the page plan. */
+/** The options that determine the page layout. */
 export interface LayoutOptions {
   readonly paper: Paper;
   readonly sizeIds: ReadonlySet<string>;

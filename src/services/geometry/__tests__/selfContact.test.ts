@@ -7,10 +7,10 @@ import { parsePositions, toPosition } from '@test/shapeBuilders';
 import { findRepeatedVertexIndex } from '../polygons';
 import { findSelfContact } from '../selfContact';
 
-/** Grid positions make segments touch and overlap; the shifts fall on both sides of the tolerance. */
+/** Grid positions make segments touch and overlap; the offsets fall on both sides of the tolerance. */
 const coordinate = fc
   .tuple(fc.nat(6), fc.constantFrom(0, 0, 0, 0.007, 0.013))
-  .map(([cell, shiftMm]) => 10 * cell + shiftMm);
+  .map(([cell, offsetMm]) => 10 * cell + offsetMm);
 const gridPolygons = fc.array(fc.tuple(coordinate, coordinate).map(toPosition), {
   minLength: 4,
   maxLength: 7,

@@ -48,11 +48,11 @@ export function assertRowsAligned(
   }
   const headingCount = countCells(headerRow);
   const isUniform = rows.every((row) => countCells(row) === countCells(rows[0]));
-  const shiftedRow = rows
+  const misalignedRow = rows
     .filter((row) => countCells(row) > headingCount)
     .find((row) => !isUniform || row.slice(headingCount).some(({ text }) => text !== ''));
-  if (!shiftedRow) return;
+  if (!misalignedRow) return;
   throw new UserError(
-    `Row ${shiftedRow[0].rowIndex + 1} has more cells than the header. Put quotation marks around any value that contains the separator.`,
+    `Row ${misalignedRow[0].rowIndex + 1} has more cells than the header. Put quotation marks around any value that contains the separator.`,
   );
 }

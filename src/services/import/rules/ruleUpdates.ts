@@ -16,7 +16,7 @@ export interface RuleUpdate extends LocatedPoint {
   readonly rule: Omit<GradeRule, 'id'>;
 }
 
-export interface RuleUpdatePlan {
+export interface RuleDiff {
   /** Only the rules that differ from the style's. */
   readonly updates: readonly RuleUpdate[];
   readonly matchedCount: number;
@@ -35,7 +35,7 @@ const indexPointsByName = memoizeByIdentity(
 );
 
 /** Matches the records to the points of `tree` by piece name and point name, ignoring case. */
-export function* planRuleUpdates(tree: StyleTree, table: RulesTable): Task<RuleUpdatePlan> {
+export function* diffRules(tree: StyleTree, table: RulesTable): Task<RuleDiff> {
   const piecesByKey = new Map(tree.pieces.map((piece) => [getNameKey(piece.name), piece]));
   const matches: RecordMatch[] = [];
   const updates: RuleUpdate[] = [];

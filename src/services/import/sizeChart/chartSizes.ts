@@ -19,7 +19,7 @@ import { normalizeName } from '@services/validation/names';
 import { createCellError, formatCellAddress } from '../csv/cells';
 import { isWithinRange, listNumberReadings } from '../csv/csvNumbers';
 import { describeItems } from '../messages';
-import { assignConsecutiveSteps, isAscending, shiftToBase, sortChartSizes } from './chartSteps';
+import { assignConsecutiveSteps, isAscending, rebaseSteps, sortChartSizes } from './chartSteps';
 import {
   assertNumeric,
   type ChartValue,
@@ -65,7 +65,7 @@ export function readChartSizes(
   const unitWarning = `The file does not name its unit. Only ${UNIT_NAMES[defaultUnit].toLowerCase()} fit these measurements.`;
   return {
     unit: values.length === 0 ? null : (values[0].statedUnit ?? defaultUnit),
-    sizes: shiftToBase(sizes, options.baseSizeName),
+    sizes: rebaseSteps(sizes, options.baseSizeName),
     warnings: [
       ...(isUnitGuessed ? [unitWarning] : []),
       ...describeRanges(values),

@@ -71,8 +71,8 @@ export function assignConsecutiveSteps(sizes: readonly Size[]): Size[] {
   return sizes.map((size, index) => ({ ...size, step: index - baseIndex }));
 }
 
-/** Shifts the steps so that the size named `baseSizeName`, if there is one, is at step 0. */
-export function shiftToBase(sizes: readonly Size[], baseSizeName: string | null): Size[] {
+/** Offsets the steps so that the size named `baseSizeName`, if there is one, is at step 0. */
+export function rebaseSteps(sizes: readonly Size[], baseSizeName: string | null): Size[] {
   const stepOffset = findSizeByName(sizes, baseSizeName)?.step ?? 0;
   return sizes.map((size) => ({ ...size, step: size.step - stepOffset }));
 }

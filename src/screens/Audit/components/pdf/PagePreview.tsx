@@ -7,29 +7,29 @@ import IconCircle from '@components/shared/IconCircle';
 import ProgressBar from '@components/shared/ProgressBar';
 import Text from '@components/shared/Text';
 import type { TaskProgress } from '@hooks/useTaskResult';
-import type { PagePlan, PlanRefusal } from '@services/export/pdf/plan/planPages';
+import type { PageLayout, LayoutRefusal } from '@services/export/pdf/layout/pageLayout';
 import { layout } from '@theme/layout';
 import { colors, radius, spacing } from '@theme/theme';
 
-import PlanDrawing from './PlanDrawing';
+import PageLayoutDrawing from './PageLayoutDrawing';
 
-const PLANNING_LABEL = 'Laying out the pages';
+const LAYOUT_PROGRESS_LABEL = 'Laying out the pages';
 
-type Props = TaskProgress<PagePlan | PlanRefusal>;
+type Props = TaskProgress<PageLayout | LayoutRefusal>;
 
-/** The page plan, the progress toward it, or the reason that there is none. */
+/** The page layout, the progress toward it, or the reason that there is none. */
 export default function PagePreview({ result, fraction }: Props): ReactElement {
   if (!result) {
     return (
       <View style={[layout.centered, styles.panel]}>
         <Text variant="caption" color="mutedText">
-          {PLANNING_LABEL}
+          {LAYOUT_PROGRESS_LABEL}
         </Text>
-        <ProgressBar label={PLANNING_LABEL} fraction={fraction} />
+        <ProgressBar label={LAYOUT_PROGRESS_LABEL} fraction={fraction} />
       </View>
     );
   }
-  if (result.status === 'ready') return <PlanDrawing plan={result} />;
+  if (result.status === 'ready') return <PageLayoutDrawing layout={result} />;
   return (
     <View style={[layout.centered, styles.panel]}>
       <IconCircle icon={TriangleAlert} tone="warning" />

@@ -8,15 +8,15 @@ import { useShareFile } from '@hooks/useShareFile';
 import { useStyleTree } from '@hooks/useStyleTree';
 import { useUnit } from '@hooks/useUnit';
 import { exportPdf, getDefaultPdfOptions } from '@services/export/pdf/exportPdf';
+import type { PageLayout } from '@services/export/pdf/layout/pageLayout';
 import { type Paper, type PdfOptions, SCALE_LABELS } from '@services/export/pdf/pdfOptions';
-import type { PagePlan } from '@services/export/pdf/plan/planPages';
 import { layout } from '@theme/layout';
 import { formatCount } from '@utils/text';
 
 import PagePreview from './PagePreview';
 import PdfOptionFields from './PdfOptionFields';
 import ReplacedNamesBanner from './ReplacedNamesBanner';
-import { usePagePlan } from './usePagePlan';
+import { usePageLayout } from './usePageLayout';
 import { usePrintableStyle } from './usePrintableStyle';
 
 const PREVIEW_HEIGHT_FRACTION = 0.26;
@@ -29,8 +29,8 @@ export default function PdfExportSheet(): ReactElement {
   const shareFile = useShareFile();
   const { tree: printableTree, replacements } = usePrintableStyle();
   const [options, setOptions] = useState(() => getDefaultPdfOptions(tree, unit));
-  const planProgress = usePagePlan(printableTree, options);
-  const plan = planProgress.result?.status === 'ready' ? planProgress.result : null;
+  const layoutProgress = usePageLayout(printableTree, options);
+  const layout = layoutProgress.result?.status === 'ready' ? layoutProgress.result : null;
 
   function changeOptions(changes: Partial<PdfOptions>): void {
     setOptions((previousOptions) => ({ ...previousOptions, ...changes }));
@@ -44,13 +44,13 @@ export default function PdfExportSheet(): ReactElement {
     <FormSheet
       title="Export PDF"
       caption={`${SCALE_LABELS[options.scale]}, one layer per size`}
-      drawing={<PagePreview {...planProgress} />}
+      drawing={<PagePreview {...layoutProgress} />}
       drawingHeightFraction={PREVIEW_HEIGHT_FRACTION}
       footer={
         <Button
-          label={plan ? formatShareLabel(plan, options.paper) : 'Share PDF'}
+          label={layout ? formatShareLabel(layout, options.paper) : 'Share PDF'}
           icon={Share}
-          disabled={!plan}
+          disabled={!layout}
           onPress={sharePdf}
           style={layout.fill}
         />
@@ -62,6 +62,6 @@ export default function PdfExportSheet(): ReactElement {
   );
 }
 
-function formatShareLabel({ tiles }: PagePlan, paper: Paper): string {
+function formatShareLabel({ tiles }: PageLayout, paper: Paper): string {
   return `Share ${formatCount(tiles.length, 'page')}${paper === 'projector' ? '' : ' + cover'}`;
 }

@@ -8,11 +8,7 @@ import type { StyleTree } from '@app-types/style';
 import ProgressCard from '@components/shared/ProgressCard';
 import SummaryTiles from '@components/shared/SummaryTiles';
 import { useTaskResult } from '@hooks/useTaskResult';
-import {
-  applyRuleUpdates,
-  planRuleUpdates,
-  type RuleUpdatePlan,
-} from '@services/import/rules/ruleUpdates';
+import { applyRuleUpdates, diffRules, type RuleDiff } from '@services/import/rules/ruleUpdates';
 import { formatCount, formatInteger } from '@utils/text';
 
 import { useImportEdit } from '../../hooks/useImportEdit';
@@ -27,7 +23,7 @@ interface Props extends PreviewProps {
 }
 
 interface SummaryProps {
-  plan: RuleUpdatePlan;
+  diff: RuleDiff;
   recordCount: number;
 }
 
@@ -39,9 +35,9 @@ export default function RuleUpdatesPreview({
   destinationControl,
 }: Props): ReactElement {
   const importEdit = useImportEdit();
-  const createTask = useCallback(() => planRuleUpdates(tree, table), [tree, table]);
-  const { result: plan, fraction } = useTaskResult(createTask);
-  const updates = plan?.updates ?? [];
+  const createTask = useCallback(() => diffRules(tree, table), [tree, table]);
+  const { result: diff, fraction } = useTaskResult(createTask);
+  const updates = diff?.updates ?? [];
   const countText = formatCount(updates.length, 'rule');
 
   function updateRules(): void {
@@ -56,22 +52,22 @@ export default function RuleUpdatesPreview({
       source={source}
       items={updates}
       renderItem={(update) => <RuleUpdateCard update={update} />}
-      confirmLabel={`Update ${plan ? countText : 'rules'}`}
-      problem={plan ? findPlanProblem(plan) : 'Looking for changed rules…'}
+      confirmLabel={`Update ${diff ? countText : 'rules'}`}
+      problem={diff ? findDiffProblem(diff) : 'Looking for changed rules…'}
       onConfirm={updateRules}
     >
       {destinationControl}
-      {plan ? (
-        <PlanSummary plan={plan} recordCount={table.records.length} />
+      {diff ? (
+        <DiffSummary diff={diff} recordCount={table.records.length} />
       ) : (
         <ProgressCard title="Matching the rules" fraction={fraction} />
       )}
-      <WarningCard warnings={[...(plan?.warnings ?? []), ...source.warnings]} />
+      <WarningCard warnings={[...(diff?.warnings ?? []), ...source.warnings]} />
     </PreviewLayout>
   );
 }
 
-function PlanSummary({ plan: { updates, matchedCount }, recordCount }: SummaryProps): ReactElement {
+function DiffSummary({ diff: { updates, matchedCount }, recordCount }: SummaryProps): ReactElement {
   return (
     <SummaryTiles
       tiles={[
@@ -93,7 +89,7 @@ function PlanSummary({ plan: { updates, matchedCount }, recordCount }: SummaryPr
   );
 }
 
-function findPlanProblem({ updates, matchedCount }: RuleUpdatePlan): string | null {
+function findDiffProblem({ updates, matchedCount }: RuleDiff): string | null {
   if (matchedCount === 0) return 'No point in the file is in this style. Import it as a new style.';
   return updates.length === 0 ? 'This style already has these rules.' : null;
 }

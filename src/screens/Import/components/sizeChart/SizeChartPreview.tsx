@@ -10,7 +10,11 @@ import { findBaseSize } from '@services/grading/steps';
 import { createImportedStyle } from '@services/import/importedStyle';
 import { findSizeByName } from '@services/import/sizeChart/chartSteps';
 import { listMappedColumns } from '@services/import/sizeChart/sizeChartDraft';
-import { applySizePlan, hasOnlyBlankSize, planSizes } from '@services/import/sizeChart/sizePlan';
+import {
+  applySizeUpdate,
+  hasOnlyBlankSize,
+  computeSizeUpdate,
+} from '@services/import/sizeChart/sizeUpdate';
 import { formatCount } from '@utils/text';
 
 import { useImportEdit } from '../../hooks/useImportEdit';
@@ -47,7 +51,7 @@ export default function SizeChartPreview({
   const { draft, options, changeOptions } = useSizeChart(table, styleSizes);
   const [isReplacing, setIsReplacing] = useState(hasOnlyBlankSize(styleSizes));
   const selection = useSelection(draft.sizes);
-  const plan = planSizes(tree, selection.selectedItems, {
+  const sizeUpdate = computeSizeUpdate(tree, selection.selectedItems, {
     isReplacing,
     baseSizeName: options.baseSizeName,
   });
@@ -55,20 +59,20 @@ export default function SizeChartPreview({
 
   function importSizes(): void {
     if (tree) {
-      importEdit((currentTree, createId) => applySizePlan(currentTree, plan, createId), {
+      importEdit((currentTree, createId) => applySizeUpdate(currentTree, sizeUpdate, createId), {
         successMessage: `Imported ${countText}`,
         tab: { screen: 'Sizes', params: { section: 'chart' } },
       });
       return;
     }
-    const records = { pieces: [], sizes: plan.sizes };
+    const records = { pieces: [], sizes: sizeUpdate.sizes };
     importStyles([createImportedStyle(styleName.name, records, dependencies.getCurrentDate())]);
   }
 
   function renderSize(size: Size): ReactElement {
     return (
       <ChartSizeCard
-        size={(selection.isSelected(size) && findSizeByName(plan.sizes, size.name)) || size}
+        size={(selection.isSelected(size) && findSizeByName(sizeUpdate.sizes, size.name)) || size}
         columns={listMappedColumns(draft.mapping)}
         isAddition={styleSizes.length > 0 && !findSizeByName(styleSizes, size.name)}
         value={selection.isSelected(size)}
@@ -84,7 +88,7 @@ export default function SizeChartPreview({
       items={draft.sizes}
       renderItem={renderSize}
       confirmLabel={`Import ${draft.problem ? 'sizes' : countText}`}
-      problem={draft.problem?.message ?? plan.problem ?? (tree ? null : styleName.problem)}
+      problem={draft.problem?.message ?? sizeUpdate.problem ?? (tree ? null : styleName.problem)}
       onConfirm={importSizes}
     >
       {destinationControl}
@@ -100,11 +104,13 @@ export default function SizeChartPreview({
           <TextField {...styleName.fieldProps} />
         )}
         <ChartSettings draft={draft} options={options} onChange={changeOptions} />
-        {draft.sizes.length > 0 && plan.baseChoice !== 'fixed' && (
+        {draft.sizes.length > 0 && sizeUpdate.baseChoice !== 'fixed' && (
           <PickerRow
             label="Base size"
             options={draft.sizes.map(({ name }) => ({ value: name, label: name }))}
-            value={plan.baseChoice === 'missing' ? undefined : findBaseSize(draft.sizes)?.name}
+            value={
+              sizeUpdate.baseChoice === 'missing' ? undefined : findBaseSize(draft.sizes)?.name
+            }
             onChange={(baseSizeName) => changeOptions({ baseSizeName })}
           />
         )}
@@ -112,7 +118,11 @@ export default function SizeChartPreview({
       <ColumnChooser draft={draft} onChange={changeOptions} />
       {draft.problem && <FileExcerpt table={table} />}
       <WarningCard
-        warnings={[...(draft.problem ? [] : plan.warnings), ...draft.warnings, ...source.warnings]}
+        warnings={[
+          ...(draft.problem ? [] : sizeUpdate.warnings),
+          ...draft.warnings,
+          ...source.warnings,
+        ]}
       />
       <SelectionHeader noun="size" selection={selection} />
     </PreviewLayout>

@@ -13,7 +13,7 @@ import { createTextStyle, drawText, type Graphic } from '../graphics/graphics';
 import { computeBaselineMm } from '../graphics/textLayout';
 import { PAPER_FORMATS } from '../paperFormats';
 import type { PageContext } from './pageContext';
-import { formatTileName, type Tile } from '../plan/tiles';
+import { formatTileName, type Tile } from '../layout/tiles';
 
 /** Positions along each side. They are symmetric, so the marks of two neighbors meet. */
 const MARK_FRACTIONS = [0.2, 0.8];
@@ -46,10 +46,10 @@ export function drawAlignmentMarks(tile: Tile, frame: Bounds, context: PageConte
 function findJoinedTile(
   tile: Tile,
   inward: Position,
-  { plan, options }: PageContext,
+  { layout, options }: PageContext,
 ): Tile | undefined {
   const { keepsPiecesWhole } = PAPER_FORMATS[options.paper];
-  return plan.tiles.find(
+  return layout.tiles.find(
     ({ rowIndex, columnIndex, placementIndexes }) =>
       rowIndex === tile.rowIndex - Math.round(inward.yMm) &&
       columnIndex === tile.columnIndex - Math.round(inward.xMm) &&

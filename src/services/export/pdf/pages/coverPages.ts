@@ -47,16 +47,17 @@ export function drawCoverPages(context: PageContext): Page[] {
     Math.min(MAX_INSTRUCTIONS_HEIGHT_MM, Math.floor(freeHeightMm)),
   );
   const sections = [header, layOutInstructions(instructionsHeightMm, context), ...tables];
-  if (context.plan.tiles.length > MAX_SMALL_MAP_TILE_COUNT) sections.push(layOutLargeMap(context));
+  if (context.layout.tiles.length > MAX_SMALL_MAP_TILE_COUNT)
+    sections.push(layOutLargeMap(context));
   return drawDocumentPages('Cover', sections, context);
 }
 
-function formatSummary({ plan, options }: PageContext): string {
+function formatSummary({ layout, options }: PageContext): string {
   return joinCaption(
-    plan.selection.style.revisionLabel,
-    formatChosenSizes(plan),
-    formatCount(plan.selection.pieces.length, 'piece'),
-    formatCount(plan.tiles.length, `${PAPER_FORMATS[options.paper].label} page`),
+    layout.selection.style.revisionLabel,
+    formatChosenSizes(layout),
+    formatCount(layout.selection.pieces.length, 'piece'),
+    formatCount(layout.tiles.length, `${PAPER_FORMATS[options.paper].label} page`),
     formatScale(options.scale),
   );
 }
@@ -74,7 +75,7 @@ function layOutInstructions(heightMm: number, context: PageContext): Section {
     ...layOutTopic('Print at 100%', describePrinting(context)),
     ...layOutTopic('Page map', `${describeAssembly(context)} ${describeLines(context)}`),
   ]);
-  const map = layOutPageMap(context.plan, { widthMm, heightMm: heightMm - text.heightMm });
+  const map = layOutPageMap(context.layout, { widthMm, heightMm: heightMm - text.heightMm });
   const squares = drawTestSquares(
     { xMm: squaresLeftMm, yMm: 0 },
     { xMm: 0, yMm: 1 },
@@ -88,7 +89,7 @@ function layOutLargeMap(context: PageContext): Section {
   const extent = { ...getContentExtent(context), heightMm: LARGE_MAP_HEIGHT_MM };
   return {
     header: stackBlocks([layOutHeading('Page map, enlarged', context), createSpacer(1)]),
-    rows: [layOutPageMap(context.plan, extent)],
+    rows: [layOutPageMap(context.layout, extent)],
   };
 }
 
@@ -108,13 +109,13 @@ function describeAssembly({ options }: PageContext): string {
     : 'Rows have letters and columns have numbers. Trim the right and bottom edges along the gray line, then match the diamonds.';
 }
 
-function describeLines({ plan, options }: PageContext): string {
-  const { pieces, sizes } = plan.selection;
+function describeLines({ layout, options }: PageContext): string {
+  const { pieces, sizes } = layout.selection;
   if (options.lineKind === 'sew' && pieces.some((piece) => hasSeparateCutLine(piece))) {
     return 'Add seam allowance where the cut list says that it is not included.';
   }
 
-  const roles = plan.placements.flatMap(({ artwork }) =>
+  const roles = layout.placements.flatMap(({ artwork }) =>
     artwork.largestSize.lineSets.map(({ role }) => role),
   );
   if (sizes.length === 1 && roles.includes('sewLine')) {

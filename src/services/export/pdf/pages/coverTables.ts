@@ -24,7 +24,7 @@ export function layOutSizeTable(context: PageContext): Section {
       isNumeric: true,
     })),
   ];
-  const rows = context.plan.selection.sizes.map((size) => [
+  const rows = context.layout.selection.sizes.map((size) => [
     size.name,
     layOutLineSample(size, context),
     ...CHART_COLUMNS.map((column) => {
@@ -36,15 +36,15 @@ export function layOutSizeTable(context: PageContext): Section {
 }
 
 export function layOutCutList(context: PageContext): Section {
-  const { plan, options } = context;
+  const { layout, options } = context;
   const columns = [
     { heading: 'No.', relativeWidth: 9 },
     { heading: 'Piece', relativeWidth: 69, isBold: true },
     { heading: 'Cut', relativeWidth: 42 },
     { heading: 'Seam allowance', relativeWidth: 62 },
   ];
-  const rows = plan.selection.pieces.map((piece) => [
-    String(plan.getPieceNumber(piece)),
+  const rows = layout.selection.pieces.map((piece) => [
+    String(layout.getPieceNumber(piece)),
     piece.name,
     formatCutInstruction(piece),
     formatAllowanceNote(piece, options.lineKind, options.unit),

@@ -53,7 +53,7 @@ export function layOutDocumentHeader(
   context: PageContext,
 ): Section {
   const { widthMm } = getContentExtent(context);
-  const { name } = context.plan.selection.style;
+  const { name } = context.layout.selection.style;
   const isLongName = context.measureText(name, TITLE_STYLE) > widthMm;
   const paragraphs = [
     { text: kind.toUpperCase(), style: KIND_STYLE },

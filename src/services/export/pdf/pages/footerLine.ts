@@ -16,9 +16,9 @@ const COLUMN_GAP_MM = 4;
 export function drawFooterLine(
   details: string,
   widthMm: number,
-  { plan, options, measureText }: PageContext,
+  { layout, options, measureText }: PageContext,
 ): Graphic[] {
-  const title = { text: formatStyleTitle(plan.selection.style), style: TITLE_STYLE };
+  const title = { text: formatStyleTitle(layout.selection.style), style: TITLE_STYLE };
   const caption = joinCaption(formatScale(options.scale), details);
   const titleWidthMm = widthMm - measureText(caption, DETAIL_STYLE) - COLUMN_GAP_MM;
   return [

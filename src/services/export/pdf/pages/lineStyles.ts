@@ -5,7 +5,7 @@ import { getSizeColor } from '@theme/sizePalette';
 import { scaleStroke, type Stroke } from '../graphics/graphics';
 import { MM_PER_POINT } from '../paperFormats';
 import type { PageContext } from './pageContext';
-import type { LineRole } from '../plan/sizeArtwork';
+import type { LineRole } from '../layout/sizeArtwork';
 
 const PROJECTOR_LINE_WIDTH_MM = 4 * MM_PER_POINT;
 const SOLID_BOUNDARY_WIDTH_MM = 0.6;
@@ -51,7 +51,7 @@ export function getSizeStroke(role: LineRole, step: number, context: PageContext
     return { color, widthMm: PROJECTOR_LINE_WIDTH_MM };
   }
 
-  const isOnlySize = context.plan.selection.sizes.length === 1;
+  const isOnlySize = context.layout.selection.sizes.length === 1;
   // The sizes of a reduced nest are closer together, so its lines are finer.
   return scaleStroke(getPaperStroke(role, step, isOnlySize), Math.sqrt(context.options.scale));
 }

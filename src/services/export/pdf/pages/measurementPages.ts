@@ -25,7 +25,7 @@ const MAX_SIZE_COLUMN_COUNT = 8;
 
 /** Sizes that do not fit across one page continue in further tables. */
 export function* drawMeasurementPages(sheet: MeasurementSheet, context: PageContext): Task<Page[]> {
-  const { plan, options } = context;
+  const { layout, options } = context;
   const groupCount = Math.ceil(sheet.sizes.length / MAX_SIZE_COLUMN_COUNT);
   const sizeIndexGroups = groupBy([...sheet.sizes.keys()], (sizeIndex) =>
     Math.floor((sizeIndex * groupCount) / sheet.sizes.length),
@@ -38,8 +38,8 @@ export function* drawMeasurementPages(sheet: MeasurementSheet, context: PageCont
   );
 
   const subtitle = joinCaption(
-    plan.selection.style.revisionLabel,
-    formatChosenSizes(plan),
+    layout.selection.style.revisionLabel,
+    formatChosenSizes(layout),
     `${UNIT_NAMES[options.unit]} at full size`,
   );
   const header = layOutDocumentHeader(DOCUMENT_NAME, subtitle, context);
@@ -52,7 +52,7 @@ function layOutSheetSection(
   context: PageContext,
 ): Section {
   const { unit } = context.options;
-  const { sizes } = context.plan.selection;
+  const { sizes } = context.layout.selection;
   const hasTolerance = section.rows.some((row) => row.toleranceMm !== null);
   const columns = [
     { heading: '', relativeWidth: 60 },

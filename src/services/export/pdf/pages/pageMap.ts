@@ -19,10 +19,10 @@ import {
   transformBounds,
   transformPosition,
 } from '../graphics/transform';
+import type { Placement } from '../layout/arrangement';
+import type { PageLayout } from '../layout/pageLayout';
+import { formatTileName, type Tile } from '../layout/tiles';
 import type { Extent } from '../paperFormats';
-import type { Placement } from '../plan/arrangement';
-import type { PagePlan } from '../plan/planPages';
-import { formatTileName, type Tile } from '../plan/tiles';
 
 const PADDING_MM = 3;
 const TILE_STROKE = { color: printColors.guide, widthMm: 0.12 };
@@ -32,21 +32,21 @@ const PIECE_NUMBER_STYLE = createTextStyle(8, 'bold', printColors.paper);
 const MIN_PIECE_NUMBER_SIZE_MM = 1.6;
 
 /** The whole layout with its pages. Each piece has its number in the cut list. */
-export function layOutPageMap(plan: PagePlan, extent: Extent): Block {
+export function layOutPageMap(layout: PageLayout, extent: Extent): Block {
   const panel = createBounds(ORIGIN, extent);
   const scale = Math.min(
-    (extent.widthMm - 2 * PADDING_MM) / getWidthMm(plan.bounds),
-    (extent.heightMm - 2 * PADDING_MM) / getHeightMm(plan.bounds),
+    (extent.widthMm - 2 * PADDING_MM) / getWidthMm(layout.bounds),
+    (extent.heightMm - 2 * PADDING_MM) / getHeightMm(layout.bounds),
   );
-  const toMap = createScalingMatrix(scale, getBoundsCenter(plan.bounds), getBoundsCenter(panel));
-  const tileBounds = plan.tiles.map((tile) => transformBounds(tile.bounds, toMap));
+  const toMap = createScalingMatrix(scale, getBoundsCenter(layout.bounds), getBoundsCenter(panel));
+  const tileBounds = layout.tiles.map((tile) => transformBounds(tile.bounds, toMap));
   const graphics = [
     drawRectangle(panel, { fillColor: printColors.panel }),
     ...tileBounds.map((bounds) => drawRectangle(bounds, { fillColor: printColors.paper })),
-    ...plan.placements.map((placement) => drawSilhouette(placement, toMap)),
+    ...layout.placements.map((placement) => drawSilhouette(placement, toMap)),
     ...tileBounds.map((bounds) => drawRectangle(bounds, { stroke: TILE_STROKE })),
-    ...plan.tiles.map((tile) => drawTileName(tile, toMap)),
-    ...plan.placements.flatMap((placement) => drawPieceNumber(placement, plan, toMap)),
+    ...layout.tiles.map((tile) => drawTileName(tile, toMap)),
+    ...layout.placements.flatMap((placement) => drawPieceNumber(placement, layout, toMap)),
   ];
   return { graphics, heightMm: extent.heightMm };
 }
@@ -67,7 +67,7 @@ function drawTileName(tile: Tile, toMap: Matrix): Graphic {
 
 function drawPieceNumber(
   { artwork, matrix, bounds }: Placement,
-  plan: PagePlan,
+  layout: PageLayout,
   toMap: Matrix,
 ): Graphic[] {
   const maxSizeMm = getHeightMm(transformBounds(bounds, toMap)) / 6;
@@ -81,6 +81,6 @@ function drawPieceNumber(
       paths: [createDotPath(center)],
       stroke: { ...PIECE_STROKE, widthMm: 1.8 * sizeMm },
     },
-    drawText(String(plan.getPieceNumber(artwork.piece)), anchor, style, 'center'),
+    drawText(String(layout.getPieceNumber(artwork.piece)), anchor, style, 'center'),
   ];
 }

@@ -7,10 +7,10 @@ import { drawText, type Graphic, scaleStroke, translateGraphics } from '../graph
 import { getTopLeft } from '../graphics/rectangles';
 import { computeBaselineMm } from '../graphics/textLayout';
 import { createPlacementMatrix, createScalingMatrix, transformBounds } from '../graphics/transform';
-import { findLabelFontSizePt, getLabelFontSizesPt, layOutLabel } from '../plan/labelText';
-import type { LineCaption } from '../plan/lineCaptions';
-import type { PieceArtwork } from '../plan/pieceArtwork';
-import type { Tile } from '../plan/tiles';
+import { findLabelFontSizePt, getLabelFontSizesPt, layOutLabel } from '../layout/labelText';
+import type { LineCaption } from '../layout/lineCaptions';
+import type { PieceArtwork } from '../layout/pieceArtwork';
+import type { Tile } from '../layout/tiles';
 
 /** A piece in its own coordinates. Each size is on its layer; the label and annotations are on none. */
 export function drawPieceGraphics(artwork: PieceArtwork, context: PageContext): Graphic[] {
@@ -37,12 +37,12 @@ export function drawPieceGraphics(artwork: PieceArtwork, context: PageContext): 
 export function drawTileContent(
   tile: Tile,
   origin: Position,
-  { plan, options }: PageContext,
+  { layout, options }: PageContext,
 ): Graphic {
   const matrix = createScalingMatrix(options.scale, getTopLeft(tile.bounds), origin);
   const children = [...tile.placementIndexes].map((placementIndex): Graphic => ({
     kind: 'group',
-    matrix: plan.placements[placementIndex].matrix,
+    matrix: layout.placements[placementIndex].matrix,
     children: [{ kind: 'piece', placementIndex }],
   }));
   return { kind: 'group', clip: transformBounds(tile.bounds, matrix), matrix, children };

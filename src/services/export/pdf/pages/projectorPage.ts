@@ -13,7 +13,7 @@ import { PAPER_FORMATS } from '../paperFormats';
 import type { PageContext } from './pageContext';
 import { drawTileContent } from './pieceGraphics';
 import { layOutTitleBlock } from './titleBlock';
-import { formatTileName, type Tile } from '../plan/tiles';
+import { formatTileName, type Tile } from '../layout/tiles';
 
 export const GRID_LAYER_NAME = 'Calibration grid';
 
@@ -29,7 +29,7 @@ const TITLE_GAP_MM = 12;
 
 /** A page that is as large as its pieces need, under a title block and over a calibration grid. */
 export function drawProjectorPage(tile: Tile, context: PageContext): Page {
-  const { plan, options } = context;
+  const { layout, options } = context;
   const gridSpacingMm = findRoundLengthMm(MIN_GRID_SPACING_MM, options.unit);
   const maxExtent = PAPER_FORMATS.projector.tile;
   function roundUpToGrid(lengthMm: number, maxLengthMm: number): number {
@@ -41,8 +41,8 @@ export function drawProjectorPage(tile: Tile, context: PageContext): Page {
 
   const details = joinCaption(
     `Grid squares are ${formatLengthWithUnit(gridSpacingMm, options.unit)}`,
-    plan.tiles.length > 1 &&
-      `Page ${formatTileName(tile)}, ${plan.tiles.indexOf(tile) + 1} of ${plan.tiles.length}`,
+    layout.tiles.length > 1 &&
+      `Page ${formatTileName(tile)}, ${layout.tiles.indexOf(tile) + 1} of ${layout.tiles.length}`,
   );
   const titleBlock = layOutTitleBlock(
     { widthMm, details, fontSizePt: FONT_SIZE_PT, testSquareStyle: TEST_SQUARE_STYLE },
@@ -56,7 +56,7 @@ export function drawProjectorPage(tile: Tile, context: PageContext): Page {
     heightMm: frame.maxYMm + INSET_MM,
     graphics: [
       translateGraphics(titleBlock.graphics, { xMm: INSET_MM, yMm: INSET_MM }),
-      { kind: 'group', layerIndex: plan.selection.sizes.length, children: [grid] },
+      { kind: 'group', layerIndex: layout.selection.sizes.length, children: [grid] },
       drawTileContent(tile, origin, context),
     ],
   };

@@ -13,7 +13,7 @@ export function layOutSizeLegend(widthMm: number, style: TextStyle, context: Pag
   const graphics: Graphic[] = [];
   let xMm = 0;
   let yMm = rowHeightMm / 2;
-  for (const { name, step } of context.plan.selection.sizes) {
+  for (const { name, step } of context.layout.selection.sizes) {
     const nameWidthMm = context.measureText(name, style) + style.sizeMm / 2;
     if (xMm + nameWidthMm + LINE_SAMPLE_LENGTH_MM > widthMm) {
       xMm = 0;

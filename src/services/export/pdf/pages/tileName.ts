@@ -8,8 +8,8 @@ import { createTextStyle, drawText, type Graphic } from '../graphics/graphics';
 import { createBounds, getTopLeft } from '../graphics/rectangles';
 import { computeBaselineMm } from '../graphics/textLayout';
 import { createScalingMatrix, transformBounds } from '../graphics/transform';
-import { createLabelBoxPath } from '../plan/labelBox';
-import { formatTileName, type Tile } from '../plan/tiles';
+import { createLabelBoxPath } from '../layout/labelBox';
+import { formatTileName, type Tile } from '../layout/tiles';
 
 const INSET_MM = 5;
 const NAME_STYLE = createTextStyle(34, 'bold', printColors.rule);
@@ -31,10 +31,14 @@ export function drawTileName(tile: Tile, frame: Bounds, context: PageContext): G
 }
 
 /** The labels and captions of the pieces on `tile`, in page coordinates. */
-function listPieceTextBounds(tile: Tile, frame: Bounds, { plan, options }: PageContext): Bounds[] {
+function listPieceTextBounds(
+  tile: Tile,
+  frame: Bounds,
+  { layout, options }: PageContext,
+): Bounds[] {
   const toPage = createScalingMatrix(options.scale, getTopLeft(tile.bounds), getTopLeft(frame));
   return [...tile.placementIndexes].flatMap((index) => {
-    const { artwork, matrix } = plan.placements[index];
+    const { artwork, matrix } = layout.placements[index];
     return [
       createLabelBoxPath(artwork.labelBox),
       ...artwork.captions.map((caption) => caption.frame),

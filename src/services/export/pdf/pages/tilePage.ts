@@ -21,7 +21,7 @@ import {
   type Page,
   translateGraphics,
 } from '../graphics/graphics';
-import type { Tile } from '../plan/tiles';
+import type { Tile } from '../layout/tiles';
 
 /** Keeps the trim line clear of the outer 10 mm, which a printer may not reach. */
 const TRIM_TOP_MM = 11;
@@ -48,10 +48,14 @@ export function drawTilePage(tile: Tile, context: PageContext): Page {
 }
 
 /** Omitting a tile that no line crosses would leave a hole in the paper piece. */
-function drawInteriorNote(tile: Tile, frame: Bounds, { plan, measureText }: PageContext): Graphic {
+function drawInteriorNote(
+  tile: Tile,
+  frame: Bounds,
+  { layout, measureText }: PageContext,
+): Graphic {
   const [placementIndex] = tile.placementIndexes;
   const note = {
-    text: `This page is inside ${plan.placements[placementIndex].artwork.piece.name}`,
+    text: `This page is inside ${layout.placements[placementIndex].artwork.piece.name}`,
     style: createTextStyle(14, 'regular', printColors.mutedText),
   };
   const { graphics } = layOutParagraphs([note], 0.75 * getWidthMm(frame), measureText, 'center');
@@ -59,7 +63,7 @@ function drawInteriorNote(tile: Tile, frame: Bounds, { plan, measureText }: Page
 }
 
 function drawFooter(tile: Tile, frame: Bounds, context: PageContext): Graphic {
-  const { tiles } = context.plan;
+  const { tiles } = context.layout;
   const widthMm = getWidthMm(frame);
   const details = joinCaption(
     `Print at 100% on ${PAPER_FORMATS[context.options.paper].label}`,

@@ -29,17 +29,17 @@ interface TitleBlockContent {
 /** The title, size legend and test squares that let a large page be used without the cover. */
 export function layOutTitleBlock(content: TitleBlockContent, context: PageContext): Block {
   const { widthMm, details, fontSizePt, testSquareStyle } = content;
-  const { plan, options, measureText } = context;
+  const { layout, options, measureText } = context;
   const squaresLeftMm = widthMm - TEST_SQUARES_LENGTH_MM;
   const textWidthMm = squaresLeftMm - COLUMN_GAP_MM;
   const title = {
-    text: formatStyleTitle(plan.selection.style),
+    text: formatStyleTitle(layout.selection.style),
     style: createTextStyle(TITLE_SIZE_FACTOR * fontSizePt, 'bold'),
   };
   const paragraphs = [
     { ...title, style: shrinkStyleToFit(title, textWidthMm - 1, measureText) },
     {
-      text: joinCaption(formatScale(options.scale), formatChosenSizes(plan), details),
+      text: joinCaption(formatScale(options.scale), formatChosenSizes(layout), details),
       style: createTextStyle(fontSizePt, 'bold', printColors.accent),
     },
     {

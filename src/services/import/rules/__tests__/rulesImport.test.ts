@@ -13,7 +13,7 @@ import { runTaskSync } from '@utils/task';
 
 import { readImport, readPatternDraft } from '../../readImport';
 import { describeRuleUpdate } from '../describeRuleUpdate';
-import { applyRuleUpdates, planRuleUpdates } from '../ruleUpdates';
+import { applyRuleUpdates, diffRules } from '../ruleUpdates';
 
 const ROWS = [
   'Front,A,1,0,0,Rule,0,0,',
@@ -137,8 +137,8 @@ describe('as a new style', () => {
 });
 
 describe('as updated rules', () => {
-  function planUpdates(tree: StyleTree, ...lines: string[]) {
-    return runTaskSync(planRuleUpdates(tree, readRules(joinLines(...lines)).table));
+  function diffRulesText(tree: StyleTree, ...lines: string[]) {
+    return runTaskSync(diffRules(tree, readRules(joinLines(...lines)).table));
   }
 
   function buildStyleWithRule(rule: ReturnType<typeof buildRule> | null) {
@@ -150,9 +150,7 @@ describe('as updated rules', () => {
     const tree = buildStyleWithRule(
       buildRule(1 / 3, 0.00005, { breaks, rationale: 'One\r\ntwo ' }),
     );
-    expect(
-      runTaskSync(planRuleUpdates(tree, readRules(exportRulesCsv(tree).content).table)),
-    ).toEqual({
+    expect(runTaskSync(diffRules(tree, readRules(exportRulesCsv(tree).content).table))).toEqual({
       updates: [],
       matchedCount: 1,
       warnings: [],
@@ -161,13 +159,13 @@ describe('as updated rules', () => {
 
   test('a changed increment replaces that of the rule and keeps its id', () => {
     const tree = buildTriangleStyle();
-    const { updates } = planUpdates(tree, RULES_HEADER, ...ROWS);
+    const { updates } = diffRulesText(tree, RULES_HEADER, ...ROWS);
     const [, point] = applyRuleUpdates(tree, updates, createTestId).pieces[0].points;
     expect(point.rule).toEqual({ ...tree.pieces[0].points[1].rule, dxPerStepMm: 5.5 });
   });
 
   test('a change is described with its old value', () => {
-    const { updates } = planUpdates(buildTriangleStyle(), RULES_HEADER, ...ROWS);
+    const { updates } = diffRulesText(buildTriangleStyle(), RULES_HEADER, ...ROWS);
     expect(updates.map((update) => describeRuleUpdate(update, 'mm'))).toEqual([
       ['dx +5.5 mm, was +5'],
     ]);
@@ -175,7 +173,7 @@ describe('as updated rules', () => {
 
   test('a point without a rule gets one', () => {
     const tree = buildStyleWithRule(null);
-    const { updates } = planUpdates(tree, RULES_HEADER, 'FRONT,a,1,0,0,Neck,1,2,');
+    const { updates } = diffRulesText(tree, RULES_HEADER, 'FRONT,a,1,0,0,Neck,1,2,');
     expect(applyRuleUpdates(tree, updates, () => 'new-id').pieces[0].points[0].rule).toEqual(
       buildRule(1, 2, { id: 'new-id', name: 'Neck' }),
     );
@@ -186,7 +184,7 @@ describe('as updated rules', () => {
     ['Front,B,2,210,0,Rule,5,0,', 'do not move: Front B'],
     ['Front,B,2,200,0,,,,', 'keep their own: Front B'],
   ])('the row %s changes nothing and is reported', (row, expectedWarning) => {
-    expect(planUpdates(buildTriangleStyle(), RULES_HEADER, row)).toMatchObject({
+    expect(diffRulesText(buildTriangleStyle(), RULES_HEADER, row)).toMatchObject({
       updates: [],
       warnings: [expect.stringContaining(expectedWarning)],
     });
@@ -194,7 +192,7 @@ describe('as updated rules', () => {
 
   test('absent text columns keep the stored name and rationale', () => {
     const tree = buildStyleWithRule(buildRule(0, 0, { name: 'Neck', rationale: 'Why' }));
-    const { updates } = planUpdates(
+    const { updates } = diffRulesText(
       tree,
       'piece,point,x,y,dx_per_step,dy_per_step',
       'Front,A,0,0,1,0',
@@ -205,6 +203,6 @@ describe('as updated rules', () => {
   test('text that did not decode keeps the stored text', () => {
     const tree = buildStyleWithRule(buildRule(0, 0, { name: 'Côté' }));
     const bytes = Buffer.from(joinLines(RULES_HEADER, 'Front,A,1,0,0,Côté,0,0,'), 'latin1');
-    expect(runTaskSync(planRuleUpdates(tree, readRules(bytes).table)).updates).toEqual([]);
+    expect(runTaskSync(diffRules(tree, readRules(bytes).table)).updates).toEqual([]);
   });
 });

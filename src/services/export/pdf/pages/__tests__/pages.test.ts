@@ -16,7 +16,7 @@ import { drawTilePage } from '../tilePage';
 
 function listTileTexts(pieces: StyleTree['pieces'], tileIndex: number, paper: Paper = 'a4') {
   const context = buildPageContext(buildTriangleStyle({ pieces }), { paper });
-  return listTexts(drawTilePage(context.plan.tiles[tileIndex], context).graphics);
+  return listTexts(drawTilePage(context.layout.tiles[tileIndex], context).graphics);
 }
 
 function isNeighborName(text: string): boolean {
@@ -56,7 +56,7 @@ describe('a tile', () => {
 
   it('has its name in another corner when the piece label is at the bottom right', () => {
     const context = buildPageContext(buildTriangleStyle({ pieces: [buildPanel(300, 500)] }));
-    const lines = listTextLines(drawTilePage(context.plan.tiles[0], context).graphics);
+    const lines = listTextLines(drawTilePage(context.layout.tiles[0], context).graphics);
     expect(lines.find(({ text }) => text === 'A1')?.anchor.yMm).toBeLessThan(30);
   });
 
@@ -78,7 +78,7 @@ describe('a tile', () => {
 describe('a projector page', () => {
   it.each([1, 0.25] as const)('has no text under 20 pt at scale %d', (scale) => {
     const context = buildPageContext(loadExampleStyle(), { paper: 'projector', scale });
-    const { tiles, placements } = context.plan;
+    const { tiles, placements } = context.layout;
     const pieceGraphics = placements.flatMap(({ artwork }) => drawPieceGraphics(artwork, context));
     const sizesMm = [
       ...listTextLines(drawProjectorPage(tiles[0], context).graphics).map(
@@ -94,7 +94,7 @@ describe('a projector page', () => {
     ['in', '4 in'],
   ] as const)('states the spacing of its grid in %s', (unit, spacing) => {
     const context = buildPageContext(buildTriangleStyle(), { paper: 'projector', unit });
-    const { graphics } = drawProjectorPage(context.plan.tiles[0], context);
+    const { graphics } = drawProjectorPage(context.layout.tiles[0], context);
     expect(listTexts(graphics).join()).toContain(`Grid squares are ${spacing}`);
   });
 });

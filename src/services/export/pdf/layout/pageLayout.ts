@@ -15,7 +15,7 @@ import { createTileGrid, type Tile } from './tiles';
 const MAX_PAGE_COUNT = 500;
 
 /** The chosen pieces in one layout, at full scale, and the tiles that divide it into pages. */
-export interface PagePlan {
+export interface PageLayout {
   readonly status: 'ready';
   /** The style with only the chosen pieces and sizes. */
   readonly selection: StyleTree;
@@ -28,14 +28,17 @@ export interface PagePlan {
   getPieceNumber(piece: Piece): number;
 }
 
-export interface PlanRefusal {
+export interface LayoutRefusal {
   readonly status: 'refused';
   /** Tells the user what to change. */
   readonly message: string;
 }
 
-/** The preview and the file share this plan. It loads no font and no PDF library. */
-export function* planPages(tree: StyleTree, options: LayoutOptions): Task<PagePlan | PlanRefusal> {
+/** The preview and the file share this layout. It loads no font and no PDF library. */
+export function* layOutPages(
+  tree: StyleTree,
+  options: LayoutOptions,
+): Task<PageLayout | LayoutRefusal> {
   const sizes = tree.sizes.filter((size) => options.sizeIds.has(size.id));
   const pieces = tree.pieces.filter((piece) => options.pieceIds.has(piece.id));
   if (sizes.length === 0) return { status: 'refused', message: 'Choose at least one size.' };
@@ -92,7 +95,7 @@ function cropTile(tile: Tile, placements: readonly Placement[]): Tile {
   return { ...tile, bounds: { ...tile.bounds, maxXMm, maxYMm } };
 }
 
-function refusePageCount(pageCount: number): PlanRefusal {
+function refusePageCount(pageCount: number): LayoutRefusal {
   return {
     status: 'refused',
     message: `This takes at least ${formatInteger(pageCount)} pages, and the limit is ${MAX_PAGE_COUNT}. Choose fewer pieces or larger paper.`,

@@ -2,7 +2,7 @@ import type { Piece } from '@app-types/style';
 import { computePathBounds } from '@services/geometry/paths';
 import { flattenOutline } from '@services/grading/outline';
 import { loadExampleStyle } from '@services/styleFile/example';
-import { buildPageContext, buildPanel, planPieces } from '@test/pdfBuilders';
+import { buildPageContext, buildPanel, layOutPieces } from '@test/pdfBuilders';
 import { measureDepthMm, measureMinDepthMm } from '@test/referenceGeometry';
 import { buildHemEdge, buildMarking, buildRectangle, FOLD_EDGE } from '@test/shapeBuilders';
 
@@ -10,7 +10,7 @@ import type { PdfOptions } from '../../pdfOptions';
 import { createLabelBoxPath } from '../labelBox';
 
 function drawArtwork(piece: Piece, overrides?: Partial<PdfOptions>) {
-  return planPieces([piece], overrides).placements[0].artwork;
+  return layOutPieces([piece], overrides).placements[0].artwork;
 }
 
 function listCaptionTexts(piece: Piece): string[] {
@@ -61,8 +61,8 @@ describe('a piece label', () => {
   it.each(['a4', 'projector'] as const)(
     'is clear of every sew line of the example on %s',
     (paper) => {
-      const { plan } = buildPageContext(loadExampleStyle(), { paper });
-      for (const { artwork } of plan.placements) {
+      const { layout } = buildPageContext(loadExampleStyle(), { paper });
+      for (const { artwork } of layout.placements) {
         const corners = createLabelBoxPath(artwork.labelBox).nodes;
         for (const { step } of artwork.sizes) {
           const { vertices } = flattenOutline(artwork.piece, step);

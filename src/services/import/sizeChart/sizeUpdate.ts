@@ -13,28 +13,28 @@ interface SizeChanges {
   /** All sizes of the style after the import, ascending by step. */
   readonly sizes: readonly Size[];
   readonly warnings: readonly string[];
-  /** Why the plan cannot be stored, as a message for the user. */
+  /** Why the update cannot be stored, as a message for the user. */
   readonly problem: string | null;
 }
 
-interface SizePlan extends SizeChanges {
+interface SizeUpdate extends SizeChanges {
   /** 'fixed' when shared names decide the steps, and 'missing' while the user has to choose. */
   readonly baseChoice: 'fixed' | 'missing' | 'free';
 }
 
-interface SizePlanOptions {
+interface SizeUpdateOptions {
   readonly isReplacing: boolean;
   readonly baseSizeName: string | null;
 }
 
 /** What importing `chartSizes` would do to `tree`, or to a new style when `tree` is null. */
-export function planSizes(
+export function computeSizeUpdate(
   tree: StyleTree | null,
   chartSizes: readonly Size[],
-  options: SizePlanOptions,
-): SizePlan {
-  const planChanges = options.isReplacing ? planReplacement : planMerge;
-  const changes = planChanges(tree?.sizes ?? [], chartSizes);
+  options: SizeUpdateOptions,
+): SizeUpdate {
+  const computeChanges = options.isReplacing ? computeReplacement : computeMerge;
+  const changes = computeChanges(tree?.sizes ?? [], chartSizes);
   const baseChoice = tree ? getBaseChoice(tree, chartSizes, options) : 'free';
   if (chartSizes.length === 0)
     return { ...changes, baseChoice, problem: 'Select at least one size.' };
@@ -57,8 +57,8 @@ export function hasOnlyBlankSize(sizes: readonly Size[]): boolean {
 function getBaseChoice(
   { pieces, sizes }: StyleTree,
   chartSizes: readonly Size[],
-  { isReplacing, baseSizeName }: SizePlanOptions,
-): SizePlan['baseChoice'] {
+  { isReplacing, baseSizeName }: SizeUpdateOptions,
+): SizeUpdate['baseChoice'] {
   if (!isReplacing && sizes.some(({ name }) => findSizeByName(chartSizes, name))) return 'fixed';
   return pieces.length > 0 && !findSizeByName(chartSizes, baseSizeName) ? 'missing' : 'free';
 }
@@ -67,7 +67,7 @@ function getBaseChoice(
  * Adds `chartSizes` to `styleSizes`. A size of the same name keeps its step, so no outline changes.
  * A new size keeps its distance from the nearest size that both have.
  */
-function planMerge(styleSizes: readonly Size[], chartSizes: readonly Size[]): SizeChanges {
+function computeMerge(styleSizes: readonly Size[], chartSizes: readonly Size[]): SizeChanges {
   const anchors = styleSizes.flatMap((styleSize) => {
     const chartSize = findSizeByName(chartSizes, styleSize.name);
     return chartSize
@@ -92,7 +92,7 @@ function planMerge(styleSizes: readonly Size[], chartSizes: readonly Size[]): Si
 }
 
 /** The style gets exactly `chartSizes`, at their steps. */
-function planReplacement(styleSizes: readonly Size[], chartSizes: readonly Size[]): SizeChanges {
+function computeReplacement(styleSizes: readonly Size[], chartSizes: readonly Size[]): SizeChanges {
   const sizes = chartSizes.map((chartSize) => {
     const styleSize = findSizeByName(styleSizes, chartSize.name);
     return styleSize
@@ -116,8 +116,12 @@ function planReplacement(styleSizes: readonly Size[], chartSizes: readonly Size[
   return { sizes, warnings, problem: findLimitProblem(sizes) };
 }
 
-/** Stores the sizes of a plan. Those that the style does not have yet get new ids. */
-export function applySizePlan(tree: StyleTree, { sizes }: SizePlan, createId: CreateId): StyleTree {
+/** Stores the sizes of an update. Those that the style does not have yet get new ids. */
+export function applySizeUpdate(
+  tree: StyleTree,
+  { sizes }: SizeUpdate,
+  createId: CreateId,
+): StyleTree {
   const storedIds = new Set(tree.sizes.map(({ id }) => id));
   return {
     ...tree,

@@ -5,10 +5,10 @@ import type { Viewport } from '@app-types/viewport';
 import PatternSpace from '@components/pattern/PatternSpace';
 import StaticCanvas from '@components/pattern/StaticCanvas';
 import { createRectanglePath, getTopLeft } from '@services/export/pdf/graphics/rectangles';
-import type { Placement } from '@services/export/pdf/plan/arrangement';
-import type { PagePlan } from '@services/export/pdf/plan/planPages';
-import type { LineRole } from '@services/export/pdf/plan/sizeArtwork';
-import { formatTileName, type Tile } from '@services/export/pdf/plan/tiles';
+import type { Placement } from '@services/export/pdf/layout/arrangement';
+import type { PageLayout } from '@services/export/pdf/layout/pageLayout';
+import type { LineRole } from '@services/export/pdf/layout/sizeArtwork';
+import { formatTileName, type Tile } from '@services/export/pdf/layout/tiles';
 import { getHeightMm, getWidthMm } from '@services/geometry/bounds';
 import { formatCompoundPathData } from '@services/geometry/pathData';
 import { BASE_STEP, sortForDrawing } from '@services/grading/steps';
@@ -24,16 +24,16 @@ const MIN_NAMED_TILE_WIDTH = 22;
 const TILE_NAME_FONT_SIZE = 8;
 
 interface Props {
-  plan: PagePlan;
+  layout: PageLayout;
 }
 
-/** The pages of `plan` as they lie when joined, with the pieces on them. */
-export default memo(function PlanDrawing({ plan }: Props): ReactElement {
-  const { tiles, placements } = plan;
+/** The pages of `layout` as they lie when joined, with the pieces on them. */
+export default memo(function PageLayoutDrawing({ layout }: Props): ReactElement {
+  const { tiles, placements } = layout;
   return (
     <StaticCanvas
       label={`${formatCount(placements.length, 'piece')} on ${formatCount(tiles.length, 'page')}`}
-      contentBounds={plan.bounds}
+      contentBounds={layout.bounds}
       renderContent={(viewport) => (
         <>
           <PatternSpace viewport={viewport}>
