@@ -13,8 +13,8 @@ import {
   createTestId,
 } from '../builders';
 import { CANVAS_SIZE, locateOnCanvas, measureCanvas } from '../ui/canvasActions';
-import { renderApp } from '../ui/renderApp';
-import { pickOption, pressButton } from '../ui/userActions';
+import { renderApp, renderWorkspace } from '../ui/renderApp';
+import { fillFields, pickOption, pressButton } from '../ui/userActions';
 
 const CANVAS_LABEL = 'Front in both styles';
 
@@ -97,6 +97,20 @@ describe('Compare', () => {
     await renderComparison(parent);
 
     expect(await screen.findByText('No other style yet')).toBeOnTheScreen();
+  });
+
+  it('names the open style as it is after an undone rename', async () => {
+    await renderWorkspace(parent);
+    await pressButton('Style menu');
+    await pressButton('Rename');
+    await fillFields({ 'Style name': 'Blouse' });
+    await pressButton('Save');
+    await pressButton('Undo');
+
+    await pressButton('Style menu');
+    await pressButton('Compare');
+
+    expect(screen.getByText('Bodice Rev 1')).toBeOnTheScreen();
   });
 
   it('recovers from a failed read with Retry', async () => {

@@ -55,6 +55,11 @@ export function useOpenStyleMenu(): (
       showSuccess(`Created ${formatStyleTitle(revision.style)}`);
     }
 
+    function openComparison(): void {
+      refreshSummaries();
+      navigation.navigate('Compare', { styleId: style.id });
+    }
+
     function confirmDeletion(): void {
       openOverlay(
         <ConfirmationDialog
@@ -90,7 +95,7 @@ export function useOpenStyleMenu(): (
         label: 'Compare',
         caption: 'With its parent or any other style',
         icon: GitCompareArrows,
-        onPress: () => navigation.navigate('Compare', { styleId: style.id }),
+        onPress: openComparison,
       },
       {
         label: 'Share style',
