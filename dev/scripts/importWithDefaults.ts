@@ -4,7 +4,6 @@ import type { ImportContent, ImportFormat } from '@app-types/import';
 import type { PatternDraft } from '@app-types/patternImport';
 import type { StyleTree } from '@app-types/style';
 import { applyAllowanceAnswer, createImportedStyle } from '@services/import/importedStyle';
-import { describeItems } from '@services/import/messages';
 import { readImport } from '@services/import/readImport';
 import {
   createSizeChartDraft,
@@ -15,6 +14,7 @@ import { formatStyleTitle } from '@services/records/labels';
 import { assertStyleWithinLimits } from '@services/validation/recordLimits';
 import { UserError } from '@services/validation/userError';
 import { runTaskSync } from '@utils/task';
+import { describeItems } from '@utils/text';
 
 interface DefaultImport {
   readonly tree: StyleTree;

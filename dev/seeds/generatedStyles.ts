@@ -22,7 +22,7 @@ export interface GeneratedStyleOptions {
 const GROWTH_PER_STEP = { x: 0.02, y: 0.012 };
 const POINTS_PER_NOTCH = 40;
 
-/** The spec's limits: 60 pieces of 200 points in 30 sizes, under a name of 80 characters. */
+/** The app's limits: 60 pieces of 200 points in 30 sizes, under a name of 80 characters. */
 export function createLimitsStyle(): StyleTree {
   return generateStyle({
     name: 'Paneled ball gown with godets, petal overskirt and detachable train for the tour',
@@ -30,6 +30,17 @@ export function createLimitsStyle(): StyleTree {
     pointCount: MAX_COUNT.pointsPerPiece,
     sizeCount: MAX_COUNT.sizesPerStyle,
     curvePointsPerEdge: 0,
+  });
+}
+
+/** Like a CAD import: 30 pieces of 24 points and 192 curve points, in 14 sizes. */
+export function createLargeCurvedStyle(): StyleTree {
+  return generateStyle({
+    name: 'Large curved',
+    pieceCount: 30,
+    pointCount: 24,
+    sizeCount: 14,
+    curvePointsPerEdge: 8,
   });
 }
 

@@ -7,8 +7,7 @@ import { createStyleTree } from '@services/records/factories';
 import { loadExampleStyle } from '@services/styleFile/example';
 
 import { CHECK_SEEDS } from './checkSeeds';
-import { createLimitsStyle } from './generatedStyles';
-import { createLargeCurvedStyle } from '../../bench/styles';
+import { createLargeCurvedStyle, createLimitsStyle } from './generatedStyles';
 
 const POINT_NAMES_WITHOUT_RULE = ['Bust dart upper', 'Cap top'];
 

@@ -1,13 +1,11 @@
 import { unparse } from 'papaparse';
 
 import type { OutputFile } from '@app-types/files';
+import { FORMULA_START_PATTERN } from '@services/fileFormats/csv';
 import { roundToDecimals } from '@utils/numbers';
 
 /** Null is an empty cell. */
 export type CsvCell = string | number | null;
-
-/** A spreadsheet would evaluate a text cell that starts like this, so it gets a leading apostrophe. */
-export const FORMULA_START_PATTERN = /^[=+\-@\t\r]/;
 
 const MAX_DECIMAL_COUNT = 4;
 const LINE_END = '\r\n';

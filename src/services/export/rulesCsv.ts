@@ -1,20 +1,9 @@
 import type { OutputFile } from '@app-types/files';
 import type { GradeRule, StyleTree } from '@app-types/style';
+import { formatBreakHeading, RULES_CSV_COLUMNS } from '@services/fileFormats/csv';
 
 import { createCsvFile, type CsvCell } from './csvFile';
 import { formatFileStem } from './fileNames';
-
-export const RULES_CSV_COLUMNS = [
-  'piece',
-  'point',
-  'order',
-  'x_mm',
-  'y_mm',
-  'rule_name',
-  'dx_per_step_mm',
-  'dy_per_step_mm',
-  'rationale',
-] as const;
 
 /** One row per outline point. Each step that has a size break appends a pair of columns. */
 export function exportRulesCsv({ style, pieces }: StyleTree): OutputFile {
@@ -27,7 +16,10 @@ export function exportRulesCsv({ style, pieces }: StyleTree): OutputFile {
 
   const header = [
     ...RULES_CSV_COLUMNS,
-    ...breakSteps.flatMap((step) => [`dx_from_step_${step}_mm`, `dy_from_step_${step}_mm`]),
+    ...breakSteps.flatMap((step) => [
+      formatBreakHeading('dx', step),
+      formatBreakHeading('dy', step),
+    ]),
   ];
   const rows = pieces.flatMap((piece) =>
     piece.points.map((point, index) => [

@@ -1,5 +1,6 @@
 import { MAX_TEXT_LENGTH } from '@services/validation/limits';
-import { normalizeName, truncateText } from '@services/validation/names';
+import { normalizeName } from '@services/validation/names';
+import { truncateText } from '@utils/text';
 
 const DEFAULT_STYLE_NAME = 'Imported style';
 const EXPORT_SUFFIX_PATTERN = /( Rev \d+)?-(rules|sizes)$/;

@@ -1,33 +1,10 @@
 import type { LineSegment, Position } from '@app-types/geometry';
 import type { MarkingKind, Piece } from '@app-types/style';
-
-export interface Vertex extends Position {
-  /** False where a smooth curve passes through the vertex. */
-  readonly isCorner: boolean;
-  /** A corner of the shape, as opposed to a vertex of a polyline that approximates a curve. */
-  readonly isShapeCorner?: boolean;
-  /** A sample of a curve, which is kept only where the fitted spline needs it. */
-  readonly isSample?: boolean;
-  readonly hasNotch?: boolean;
-  /** True when the segment to the next vertex is cut on the fold. */
-  readonly isFoldStart?: boolean;
-  readonly ruleNumber?: number;
-  /** The index in the file's polyline; absent on a vertex that was inserted. */
-  readonly fileIndex?: number;
-}
-
-export interface Polyline {
-  readonly vertices: readonly Vertex[];
-  readonly isClosed: boolean;
-  /** A denser copy of the line that shows how the file's writer draws its curves. */
-  readonly validationCurve?: readonly Position[];
-}
+import type { Polyline, SourceNotch } from '@services/polyline/types';
 
 export interface SourceMarking extends Polyline {
   readonly kind: MarkingKind;
 }
-
-export type SourceNotch = Pick<Vertex, 'xMm' | 'yMm' | 'ruleNumber'>;
 
 export interface PieceGeometry {
   readonly outline: Polyline;
@@ -43,13 +20,6 @@ export interface SourcePiece
   extends PieceGeometry, Pick<Piece, 'id' | 'name' | 'cutQuantity' | 'mirrored' | 'notes'> {
   /** Clauses for the user that follow the piece's name. */
   readonly warnings: readonly string[];
-}
-
-export interface GradedPolyline extends Polyline {
-  /** By size index, then by vertex index. */
-  readonly positionsBySize: readonly (readonly Position[])[];
-  /** The accuracy of `positionsBySize`, within which a curve point may deviate from it. */
-  readonly toleranceMm: number;
 }
 
 /** A line of a drawing that does not say which lines form a piece. */

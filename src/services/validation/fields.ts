@@ -2,10 +2,10 @@ import { z } from 'zod';
 
 import type { LengthUnit } from '@app-types/settings';
 import { formatLength, MINUS_SIGN } from '@services/units/formatLength';
-import { formatCount } from '@utils/text';
+import { countCharacters, formatCount } from '@utils/text';
 
 import { MAX_TEXT_LENGTH, type NumberRange } from './limits';
-import { countCharacters, getNameKey, normalizeName, removeNullCharacters } from './names';
+import { getNameKey, normalizeName, removeNullCharacters } from './names';
 import { type ParsedNumber, parseInteger, parseLength, parseNumber } from './parseNumber';
 
 /** One form field: what it shows at first, and how its input becomes a stored value. */

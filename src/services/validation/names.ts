@@ -1,3 +1,5 @@
+import { truncateText } from '@utils/text';
+
 import { MAX_TEXT_LENGTH } from './limits';
 
 const LETTER_COUNT = 26;
@@ -19,15 +21,6 @@ export function getNameKey(name: string): string {
 
 export function matchesQuery(text: string, query: string): boolean {
   return getNameKey(text).includes(getNameKey(query));
-}
-
-/** Counts code points, so that a character outside the basic plane counts once. */
-export function countCharacters(text: string): number {
-  return Array.from(text).length;
-}
-
-export function truncateText(text: string, maxLength: number): string {
-  return Array.from(text).slice(0, maxLength).join('').trimEnd();
 }
 
 /** Returns `name`, or "name 2", "name 3" and so on: the first that is not in `existingNames`. */

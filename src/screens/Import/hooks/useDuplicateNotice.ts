@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import type { StyleTree } from '@app-types/style';
 import { useAppContext } from '@hooks/useAppContext';
-import { formatShortList } from '@services/import/messages';
 import { formatStyleTitle } from '@services/records/labels';
+import { formatShortList } from '@utils/text';
 
 /** A sentence about those of `trees` whose title a stored style has, or null. */
 export function useDuplicateNotice(trees: readonly StyleTree[]): string | null {

@@ -2,8 +2,8 @@ import { format } from 'date-fns/format';
 
 import type { OutputFile } from '@app-types/files';
 import type { StyleTree } from '@app-types/style';
+import { LAYER } from '@services/fileFormats/dxfLayers';
 import { BASE_STEP } from '@services/grading/steps';
-import { LAYER } from '@services/import/dxf/layers';
 import { layOutNest, PIECE_GAP_MM, type PiecePlacement } from '@services/nest/layout';
 import { MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_MEGABYTES } from '@services/validation/limits';
 import { UserError } from '@services/validation/userError';

@@ -1,5 +1,5 @@
 import type { StyleTree } from '@app-types/style';
-import { describeItems } from '@services/import/messages';
+import { describeItems } from '@utils/text';
 
 import { createAsciiNames } from './asciiNames';
 

@@ -1,11 +1,11 @@
 import type { Piece } from '@app-types/style';
+import { LAYER, MARKING_LAYERS } from '@services/fileFormats/dxfLayers';
 import { gradePiece } from '@services/grading/gradePiece';
 import { BASE_STEP } from '@services/grading/steps';
-import { LAYER, MARKING_LAYERS } from '@services/import/dxf/layers';
-import { matchSizes } from '@services/import/polyline/matchSizes';
-import { doDirectionsAgree } from '@services/import/polyline/measurePolyline';
-import { areCoincident } from '@services/import/polyline/samplePath';
-import type { GradedPolyline, Polyline } from '@services/import/types';
+import { matchSizes } from '@services/polyline/matchSizes';
+import { doDirectionsAgree } from '@services/polyline/measurePolyline';
+import { areCoincident } from '@services/polyline/samplePath';
+import type { GradedPolyline, Polyline } from '@services/polyline/types';
 import { UserError } from '@services/validation/userError';
 import { mapSubtasks } from '@utils/subtasks';
 import type { Task } from '@utils/task';

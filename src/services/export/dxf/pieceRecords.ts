@@ -1,11 +1,11 @@
 import type { Position } from '@app-types/geometry';
 import type { Piece } from '@app-types/style';
+import { LAYER, MARKING_LAYERS } from '@services/fileFormats/dxfLayers';
 import { computeBounds, getBoundsCenter } from '@services/geometry/bounds';
 import { addVectors, computeDistanceMm } from '@services/geometry/vectors';
-import { LAYER, MARKING_LAYERS } from '@services/import/dxf/layers';
-import { listFoldChords } from '@services/import/polyline/markFolds';
 import type { PiecePlacement } from '@services/nest/layout';
 import { gradeNotches } from '@services/nest/notches';
+import { listFoldChords } from '@services/polyline/markFolds';
 import { findMinimumBy } from '@utils/arrays';
 
 import { convertToAscii } from './asciiNames';

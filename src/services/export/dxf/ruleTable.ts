@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 
-import { selectPoints } from '@services/import/polyline/selectPoints';
+import { selectPoints } from '@services/polyline/selectPoints';
 
 import type { AsciiNames } from './asciiNames';
 import type { ExportedLine } from './gradeLines';

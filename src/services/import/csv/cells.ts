@@ -1,9 +1,7 @@
 import type { CsvRow, CsvTable, TableCell } from '@app-types/csvImport';
-import { countCharacters, formatLetterName, normalizeName } from '@services/validation/names';
+import { formatLetterName, normalizeName } from '@services/validation/names';
 import { UserError } from '@services/validation/userError';
-import { formatCount } from '@utils/text';
-
-import { abbreviateText } from '../messages';
+import { abbreviateText, countCharacters, formatCount } from '@utils/text';
 
 /** The cell at `columnIndex`, which is empty past the end of `row`. */
 export function getCell(row: CsvRow, columnIndex: number): TableCell {

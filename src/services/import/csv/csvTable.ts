@@ -2,7 +2,7 @@ import { parse } from 'papaparse';
 
 import type { CsvRow, CsvTable } from '@app-types/csvImport';
 import type { TextFile } from '@app-types/patternImport';
-import { FORMULA_START_PATTERN } from '@services/export/csvFile';
+import { FORMULA_START_PATTERN } from '@services/fileFormats/csv';
 import { UserError } from '@services/validation/userError';
 import { findMinimumBy } from '@utils/arrays';
 import { mapAsTask, type Task } from '@utils/task';

@@ -1,11 +1,5 @@
 import type { Bounds, LineSegment } from '@app-types/geometry';
-import { UserError } from '@services/validation/userError';
-import { getCyclicItem } from '@utils/arrays';
-import type { Task } from '@utils/task';
-import { formatInteger } from '@utils/text';
-
-import { isPageFrame } from './pageElements';
-import { computeExtentMm } from '../polyline/measurePolyline';
+import { computeExtentMm } from '@services/polyline/measurePolyline';
 import {
   containsLine,
   getArea,
@@ -13,7 +7,13 @@ import {
   isDartOf,
   isOnLine,
   isSewLineOf,
-} from '../polyline/regions';
+} from '@services/polyline/regions';
+import { UserError } from '@services/validation/userError';
+import { getCyclicItem } from '@utils/arrays';
+import type { Task } from '@utils/task';
+import { formatInteger } from '@utils/text';
+
+import { isPageFrame } from './pageElements';
 import type { Contour } from '../types';
 
 /** A ring is a symbol or a letter when it is small both in itself and beside the largest ring. */

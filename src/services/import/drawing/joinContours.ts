@@ -1,13 +1,14 @@
 import type { Position } from '@app-types/geometry';
 import { computeSignedArea } from '@services/geometry/polygons';
 import { computeDistanceMm, interpolatePositions } from '@services/geometry/vectors';
+import { measurePolyline } from '@services/polyline/measurePolyline';
+import { indexPositions } from '@services/polyline/positionIndex';
+import { isSmallMark } from '@services/polyline/regions';
+import { createCorner } from '@services/polyline/samplePath';
+import type { Vertex } from '@services/polyline/types';
 import { getCyclicItem, groupBy } from '@utils/arrays';
 
-import { measurePolyline } from '../polyline/measurePolyline';
-import { indexPositions } from '../polyline/positionIndex';
-import { isSmallMark } from '../polyline/regions';
-import { createCorner } from '../polyline/samplePath';
-import type { Contour, Vertex } from '../types';
+import type { Contour } from '../types';
 
 export const JOIN_TOLERANCE_MM = 0.5;
 export const MAX_GAP_MM = 2;

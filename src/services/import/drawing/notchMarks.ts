@@ -1,8 +1,7 @@
 import type { Position } from '@app-types/geometry';
 import { computeBounds, getBoundsCenter } from '@services/geometry/bounds';
-
-import { computeGapMm, isOnLine } from '../polyline/regions';
-import type { Polyline } from '../types';
+import { computeGapMm, isOnLine } from '@services/polyline/regions';
+import type { Polyline } from '@services/polyline/types';
 
 /** On a curve, the middle between the two ends of a V is this near to the outline. */
 const MAX_NOTCH_GAP_MM = 2;

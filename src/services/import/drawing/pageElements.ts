@@ -1,7 +1,5 @@
 import type { Bounds } from '@app-types/geometry';
 import { getHeightMm, getWidthMm } from '@services/geometry/bounds';
-import { sumBy } from '@utils/arrays';
-
 import {
   containsLine,
   containsPosition,
@@ -10,8 +8,11 @@ import {
   isOnLine,
   isSewLineOf,
   listEnds,
-} from '../polyline/regions';
-import type { Contour, Label, Polyline } from '../types';
+} from '@services/polyline/regions';
+import type { Polyline } from '@services/polyline/types';
+import { sumBy } from '@utils/arrays';
+
+import type { Contour, Label } from '../types';
 
 /** The short side and the long side. */
 type Dimensions = readonly [number, number];

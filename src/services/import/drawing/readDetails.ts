@@ -2,12 +2,8 @@ import type { LineSegment } from '@app-types/geometry';
 import { getBoundsCenter } from '@services/geometry/bounds';
 import { getPolygonSegment } from '@services/geometry/polygons';
 import { computeDistanceMm } from '@services/geometry/vectors';
-import { findMinimumBy, groupBy } from '@utils/arrays';
-
-import { locateNotchMarks, removeSpanningMarks } from './notchMarks';
-import { isTestSquare } from './pageElements';
-import { listTurnDegrees } from '../polyline/measurePolyline';
-import { indexPositions } from '../polyline/positionIndex';
+import { listTurnDegrees } from '@services/polyline/measurePolyline';
+import { indexPositions } from '@services/polyline/positionIndex';
 import {
   containsLine,
   getLineBounds,
@@ -16,9 +12,14 @@ import {
   isSmallMark,
   listEnds,
   ON_LINE_TOLERANCE_MM,
-} from '../polyline/regions';
-import { createCorner } from '../polyline/samplePath';
-import type { Contour, PieceGeometry, Polyline, SourceMarking } from '../types';
+} from '@services/polyline/regions';
+import { createCorner } from '@services/polyline/samplePath';
+import type { Polyline } from '@services/polyline/types';
+import { findMinimumBy, groupBy } from '@utils/arrays';
+
+import { locateNotchMarks, removeSpanningMarks } from './notchMarks';
+import { isTestSquare } from './pageElements';
+import type { Contour, PieceGeometry, SourceMarking } from '../types';
 
 const TAG_PATTERNS = {
   notch: /notch/gi,

@@ -1,5 +1,13 @@
 import type { Bounds } from '@app-types/geometry';
 import { doBoundsOverlap, expandBounds } from '@services/geometry/bounds';
+import { sampleEvenly } from '@services/polyline/measurePolyline';
+import {
+  computeGapMm,
+  containsPosition,
+  getLineBounds,
+  isOverlay,
+  ON_LINE_TOLERANCE_MM,
+} from '@services/polyline/regions';
 import { findMinimumBy, groupBy, sumBy } from '@utils/arrays';
 import { mapAsTask, scaleProgress, type Task } from '@utils/task';
 import { formatCount } from '@utils/text';
@@ -9,14 +17,6 @@ import { closeGaps, joinContours, MAX_GAP_MM } from './joinContours';
 import { isCalibrationGrid, isTestSquare } from './pageElements';
 import { type Details, readDetails } from './readDetails';
 import { findCutQuantity, findLabelNames, listNotes } from './readLabels';
-import { sampleEvenly } from '../polyline/measurePolyline';
-import {
-  computeGapMm,
-  containsPosition,
-  getLineBounds,
-  isOverlay,
-  ON_LINE_TOLERANCE_MM,
-} from '../polyline/regions';
 import type { Contour, Label, SourcePiece } from '../types';
 
 /** The content of an SVG or a plain DXF: lines and text without a structure of pieces. */

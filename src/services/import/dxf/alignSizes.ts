@@ -8,12 +8,12 @@ import {
   ORIGIN,
   subtractVectors,
 } from '@services/geometry/vectors';
+import { computeExtentMm, sampleEvenly } from '@services/polyline/measurePolyline';
+import { computeGapMm, getArea, getLineBounds } from '@services/polyline/regions';
 import { sumBy } from '@utils/arrays';
 
 import type { NestGroup } from './groupNest';
 import type { PieceBlock } from './readBlock';
-import { computeExtentMm, sampleEvenly } from '../polyline/measurePolyline';
-import { computeGapMm, getArea, getLineBounds } from '../polyline/regions';
 
 const SHAPE_SAMPLE_COUNT = 48;
 /** As a fraction of a piece's extent, a flip must bring two sizes this much closer to count. */

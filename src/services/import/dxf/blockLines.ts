@@ -1,11 +1,11 @@
 import { computeDistanceMm } from '@services/geometry/vectors';
+import { getArea, isAlongLine } from '@services/polyline/regions';
+import { doEndsCoincide } from '@services/polyline/samplePath';
+import type { Polyline } from '@services/polyline/types';
 import { findMinimumBy, getCyclicItem } from '@utils/arrays';
 
 import type { Owner } from './pointMarkers';
 import { JOIN_TOLERANCE_MM, joinContours } from '../drawing/joinContours';
-import { getArea, isAlongLine } from '../polyline/regions';
-import { doEndsCoincide } from '../polyline/samplePath';
-import type { Polyline } from '../types';
 
 export type BlockLine = Polyline & Owner;
 

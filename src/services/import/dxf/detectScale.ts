@@ -1,10 +1,10 @@
 import type { PatternDraft } from '@app-types/patternImport';
 import type { LengthUnit } from '@app-types/settings';
+import { computeExtentMm } from '@services/polyline/measurePolyline';
 import { LENGTH_UNITS, MM_PER_UNIT, UNIT_NAMES } from '@services/units/units';
 
 import { type Entity, getNumberAt } from './parseDxf';
 import type { DxfContent } from './readContent';
-import { computeExtentMm } from '../polyline/measurePolyline';
 
 export type FileScale = Pick<PatternDraft, 'fileUnit' | 'mmPerFileUnit' | 'warnings'>;
 

@@ -8,6 +8,7 @@ import {
   scaleVector,
   subtractVectors,
 } from '@services/geometry/vectors';
+import { approximateArc } from '@services/polyline/approximateCurve';
 
 import {
   type Entity,
@@ -20,7 +21,6 @@ import {
   listPositions,
 } from './parseDxf';
 import { readSplinePath } from './splinePath';
-import { approximateArc } from '../polyline/approximateCurve';
 
 const ARC_CODE = { radius: 40, startDegrees: 50, endDegrees: 51 };
 const ELLIPSE_CODE = { axisRatio: 40, startRadians: 41, endRadians: 42 };

@@ -2,10 +2,10 @@ import type { Position } from '@app-types/geometry';
 import { indexSegments } from '@services/geometry/segmentIndex';
 import { createSimilarityTransform } from '@services/geometry/similarity';
 import { addVectors, interpolatePositions, subtractVectors } from '@services/geometry/vectors';
+import type { GradedPolyline, Polyline } from '@services/polyline/types';
 import { getCyclicItem, listCyclicIndexes } from '@utils/arrays';
 
 import { EXACT_GRADE_TOLERANCE_MM } from '../piece/buildPiece';
-import type { GradedPolyline, Polyline } from '../types';
 
 /** A line that follows the outline is an estimate, so a finer fit would only add points. */
 const FOLLOWING_TOLERANCE_MM = 0.5;

@@ -2,11 +2,12 @@ import type { Position } from '@app-types/geometry';
 import { computeMaxDistanceMm } from '@services/geometry/segmentIndex';
 import { addVectors, subtractVectors } from '@services/geometry/vectors';
 import { flattenOutline } from '@services/grading/outline';
+import type { GradedPolyline } from '@services/polyline/types';
 import { findMinimumBy } from '@utils/arrays';
 import { mapSubtasks } from '@utils/subtasks';
 import { mapAsTask, type Task } from '@utils/task';
+import { formatShortList } from '@utils/text';
 
-import { formatShortList } from '../messages';
 import { alignSizes } from './alignSizes';
 import { followOutline } from './followGrade';
 import { createMismatchError } from './gradeByRules';
@@ -17,7 +18,7 @@ import type { PieceBlock } from './readBlock';
 import { createSizeRun, type GradedPieces, type SizeRun, UNGRADED_PIECE_WARNING } from './sizeRun';
 import { buildPiece, type BuiltPiece } from '../piece/buildPiece';
 import { fitPiece, normalizePiece } from '../piece/normalizePiece';
-import type { GradedPolyline, SourcePiece } from '../types';
+import type { SourcePiece } from '../types';
 
 interface NestSize {
   readonly block: PieceBlock;

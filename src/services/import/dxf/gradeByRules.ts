@@ -1,5 +1,6 @@
 import type { Position } from '@app-types/geometry';
 import { computeDirection, moveAlong, rotateQuarterTurn } from '@services/geometry/vectors';
+import type { GradedPolyline, Polyline, SourceNotch } from '@services/polyline/types';
 import { UserError } from '@services/validation/userError';
 import { mapAsTask, type Task } from '@utils/task';
 
@@ -9,7 +10,6 @@ import type { PieceBlock } from './readBlock';
 import { createSizeRun, type GradedPieces, UNGRADED_PIECE_WARNING } from './sizeRun';
 import { buildPiece, type BuiltPiece } from '../piece/buildPiece';
 import { fitPiece, listLines, normalizePiece } from '../piece/normalizePiece';
-import type { GradedPolyline, Polyline, SourceNotch } from '../types';
 
 const X_AXIS: Position = { xMm: 1, yMm: 0 };
 

@@ -1,9 +1,9 @@
+import { getArea } from '@services/polyline/regions';
 import { findMinimumBy, groupBy, sumBy } from '@utils/arrays';
 import { memoizeByIdentity } from '@utils/memoize';
 
 import { getSizeKey } from './parseRuleTable';
 import type { PieceBlock } from './readBlock';
-import { getArea } from '../polyline/regions';
 
 /** The blocks of one piece, at most one for each size. */
 export type NestGroup = readonly PieceBlock[];

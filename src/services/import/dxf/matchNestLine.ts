@@ -1,10 +1,10 @@
 import type { Position } from '@app-types/geometry';
 import { addVectors } from '@services/geometry/vectors';
+import { matchSizes } from '@services/polyline/matchSizes';
+import { doDirectionsAgree } from '@services/polyline/measurePolyline';
+import type { GradedPolyline, Polyline, Vertex } from '@services/polyline/types';
 
 import { followGradedVertices } from './followGrade';
-import { matchSizes } from '../polyline/matchSizes';
-import { doDirectionsAgree } from '../polyline/measurePolyline';
-import type { GradedPolyline, Polyline, Vertex } from '../types';
 
 /** One size of one line of a nest. */
 export interface NestLine {

@@ -2,9 +2,8 @@ import type { Position } from '@app-types/geometry';
 import type { TextFile } from '@app-types/patternImport';
 import { UserError } from '@services/validation/userError';
 import type { Task } from '@utils/task';
-import { formatInteger } from '@utils/text';
+import { abbreviateText, formatInteger } from '@utils/text';
 
-import { abbreviateText } from '../messages';
 import { markUndecodedText } from '../undecodedNames';
 
 /** A record: the group with code 0, and the groups that follow it. */

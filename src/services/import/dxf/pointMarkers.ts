@@ -1,12 +1,12 @@
 import type { Position } from '@app-types/geometry';
+import { LAYER, NOTCH_LAYERS, POINT_TYPE_LAYERS } from '@services/fileFormats/dxfLayers';
+import { mergeRepeatedVertices } from '@services/polyline/cleanPolyline';
+import { listTurnDegrees } from '@services/polyline/measurePolyline';
+import { indexPositions } from '@services/polyline/positionIndex';
+import type { Polyline, Vertex } from '@services/polyline/types';
 
-import { LAYER, NOTCH_LAYERS, POINT_TYPE_LAYERS } from './layers';
 import type { DxfContent, DxfPath } from './readContent';
 import { parseRuleReference } from './texts';
-import { mergeRepeatedVertices } from '../polyline/cleanPolyline';
-import { listTurnDegrees } from '../polyline/measurePolyline';
-import { indexPositions } from '../polyline/positionIndex';
-import type { Polyline, Vertex } from '../types';
 
 const MARKER_TOLERANCE_MM = 0.02;
 /** Some writers mark a sharp corner as a curve point, where a spline would swing wide. */

@@ -1,19 +1,31 @@
 import type { LineSegment } from '@app-types/geometry';
+import {
+  LAYER,
+  MARKING_LAYERS,
+  NOTCH_LAYERS,
+  STRIPE_AND_PLAID_LAYERS,
+} from '@services/fileFormats/dxfLayers';
 import { computeDistanceMm } from '@services/geometry/vectors';
+import { mergeRepeatedVertices } from '@services/polyline/cleanPolyline';
+import {
+  computeGapMm,
+  getArea,
+  isOnLine,
+  isSewLineOf,
+  MAX_HEM_GAP_MM,
+} from '@services/polyline/regions';
+import { samplePath } from '@services/polyline/samplePath';
+import type { Polyline } from '@services/polyline/types';
 import { groupBy } from '@utils/arrays';
 import { formatCount } from '@utils/text';
 
 import { assembleBoundary, type BlockLine, chainLines } from './blockLines';
-import { LAYER, MARKING_LAYERS, NOTCH_LAYERS, STRIPE_AND_PLAID_LAYERS } from './layers';
 import { type PieceText, readPieceText } from './pieceText';
 import { indexPointMarkers, type PointMarkers } from './pointMarkers';
 import type { DxfContent } from './readContent';
 import { locateNotchMarks } from '../drawing/notchMarks';
 import { createDrillHole, findLongestSegment } from '../drawing/readDetails';
-import { mergeRepeatedVertices } from '../polyline/cleanPolyline';
-import { computeGapMm, getArea, isOnLine, isSewLineOf, MAX_HEM_GAP_MM } from '../polyline/regions';
-import { samplePath } from '../polyline/samplePath';
-import type { Polyline, SourceMarking, SourcePiece } from '../types';
+import type { SourceMarking, SourcePiece } from '../types';
 
 /** One size of one piece. */
 export interface PieceBlock extends SourcePiece, PieceText {

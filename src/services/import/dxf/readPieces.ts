@@ -1,7 +1,7 @@
 import type { LengthUnit } from '@app-types/settings';
 import { mapAsTask, scaleProgress, type Task } from '@utils/task';
+import { describeItems } from '@utils/text';
 
-import { describeItems } from '../messages';
 import { detectScale, type FileScale, parseUnit } from './detectScale';
 import { type DxfDocument, getString, GROUP_CODE } from './parseDxf';
 import { readPieceText } from './pieceText';

@@ -1,9 +1,16 @@
+import {
+  LAYER,
+  MARKING_LAYERS,
+  NOTCH_LAYERS,
+  VALIDATION_LAYERS,
+} from '@services/fileFormats/dxfLayers';
 import { isInsideBounds } from '@services/geometry/bounds';
+import { computeGapMm, containsPosition, getLineBounds } from '@services/polyline/regions';
+import { samplePath } from '@services/polyline/samplePath';
 import { findMinimumBy, groupBy } from '@utils/arrays';
 import { mapSubtasks } from '@utils/subtasks';
 import type { Task } from '@utils/task';
 
-import { LAYER, MARKING_LAYERS, NOTCH_LAYERS, VALIDATION_LAYERS } from './layers';
 import { getString, GROUP_CODE } from './parseDxf';
 import { readPieceText } from './pieceText';
 import { isPointMarker } from './pointMarkers';
@@ -11,8 +18,6 @@ import type { PieceBlock } from './readBlock';
 import type { DxfContent, DxfPath } from './readContent';
 import { type DxfText, parseKeyValue } from './texts';
 import { type DrawnPiece, listUnusedContourWarnings, readDrawing } from '../drawing/readDrawing';
-import { computeGapMm, containsPosition, getLineBounds } from '../polyline/regions';
-import { samplePath } from '../polyline/samplePath';
 import type { Contour } from '../types';
 
 export interface FilePieces {

@@ -2,6 +2,8 @@ import type { Path, Position } from '@app-types/geometry';
 import { removeRepeatedVertices } from '@services/geometry/polygons';
 import { fitNaturalSpline, fitPeriodicSpline } from '@services/geometry/spline';
 import { interpolatePositions } from '@services/geometry/vectors';
+import { approximateCurve } from '@services/polyline/approximateCurve';
+import { findIntervalIndex } from '@services/polyline/measurePolyline';
 
 import {
   createDamageError,
@@ -13,8 +15,6 @@ import {
   listNumbers,
   listPositions,
 } from './parseDxf';
-import { approximateCurve } from '../polyline/approximateCurve';
-import { findIntervalIndex } from '../polyline/measurePolyline';
 
 const SPLINE_CODE = { knot: 40, weight: 41, degree: 71 };
 const CUBIC_DEGREE = 3;

@@ -1,12 +1,12 @@
 import type { Position } from '@app-types/geometry';
+import { LAYER } from '@services/fileFormats/dxfLayers';
+import { findIntervalIndex } from '@services/polyline/measurePolyline';
+import { computeGapMm, containsPosition } from '@services/polyline/regions';
+import { samplePath } from '@services/polyline/samplePath';
 import { groupBy } from '@utils/arrays';
 
-import { LAYER } from './layers';
 import type { DxfContent, DxfPath } from './readContent';
 import { type DxfText, parseKeyValue } from './texts';
-import { findIntervalIndex } from '../polyline/measurePolyline';
-import { computeGapMm, containsPosition } from '../polyline/regions';
-import { samplePath } from '../polyline/samplePath';
 
 export function isBoundaryPath({ layer, nodes }: DxfPath): boolean {
   return layer === LAYER.boundary && nodes.length > 1;

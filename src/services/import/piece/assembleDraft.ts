@@ -1,21 +1,15 @@
 import type { PatternDraft } from '@app-types/patternImport';
 import type { Piece, Size } from '@app-types/style';
+import { computeExtentMm } from '@services/polyline/measurePolyline';
 import { createSize } from '@services/records/factories';
 import { MAX_TEXT_LENGTH } from '@services/validation/limits';
-import {
-  createUniqueName,
-  getNameKey,
-  normalizeName,
-  truncateText,
-} from '@services/validation/names';
+import { createUniqueName, getNameKey, normalizeName } from '@services/validation/names';
 import { UserError } from '@services/validation/userError';
 import { groupBy } from '@utils/arrays';
-import { formatInteger } from '@utils/text';
+import { formatInteger, formatShortList, truncateText } from '@utils/text';
 
-import { formatShortList } from '../messages';
 import { proposeStyleName } from '../styleName';
 import type { BuiltPiece } from './buildPiece';
-import { computeExtentMm } from '../polyline/measurePolyline';
 
 export const DEFAULT_SIZE_NAME = 'Base';
 const MAX_DRAFT_PIECE_COUNT = 500;

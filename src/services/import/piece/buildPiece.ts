@@ -2,18 +2,19 @@ import type { Position } from '@app-types/geometry';
 import type { Marking, Piece, Point } from '@app-types/style';
 import { computeBounds } from '@services/geometry/bounds';
 import { subtractVectors } from '@services/geometry/vectors';
+import { assertPlausibleExtent } from '@services/polyline/samplePath';
+import type { GradedPolyline, Polyline } from '@services/polyline/types';
 import { createPiece } from '@services/records/factories';
 import { MARKING_KIND_LABELS } from '@services/records/labels';
 import { LIMIT_MESSAGES, MAX_COUNT, MAX_TEXT_LENGTH } from '@services/validation/limits';
-import { formatLetterName, truncateText } from '@services/validation/names';
+import { formatLetterName } from '@services/validation/names';
 import { UserError } from '@services/validation/userError';
 import { sumBy } from '@utils/arrays';
-import { formatCount } from '@utils/text';
+import { formatCount, truncateText } from '@utils/text';
 
 import { buildPoints, type PointContext, roundPosition } from './buildPoints';
 import { fitPiece, listLines, normalizePiece } from './normalizePiece';
-import { assertPlausibleExtent } from '../polyline/samplePath';
-import type { GradedPolyline, Polyline, SourcePiece } from '../types';
+import type { SourcePiece } from '../types';
 
 /** The tolerance of a line whose file gives the position of every vertex in every size. */
 export const EXACT_GRADE_TOLERANCE_MM = 0.07;

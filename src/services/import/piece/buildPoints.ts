@@ -3,13 +3,12 @@ import type { CurvePoint, GradeRule, Point } from '@app-types/style';
 import { subtractVectors } from '@services/geometry/vectors';
 import { fitMovement } from '@services/grading/fitMovement';
 import { isStationary, transformMovement } from '@services/grading/movement';
+import { isInsideFold, straightenFolds } from '@services/polyline/markFolds';
+import { selectPoints } from '@services/polyline/selectPoints';
+import type { GradedPolyline, Vertex } from '@services/polyline/types';
 import { MAX_COUNT } from '@services/validation/limits';
 import { getCyclicItem, listCyclicIndexes } from '@utils/arrays';
 import { roundToDecimals } from '@utils/numbers';
-
-import { isInsideFold, straightenFolds } from '../polyline/markFolds';
-import { selectPoints } from '../polyline/selectPoints';
-import type { GradedPolyline, Vertex } from '../types';
 
 /** Absorbs the rounding of coordinates to 0.01 mm, which would otherwise become size breaks. */
 const MOVEMENT_TOLERANCE_MM = 0.02;

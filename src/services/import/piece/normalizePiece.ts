@@ -1,19 +1,20 @@
-import { MAX_COUNT } from '@services/validation/limits';
-import { sumBy } from '@utils/arrays';
-
-import { convertRetracedLines } from './retracedLines';
 import {
   markShapeCorners,
   MAX_BACKWARD_STEP_MM,
   mergeRepeatedVertices,
   removeBackwardSteps,
   simplifyPolyline,
-} from '../polyline/cleanPolyline';
-import { fitCurves } from '../polyline/fitCurves';
-import { insertNotches, insertValidationSamples } from '../polyline/insertVertices';
-import { markFold } from '../polyline/markFolds';
-import { createCorner } from '../polyline/samplePath';
-import type { Polyline, SourcePiece } from '../types';
+} from '@services/polyline/cleanPolyline';
+import { fitCurves } from '@services/polyline/fitCurves';
+import { insertNotches, insertValidationSamples } from '@services/polyline/insertVertices';
+import { markFold } from '@services/polyline/markFolds';
+import { createCorner } from '@services/polyline/samplePath';
+import type { Polyline } from '@services/polyline/types';
+import { MAX_COUNT } from '@services/validation/limits';
+import { sumBy } from '@utils/arrays';
+
+import { convertRetracedLines } from './retracedLines';
+import type { SourcePiece } from '../types';
 
 const SIMPLIFICATION_TOLERANCES_MM = [0.02, 0.05, 0.1, 0.2];
 /** A line with fewer vertices may be a sparse spline, which straight segments would not follow. */

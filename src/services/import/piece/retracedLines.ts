@@ -1,12 +1,13 @@
 import type { Position } from '@app-types/geometry';
 import { computeSegmentDistanceMm } from '@services/geometry/lines';
 import { computeDistanceMm, computeDotProduct, subtractVectors } from '@services/geometry/vectors';
+import { MAX_BACKWARD_STEP_MM, mergeVertices } from '@services/polyline/cleanPolyline';
+import { containsLine, isAlongLine, isOnLine, isSmallMark } from '@services/polyline/regions';
+import { areCoincident, createCorner } from '@services/polyline/samplePath';
+import type { Polyline, Vertex } from '@services/polyline/types';
 import { getCyclicItem } from '@utils/arrays';
 
-import { MAX_BACKWARD_STEP_MM, mergeVertices } from '../polyline/cleanPolyline';
-import { containsLine, isAlongLine, isOnLine, isSmallMark } from '../polyline/regions';
-import { areCoincident, createCorner } from '../polyline/samplePath';
-import type { Polyline, SourcePiece, Vertex } from '../types';
+import type { SourcePiece } from '../types';
 
 /** Covers the rounding of coordinates. The legs of any real dart are farther apart. */
 const RETRACE_TOLERANCE_MM = 0.05;

@@ -7,8 +7,8 @@ import { listPiecePoints, type LocatedPoint } from '@services/records/lookup';
 import { getNameKey } from '@services/validation/names';
 import { memoizeByIdentity } from '@utils/memoize';
 import type { Task } from '@utils/task';
+import { describeItems } from '@utils/text';
 
-import { describeItems } from '../messages';
 import { isUndecoded } from '../undecodedNames';
 import { formatRecordName } from './rulesTable';
 

@@ -10,9 +10,8 @@ import { UserError } from '@services/validation/userError';
 import { groupBy } from '@utils/arrays';
 import { removeRoundingError } from '@utils/numbers';
 import { mapAsTask, type Task } from '@utils/task';
-import { formatCount } from '@utils/text';
+import { describeItems, formatCount } from '@utils/text';
 
-import { describeItems } from '../messages';
 import { buildSizes, DEFAULT_SIZE_NAME } from '../piece/assembleDraft';
 import { proposeStyleName } from '../styleName';
 import { formatRecordName } from './rulesTable';

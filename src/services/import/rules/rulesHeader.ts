@@ -1,14 +1,13 @@
 import type { CsvRow, CsvTable } from '@app-types/csvImport';
-import { RULES_CSV_COLUMNS } from '@services/export/rulesCsv';
+import { formatBreakHeading, RULES_CSV_COLUMNS } from '@services/fileFormats/csv';
 import { BASE_STEP } from '@services/grading/steps';
 import { INPUT_RANGE } from '@services/validation/limits';
 import { UserError } from '@services/validation/userError';
-import { formatList } from '@utils/text';
+import { abbreviateText, formatList } from '@utils/text';
 
 import { createCellError } from '../csv/cells';
 import { isWithinRange } from '../csv/csvNumbers';
 import { MAX_PREAMBLE_ROW_COUNT } from '../csv/csvTable';
-import { abbreviateText } from '../messages';
 
 export interface RulesHeader {
   /** Keyed by the heading as the export spells it. */
@@ -34,10 +33,6 @@ export function findRulesHeaderRow({ rows }: CsvTable): CsvRow | undefined {
         row.filter(({ text }) => HEADINGS_BY_KEY.has(getHeadingKey(text))).length >=
         MIN_KNOWN_HEADING_COUNT,
     );
-}
-
-export function formatBreakHeading(axis: string, step: number): string {
-  return `${axis}_from_step_${step}_mm`;
 }
 
 export function parseRulesHeader(fileName: string, headerRow: CsvRow): RulesHeader {

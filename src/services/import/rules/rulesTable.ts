@@ -1,5 +1,6 @@
 import type { CsvRow, CsvTable, RuleRecord, RulesTable, TableCell } from '@app-types/csvImport';
 import type { Increment, Movement } from '@app-types/style';
+import { formatBreakHeading } from '@services/fileFormats/csv';
 import {
   INPUT_RANGE,
   MAX_STORED_LENGTH_MM,
@@ -10,7 +11,9 @@ import { getNameKey } from '@services/validation/names';
 import { UserError } from '@services/validation/userError';
 import { groupBy } from '@utils/arrays';
 import { mapAsTask, type Task } from '@utils/task';
+import { describeItems } from '@utils/text';
 
+import { parseRulesHeader, type RulesHeader } from './rulesHeader';
 import {
   assertRowsAligned,
   createCellError,
@@ -19,8 +22,6 @@ import {
   readCellText,
 } from '../csv/cells';
 import { isWithinRange, listNumberReadings, requireSingleReading } from '../csv/csvNumbers';
-import { describeItems } from '../messages';
-import { formatBreakHeading, parseRulesHeader, type RulesHeader } from './rulesHeader';
 
 interface RowContext {
   readonly table: CsvTable;

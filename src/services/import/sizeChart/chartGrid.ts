@@ -10,12 +10,11 @@ import { formatLetterName } from '@services/validation/names';
 import { UserError } from '@services/validation/userError';
 import { findMinimumBy, groupBy } from '@utils/arrays';
 import { memoizeByIdentity } from '@utils/memoize';
-import { formatInteger } from '@utils/text';
+import { abbreviateText, formatInteger } from '@utils/text';
 
 import { isTypicalSizeName, recognizeField } from './headings';
 import { getCell } from '../csv/cells';
 import { MAX_PREAMBLE_ROW_COUNT } from '../csv/csvTable';
-import { abbreviateText } from '../messages';
 
 const MAX_ROW_COUNT = 2000;
 /** Enough records to tell size names from other text. */

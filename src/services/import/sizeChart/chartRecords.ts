@@ -2,11 +2,10 @@ import type { ChartGrid, CsvRow, FieldMapping } from '@app-types/csvImport';
 import { CHART_COLUMNS } from '@services/records/labels';
 import { getNameKey } from '@services/validation/names';
 import { UserError } from '@services/validation/userError';
-import { joinCaption } from '@utils/text';
+import { abbreviateText, joinCaption } from '@utils/text';
 
 import { isTypicalSizeName, parseUnit, recognizeField } from './headings';
 import { formatCellAddress } from '../csv/cells';
-import { abbreviateText } from '../messages';
 
 /** The records of one size chart. A file may hold several, one after another. */
 export interface Chart {

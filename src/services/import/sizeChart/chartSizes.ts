@@ -15,10 +15,8 @@ import { CHART_COLUMN_LABELS, CHART_COLUMNS } from '@services/records/labels';
 import { UNIT_NAMES } from '@services/units/units';
 import { INPUT_RANGE } from '@services/validation/limits';
 import { normalizeName } from '@services/validation/names';
+import { describeItems } from '@utils/text';
 
-import { createCellError, formatCellAddress } from '../csv/cells';
-import { isWithinRange, listNumberReadings } from '../csv/csvNumbers';
-import { describeItems } from '../messages';
 import { assignConsecutiveSteps, isAscending, rebaseSteps, sortChartSizes } from './chartSteps';
 import {
   assertNumeric,
@@ -29,6 +27,8 @@ import {
   readValueMm,
   TYPICAL_RANGES_MM,
 } from './chartValues';
+import { createCellError, formatCellAddress } from '../csv/cells';
+import { isWithinRange, listNumberReadings } from '../csv/csvNumbers';
 
 export interface ChartContext {
   readonly table: CsvTable;

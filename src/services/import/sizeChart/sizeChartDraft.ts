@@ -10,9 +10,8 @@ import { CHART_COLUMNS } from '@services/records/labels';
 import { MAX_TEXT_LENGTH } from '@services/validation/limits';
 import { formatLetterName } from '@services/validation/names';
 import { UserError } from '@services/validation/userError';
+import { describeItems } from '@utils/text';
 
-import { assertRowsAligned, readCellName } from '../csv/cells';
-import { describeItems } from '../messages';
 import {
   createChartGrid,
   detectOrientation,
@@ -23,6 +22,7 @@ import {
 import { type Chart, listSizeRecords, splitCharts } from './chartRecords';
 import { type ChartContext, readChartSizes } from './chartSizes';
 import { CHART_FIELD_LABELS } from './headings';
+import { assertRowsAligned, readCellName } from '../csv/cells';
 
 export const DEFAULT_CHART_OPTIONS: SizeChartOptions = {
   orientation: null,

@@ -4,10 +4,10 @@ import { CHART_COLUMNS } from '@services/records/labels';
 import { formatStep } from '@services/units/formatLength';
 import { INPUT_RANGE, LIMIT_MESSAGES, MAX_COUNT } from '@services/validation/limits';
 import { findMinimumBy } from '@utils/arrays';
+import { describeItems } from '@utils/text';
 
-import { isWithinRange } from '../csv/csvNumbers';
-import { describeItems } from '../messages';
 import { findSizeByName } from './chartSteps';
+import { isWithinRange } from '../csv/csvNumbers';
 
 interface SizeChanges {
   /** All sizes of the style after the import, ascending by step. */

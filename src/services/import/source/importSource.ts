@@ -3,8 +3,8 @@ import type { ImportFormat, ImportSource } from '@app-types/import';
 import { getNameKey } from '@services/validation/names';
 import { UserError } from '@services/validation/userError';
 import { mapAsTask, type Task } from '@utils/task';
+import { describeItems, formatShortList } from '@utils/text';
 
-import { describeItems, formatShortList } from '../messages';
 import { getFileStem } from '../styleName';
 import { type RecognizedFile, recognizeFile } from './formats';
 import { extractZip, isZipFile, type ZipContent } from './zip';

@@ -1,4 +1,6 @@
 import type { Position } from '@app-types/geometry';
+import { sampleEvenly } from '@services/polyline/measurePolyline';
+import { samplePath } from '@services/polyline/samplePath';
 import { UserError } from '@services/validation/userError';
 import type { Task } from '@utils/task';
 import { formatInteger } from '@utils/text';
@@ -10,8 +12,6 @@ import { readSubpaths } from './readSubpaths';
 import { getShapeData } from './shapeData';
 import { createPropertyResolver, type Properties } from './styles';
 import { type Dimensions, formatOffset, readNestedViewport } from './viewport';
-import { sampleEvenly } from '../polyline/measurePolyline';
-import { samplePath } from '../polyline/samplePath';
 import type { Contour, Label } from '../types';
 
 /** What is drawn in one size layer, or outside any. */

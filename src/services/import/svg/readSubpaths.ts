@@ -9,8 +9,7 @@ import {
   scaleVector,
   subtractVectors,
 } from '@services/geometry/vectors';
-
-import { approximateArc } from '../polyline/approximateCurve';
+import { approximateArc } from '@services/polyline/approximateCurve';
 
 /** The x radius, y radius, rotation in degrees, large-arc flag and sweep flag of an arc command. */
 type ArcParameters = readonly number[];

@@ -1,10 +1,6 @@
-import {
-  createUniqueName,
-  formatLetterName,
-  matchesQuery,
-  proposePointName,
-  truncateText,
-} from '../names';
+import { truncateText } from '@utils/text';
+
+import { createUniqueName, formatLetterName, matchesQuery, proposePointName } from '../names';
 
 describe('createUniqueName', () => {
   it('takes the first free number, ignoring case', () => {

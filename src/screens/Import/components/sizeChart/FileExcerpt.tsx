@@ -5,10 +5,10 @@ import type { CsvTable } from '@app-types/csvImport';
 import Card from '@components/shared/Card';
 import Text from '@components/shared/Text';
 import { getCell } from '@services/import/csv/cells';
-import { abbreviateText } from '@services/import/messages';
 import { formatLetterName } from '@services/validation/names';
 import { layout } from '@theme/layout';
 import { colors, spacing } from '@theme/theme';
+import { abbreviateText } from '@utils/text';
 
 interface Props {
   table: CsvTable;

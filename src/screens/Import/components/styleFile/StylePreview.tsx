@@ -5,9 +5,8 @@ import Card from '@components/shared/Card';
 import TextField from '@components/shared/TextField';
 import { updateStyle } from '@services/editing/treeUpdates';
 import { keepPieces, listRemovedCheckNames } from '@services/import/importedStyle';
-import { describeItems } from '@services/import/messages';
 import { findPieceCountProblem } from '@services/import/patternProblems';
-import { formatCount } from '@utils/text';
+import { describeItems, formatCount } from '@utils/text';
 
 import { useDuplicateNotice } from '../../hooks/useDuplicateNotice';
 import { useImportStyles } from '../../hooks/useImportStyles';

@@ -5,7 +5,7 @@ import { getCyclicItem } from '@utils/arrays';
 
 import { computeTurnDegrees, listTurnDegrees } from './measurePolyline';
 import { areCoincident } from './samplePath';
-import type { Polyline, Vertex } from '../types';
+import type { Polyline, Vertex } from './types';
 
 export const MAX_BACKWARD_STEP_MM = 0.5;
 const MIN_REVERSAL_DEGREES = 150;

@@ -8,7 +8,7 @@ import { createPiece, createPoint } from '@services/records/factories';
 import { getCyclicItem, listCyclicIndexes } from '@utils/arrays';
 
 import { SAMPLING_TOLERANCE_MM } from './samplePath';
-import type { Polyline, Vertex } from '../types';
+import type { Polyline, Vertex } from './types';
 
 /** With the sampling errors of both curves, this stays below 0.25 mm. */
 const FIT_TOLERANCE_MM = 0.15;

@@ -6,7 +6,7 @@ import { UserError } from '@services/validation/userError';
 import { getCyclicItem } from '@utils/arrays';
 
 import { computeExtentMm, computeTurnDegrees } from './measurePolyline';
-import type { Polyline, Vertex } from '../types';
+import type { Polyline, Vertex } from './types';
 
 export const SAMPLING_TOLERANCE_MM = 0.02;
 

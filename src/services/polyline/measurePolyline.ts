@@ -7,7 +7,7 @@ import {
   subtractVectors,
 } from '@services/geometry/vectors';
 
-import type { Polyline } from '../types';
+import type { Polyline } from './types';
 
 /** The mean cosine between corresponding segments of two lines that have the same vertex order. */
 const MIN_DIRECTION_AGREEMENT = 0.9;

@@ -3,7 +3,7 @@ import { computeSignedLineDistanceMm, findNearestOnSegment } from '@services/geo
 import { computeDistanceMm } from '@services/geometry/vectors';
 import { getCyclicItem } from '@utils/arrays';
 
-import type { Polyline, Vertex } from '../types';
+import type { Polyline, Vertex } from './types';
 
 const FOLD_TOLERANCE_MM = 0.5;
 /** Excludes the first short segment of an edge that leaves the fold. */

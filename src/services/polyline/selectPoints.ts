@@ -8,7 +8,7 @@ import {
 } from '@services/geometry/vectors';
 import { findMinimumBy, getCyclicItem, listCyclicIndexes } from '@utils/arrays';
 
-import type { GradedPolyline } from '../types';
+import type { GradedPolyline } from './types';
 
 /** Sliding along a line changes its shape far less than moving across it. */
 const TANGENTIAL_ERROR_WEIGHT = 0.1;

@@ -10,7 +10,7 @@ import { indexSegments, type ProjectPosition } from '@services/geometry/segmentI
 import { memoizeByIdentity } from '@utils/memoize';
 
 import { computeExtentMm, sampleEvenly } from './measurePolyline';
-import type { Polyline } from '../types';
+import type { Polyline } from './types';
 
 /** A position this near to a line is on it. */
 export const ON_LINE_TOLERANCE_MM = 0.5;

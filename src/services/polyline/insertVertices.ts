@@ -2,7 +2,7 @@ import { indexSegments, type Projection } from '@services/geometry/segmentIndex'
 import { computeDistanceMm } from '@services/geometry/vectors';
 import { findMinimumBy, getCyclicItem, groupBy } from '@utils/arrays';
 
-import type { Polyline, SourceNotch, Vertex } from '../types';
+import type { Polyline, SourceNotch, Vertex } from './types';
 
 const NOTCH_SNAP_MM = 0.1;
 const MIN_VALIDATION_SPACING_MM = 1;

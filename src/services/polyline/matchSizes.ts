@@ -4,7 +4,7 @@ import { getCyclicItem, groupBy } from '@utils/arrays';
 
 import { alignLandmarks } from './alignLandmarks';
 import { findIntervalIndex, type MeasuredPolyline, measurePolyline } from './measurePolyline';
-import type { GradedPolyline, Polyline, Vertex } from '../types';
+import type { GradedPolyline, Polyline, Vertex } from './types';
 
 const MIN_VERTEX_SPACING_MM = 0.08;
 
