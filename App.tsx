@@ -9,9 +9,9 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Toaster } from 'sonner-native';
 
 import type { AppDependencies } from '@app-types/dependencies';
-import ErrorBoundary from '@components/shared/ErrorBoundary';
-import OverlayStack from '@components/shared/OverlayStack';
-import StoreProvider from '@components/shared/StoreProvider';
+import OverlayStack from '@components/shared/overlays/OverlayStack';
+import StoreProvider from '@components/shared/providers/StoreProvider';
+import ErrorBoundary from '@components/shared/screen/ErrorBoundary';
 import RootNavigator from '@navigation/RootNavigator';
 import { FONT_ASSETS } from '@theme/fonts';
 import { layout } from '@theme/layout';

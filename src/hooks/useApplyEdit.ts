@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 
-import { attemptSave } from '@components/shared/toasts';
+import { attemptSave } from '@components/shared/feedback/toasts';
 import type { StyleEdit } from '@store/openStyleStore';
 
 import { useAppContext } from './useAppContext';

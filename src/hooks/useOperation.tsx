@@ -1,8 +1,8 @@
 import { useRef } from 'react';
 import { createStore } from 'zustand';
 
-import ProgressDialog from '@components/shared/ProgressDialog';
-import { showFailure } from '@components/shared/toasts';
+import { showFailure } from '@components/shared/feedback/toasts';
+import ProgressDialog from '@components/shared/overlays/ProgressDialog';
 import { runTaskAsync, TaskCanceledError, type Task, type TaskObserver } from '@utils/task';
 
 import { useAppContext } from './useAppContext';

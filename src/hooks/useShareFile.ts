@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 
 import type { OutputFile } from '@app-types/files';
-import { showFailure } from '@components/shared/toasts';
+import { showFailure } from '@components/shared/feedback/toasts';
 
 import { useAppContext } from './useAppContext';
 import { type RunTask, useOperation } from './useOperation';

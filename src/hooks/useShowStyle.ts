@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import { showFailure } from '@components/shared/toasts';
+import { showFailure } from '@components/shared/feedback/toasts';
 
 import { useAppContext } from './useAppContext';
 

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
-import StyleTreeProvider from '@components/shared/StyleTreeProvider';
+import StyleTreeProvider from '@components/shared/providers/StyleTreeProvider';
 
 interface Props {
   children: ReactNode;

@@ -2,8 +2,8 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileInput from 'lucide-react-native/icons/file-input';
 import type { ReactElement } from 'react';
 
-import IconButton from '@components/shared/IconButton';
-import ScreenHeader from '@components/shared/ScreenHeader';
+import IconButton from '@components/shared/buttons/IconButton';
+import ScreenHeader from '@components/shared/screen/ScreenHeader';
 import HistoryButtons from '@components/style/HistoryButtons';
 import { useOpenStyleMenu } from '@components/style/useOpenStyleMenu';
 import { useStartImport } from '@hooks/useStartImport';

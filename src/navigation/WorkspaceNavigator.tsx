@@ -4,7 +4,7 @@ import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { WorkspaceTabParamList } from '@app-types/navigation';
-import Screen from '@components/shared/Screen';
+import Screen from '@components/shared/screen/Screen';
 import AuditScreen from '@screens/Audit/AuditScreen';
 import NestScreen from '@screens/Nest/NestScreen';
 import PiecesScreen from '@screens/Pieces/PiecesScreen';

@@ -9,8 +9,8 @@ import { memo, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import type { WorkspaceTabParamList } from '@app-types/navigation';
-import Text from '@components/shared/Text';
-import Touchable from '@components/shared/Touchable';
+import Touchable from '@components/shared/buttons/Touchable';
+import Text from '@components/shared/content/Text';
 import { layout } from '@theme/layout';
 import { colors, dimensions, radius, spacing } from '@theme/theme';
 

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Position } from '@app-types/geometry';
 import type { Size } from '@app-types/style';
-import Text from '@components/shared/Text';
+import Text from '@components/shared/content/Text';
 import { useUnit } from '@hooks/useUnit';
 import { formatLength } from '@services/units/formatLength';
 import { spacing } from '@theme/theme';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Text from '@components/shared/Text';
+import Text from '@components/shared/content/Text';
 import { useUnit } from '@hooks/useUnit';
 import { formatLengthWithUnit } from '@services/units/formatLength';
 import { findRoundLengthMm } from '@services/units/roundLengths';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Size } from '@app-types/style';
-import Text from '@components/shared/Text';
-import Touchable from '@components/shared/Touchable';
+import Touchable from '@components/shared/buttons/Touchable';
+import Text from '@components/shared/content/Text';
 import { BASE_STEP } from '@services/grading/steps';
 import { layout } from '@theme/layout';
 import { getSizeColor } from '@theme/sizePalette';

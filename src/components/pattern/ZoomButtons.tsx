@@ -4,7 +4,7 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import IconButton from '@components/shared/IconButton';
+import IconButton from '@components/shared/buttons/IconButton';
 import { spacing } from '@theme/theme';
 
 interface Props {

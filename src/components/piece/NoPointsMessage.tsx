@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
-import Button from '@components/shared/Button';
-import MessageCard, { type MessageCardProps } from '@components/shared/MessageCard';
+import Button from '@components/shared/buttons/Button';
+import MessageCard, { type MessageCardProps } from '@components/shared/feedback/MessageCard';
 import { layout } from '@theme/layout';
 
 /** The empty state of a tab that needs a drawn piece first. */

@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
-import Badge from '@components/shared/Badge';
+import Badge from '@components/shared/feedback/Badge';
 
 interface Props {
   isClosed: boolean;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Piece } from '@app-types/style';
-import PickerField from '@components/shared/PickerField';
+import PickerField from '@components/shared/fields/PickerField';
 import { useStyleTree } from '@hooks/useStyleTree';
 import { layout } from '@theme/layout';
 

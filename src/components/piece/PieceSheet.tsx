@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Button from '@components/shared/Button';
-import FormSheet from '@components/shared/FormSheet';
-import MoreOptions from '@components/shared/MoreOptions';
-import NumberField from '@components/shared/NumberField';
-import SwitchRow from '@components/shared/SwitchRow';
-import TextField from '@components/shared/TextField';
+import Button from '@components/shared/buttons/Button';
+import MoreOptions from '@components/shared/fields/MoreOptions';
+import NumberField from '@components/shared/fields/NumberField';
+import SwitchRow from '@components/shared/fields/SwitchRow';
+import TextField from '@components/shared/fields/TextField';
+import FormSheet from '@components/shared/overlays/FormSheet';
 import { useAppContext } from '@hooks/useAppContext';
 import { useApplyEdit } from '@hooks/useApplyEdit';
 import { useForm } from '@hooks/useForm';

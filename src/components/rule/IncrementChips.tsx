@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Increment } from '@app-types/style';
-import Text from '@components/shared/Text';
+import Text from '@components/shared/content/Text';
 import { useUnit } from '@hooks/useUnit';
 import { formatSignedLength } from '@services/units/formatLength';
 import { colors, spacing } from '@theme/theme';

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { LengthUnit } from '@app-types/settings';
 import type { Increment } from '@app-types/style';
-import NumberField from '@components/shared/NumberField';
-import Touchable from '@components/shared/Touchable';
+import Touchable from '@components/shared/buttons/Touchable';
+import NumberField from '@components/shared/fields/NumberField';
 import type { FieldProps } from '@hooks/useForm';
 import { useUnit } from '@hooks/useUnit';
 import { createLengthField, type Field } from '@services/validation/fields';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Movement } from '@app-types/style';
 import PositionTable from '@components/pattern/PositionTable';
-import Text from '@components/shared/Text';
+import Text from '@components/shared/content/Text';
 import { useStyleTree } from '@hooks/useStyleTree';
 import { useUnit } from '@hooks/useUnit';
 import { computeOffset } from '@services/grading/movement';

@@ -3,10 +3,10 @@ import Copy from 'lucide-react-native/icons/copy';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Button from '@components/shared/Button';
-import DeleteButton from '@components/shared/DeleteButton';
-import FormSheet from '@components/shared/FormSheet';
-import TextField from '@components/shared/TextField';
+import Button from '@components/shared/buttons/Button';
+import DeleteButton from '@components/shared/buttons/DeleteButton';
+import TextField from '@components/shared/fields/TextField';
+import FormSheet from '@components/shared/overlays/FormSheet';
 import { useApplyEdit } from '@hooks/useApplyEdit';
 import { useLayer, useOpenOverlay } from '@hooks/useOverlay';
 import { useLocatedPoint, useStyleTree } from '@hooks/useStyleTree';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import Button from '@components/shared/Button';
-import { showError } from '@components/shared/toasts';
+import Button from '@components/shared/buttons/Button';
+import { showError } from '@components/shared/feedback/toasts';
 import { flipX, flipY } from '@services/geometry/flips';
 import { NO_MOVEMENT, transformMovement } from '@services/grading/movement';
 import type { LocatedPoint } from '@services/records/lookup';

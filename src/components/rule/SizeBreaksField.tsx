@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Movement, SizeBreak } from '@app-types/style';
-import Button from '@components/shared/Button';
-import ListRow from '@components/shared/ListRow';
+import Button from '@components/shared/buttons/Button';
+import ListRow from '@components/shared/content/ListRow';
 import { useOpenOverlay } from '@hooks/useOverlay';
 import { useStyleTree } from '@hooks/useStyleTree';
 import { useUnit } from '@hooks/useUnit';

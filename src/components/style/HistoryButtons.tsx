@@ -3,8 +3,8 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import IconButton from '@components/shared/IconButton';
-import { attemptSave } from '@components/shared/toasts';
+import IconButton from '@components/shared/buttons/IconButton';
+import { attemptSave } from '@components/shared/feedback/toasts';
 import { useAppContext } from '@hooks/useAppContext';
 
 /** Redo takes room only while there is something to redo, and appears without moving Undo. */

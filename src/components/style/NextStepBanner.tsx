@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { StyleTree } from '@app-types/style';
-import Banner from '@components/shared/Banner';
-import Button from '@components/shared/Button';
+import Button from '@components/shared/buttons/Button';
+import Banner from '@components/shared/feedback/Banner';
 import { useStyleTree } from '@hooks/useStyleTree';
 import { listPointsWithoutRule } from '@services/records/lookup';
 

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { StyleSummary } from '@app-types/style';
-import Banner from '@components/shared/Banner';
-import BottomSheet from '@components/shared/BottomSheet';
-import ListRow from '@components/shared/ListRow';
+import ListRow from '@components/shared/content/ListRow';
+import Banner from '@components/shared/feedback/Banner';
+import BottomSheet from '@components/shared/overlays/BottomSheet';
 import { useAppContext } from '@hooks/useAppContext';
 import { useLayer } from '@hooks/useOverlay';
 import { formatStyleTitle } from '@services/records/labels';

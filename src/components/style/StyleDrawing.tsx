@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import NestPreview, { MAX_PREVIEW_PIECE_COUNT } from '@components/pattern/NestPreview';
-import IconCircle from '@components/shared/IconCircle';
+import IconCircle from '@components/shared/content/IconCircle';
 import { useAppContext } from '@hooks/useAppContext';
 import { layout } from '@theme/layout';
 import { colors } from '@theme/theme';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import Button from '@components/shared/Button';
-import FormSheet from '@components/shared/FormSheet';
-import TextField from '@components/shared/TextField';
-import { attemptSave } from '@components/shared/toasts';
+import Button from '@components/shared/buttons/Button';
+import { attemptSave } from '@components/shared/feedback/toasts';
+import TextField from '@components/shared/fields/TextField';
+import FormSheet from '@components/shared/overlays/FormSheet';
 import { useForm } from '@hooks/useForm';
 import { useLayer } from '@hooks/useOverlay';
 import { createNameField } from '@services/validation/fields';

@@ -1,4 +1,4 @@
-import { SAVE_FAILURE_MESSAGE } from '@components/shared/toasts';
+import { SAVE_FAILURE_MESSAGE } from '@components/shared/feedback/toasts';
 import { useAppContext } from '@hooks/useAppContext';
 import { useOperation } from '@hooks/useOperation';
 import { useShowStyle } from '@hooks/useShowStyle';

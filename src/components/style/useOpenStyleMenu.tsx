@@ -6,9 +6,9 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 
 import type { StyleSummary } from '@app-types/style';
-import ConfirmationDialog from '@components/shared/ConfirmationDialog';
-import MenuSheet, { type MenuAction } from '@components/shared/MenuSheet';
-import { SAVE_FAILURE_MESSAGE, showSuccess } from '@components/shared/toasts';
+import { SAVE_FAILURE_MESSAGE, showSuccess } from '@components/shared/feedback/toasts';
+import ConfirmationDialog from '@components/shared/overlays/ConfirmationDialog';
+import MenuSheet, { type MenuAction } from '@components/shared/overlays/MenuSheet';
 import { useAppContext } from '@hooks/useAppContext';
 import { useOperation } from '@hooks/useOperation';
 import { useOpenOverlay } from '@hooks/useOverlay';

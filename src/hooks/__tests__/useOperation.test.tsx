@@ -1,6 +1,6 @@
 import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
 
-import OverlayStack from '@components/shared/OverlayStack';
+import OverlayStack from '@components/shared/overlays/OverlayStack';
 import { openAppStores } from '@store/appStores';
 import { createTestEnvironment } from '@test/ui/renderApp';
 import { pressButton } from '@test/ui/userActions';

@@ -2,7 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import Text from '@components/shared/Text';
+import Text from '@components/shared/content/Text';
 import { PHYSICAL_SAMPLE_NOTICE } from '@services/records/labels';
 import { layout } from '@theme/layout';
 import { colors, spacing } from '@theme/theme';

@@ -5,10 +5,10 @@ import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { RootStackParamList } from '@app-types/navigation';
-import Button from '@components/shared/Button';
-import MessageCard from '@components/shared/MessageCard';
-import Screen from '@components/shared/Screen';
-import ScreenHeader from '@components/shared/ScreenHeader';
+import Button from '@components/shared/buttons/Button';
+import MessageCard from '@components/shared/feedback/MessageCard';
+import Screen from '@components/shared/screen/Screen';
+import ScreenHeader from '@components/shared/screen/ScreenHeader';
 import StyleChooserSheet from '@components/style/StyleChooserSheet';
 import { useAppContext } from '@hooks/useAppContext';
 import { useOpenOverlay } from '@hooks/useOverlay';

@@ -6,11 +6,11 @@ import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { RootStackParamList } from '@app-types/navigation';
-import Button from '@components/shared/Button';
-import MessageCard from '@components/shared/MessageCard';
-import ProgressCard from '@components/shared/ProgressCard';
-import Screen from '@components/shared/Screen';
-import ScreenHeader from '@components/shared/ScreenHeader';
+import Button from '@components/shared/buttons/Button';
+import MessageCard from '@components/shared/feedback/MessageCard';
+import ProgressCard from '@components/shared/feedback/ProgressCard';
+import Screen from '@components/shared/screen/Screen';
+import ScreenHeader from '@components/shared/screen/ScreenHeader';
 import { useAppContext } from '@hooks/useAppContext';
 import { usePickFiles } from '@hooks/usePickFiles';
 import { layout } from '@theme/layout';

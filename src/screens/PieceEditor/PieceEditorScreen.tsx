@@ -2,9 +2,9 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { type ReactElement, useEffect } from 'react';
 
 import type { RootStackParamList } from '@app-types/navigation';
-import Button from '@components/shared/Button';
-import Screen from '@components/shared/Screen';
-import ScreenHeader from '@components/shared/ScreenHeader';
+import Button from '@components/shared/buttons/Button';
+import Screen from '@components/shared/screen/Screen';
+import ScreenHeader from '@components/shared/screen/ScreenHeader';
 import HistoryButtons from '@components/style/HistoryButtons';
 import { useCloseScreen } from '@hooks/useCloseScreen';
 import { useStyleTree } from '@hooks/useStyleTree';

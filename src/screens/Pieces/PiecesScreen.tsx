@@ -7,11 +7,11 @@ import { FlatList, ScrollView, View } from 'react-native';
 
 import ExampleArtwork from '@components/pattern/ExampleArtwork';
 import PieceSheet from '@components/piece/PieceSheet';
-import Banner from '@components/shared/Banner';
-import Button from '@components/shared/Button';
-import FloatingButton from '@components/shared/FloatingButton';
-import MessageCard from '@components/shared/MessageCard';
-import SummaryTiles from '@components/shared/SummaryTiles';
+import Button from '@components/shared/buttons/Button';
+import FloatingButton from '@components/shared/buttons/FloatingButton';
+import SummaryTiles from '@components/shared/content/SummaryTiles';
+import Banner from '@components/shared/feedback/Banner';
+import MessageCard from '@components/shared/feedback/MessageCard';
 import NextStepBanner from '@components/style/NextStepBanner';
 import { useOpenOverlay } from '@hooks/useOverlay';
 import { useStyleTree } from '@hooks/useStyleTree';

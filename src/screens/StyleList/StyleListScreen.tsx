@@ -7,12 +7,12 @@ import { type ReactElement, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import Button from '@components/shared/Button';
-import IconButton from '@components/shared/IconButton';
-import MessageCard from '@components/shared/MessageCard';
-import Screen from '@components/shared/Screen';
-import ScreenHeader from '@components/shared/ScreenHeader';
-import SearchField from '@components/shared/SearchField';
+import Button from '@components/shared/buttons/Button';
+import IconButton from '@components/shared/buttons/IconButton';
+import MessageCard from '@components/shared/feedback/MessageCard';
+import SearchField from '@components/shared/fields/SearchField';
+import Screen from '@components/shared/screen/Screen';
+import ScreenHeader from '@components/shared/screen/ScreenHeader';
 import StyleNameSheet from '@components/style/StyleNameSheet';
 import { useAppContext } from '@hooks/useAppContext';
 import { useOpenOverlay } from '@hooks/useOverlay';

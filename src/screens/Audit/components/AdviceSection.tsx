@@ -3,11 +3,11 @@ import { type ReactElement, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Advice } from '@app-types/advice';
-import Button from '@components/shared/Button';
-import Card from '@components/shared/Card';
-import ListRow from '@components/shared/ListRow';
-import ProgressCard from '@components/shared/ProgressCard';
-import Text from '@components/shared/Text';
+import Button from '@components/shared/buttons/Button';
+import Card from '@components/shared/content/Card';
+import ListRow from '@components/shared/content/ListRow';
+import Text from '@components/shared/content/Text';
+import ProgressCard from '@components/shared/feedback/ProgressCard';
 import { useOpenOverlay } from '@hooks/useOverlay';
 import { useStyleTree } from '@hooks/useStyleTree';
 import { useTaskResult } from '@hooks/useTaskResult';

@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { AuditCheck, AuditCheckCode, AuditResult } from '@app-types/audit';
-import Card from '@components/shared/Card';
-import PagedRows from '@components/shared/PagedRows';
-import Text from '@components/shared/Text';
+import Card from '@components/shared/content/Card';
+import PagedRows from '@components/shared/content/PagedRows';
+import Text from '@components/shared/content/Text';
 import { layout } from '@theme/layout';
 import { colors } from '@theme/theme';
 

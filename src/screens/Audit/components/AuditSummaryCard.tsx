@@ -6,11 +6,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { AuditResult } from '@app-types/audit';
-import Button from '@components/shared/Button';
-import Card from '@components/shared/Card';
-import IconCircle from '@components/shared/IconCircle';
-import ProgressCard from '@components/shared/ProgressCard';
-import TitleBlock from '@components/shared/TitleBlock';
+import Button from '@components/shared/buttons/Button';
+import Card from '@components/shared/content/Card';
+import IconCircle from '@components/shared/content/IconCircle';
+import TitleBlock from '@components/shared/content/TitleBlock';
+import ProgressCard from '@components/shared/feedback/ProgressCard';
 import { layout } from '@theme/layout';
 import type { Tone } from '@theme/theme';
 import { sumBy } from '@utils/arrays';

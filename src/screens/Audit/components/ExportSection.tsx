@@ -7,9 +7,9 @@ import Table from 'lucide-react-native/icons/table';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Card from '@components/shared/Card';
-import SwitchRow from '@components/shared/SwitchRow';
-import Text from '@components/shared/Text';
+import Card from '@components/shared/content/Card';
+import Text from '@components/shared/content/Text';
+import SwitchRow from '@components/shared/fields/SwitchRow';
 import { useOpenOverlay } from '@hooks/useOverlay';
 import { useShareFile } from '@hooks/useShareFile';
 import { useStyleTree } from '@hooks/useStyleTree';

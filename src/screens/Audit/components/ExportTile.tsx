@@ -3,9 +3,9 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import IconCircle from '@components/shared/IconCircle';
-import TitleBlock from '@components/shared/TitleBlock';
-import Touchable from '@components/shared/Touchable';
+import Touchable from '@components/shared/buttons/Touchable';
+import IconCircle from '@components/shared/content/IconCircle';
+import TitleBlock from '@components/shared/content/TitleBlock';
 import { useTextScale } from '@hooks/useTextScale';
 import { layout } from '@theme/layout';
 import { colors, radius, spacing, type Tone } from '@theme/theme';

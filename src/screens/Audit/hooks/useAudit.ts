@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 
 import type { AuditResult } from '@app-types/audit';
-import { SAVE_FAILURE_MESSAGE } from '@components/shared/toasts';
+import { SAVE_FAILURE_MESSAGE } from '@components/shared/feedback/toasts';
 import { useAppContext } from '@hooks/useAppContext';
 import { useOperation } from '@hooks/useOperation';
 import { useStyleTree } from '@hooks/useStyleTree';

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ChangeKind, StyleChange } from '@app-types/comparison';
 import PieceThumbnail from '@components/pattern/PieceThumbnail';
-import IconCircle from '@components/shared/IconCircle';
-import Text from '@components/shared/Text';
-import Touchable from '@components/shared/Touchable';
+import Touchable from '@components/shared/buttons/Touchable';
+import IconCircle from '@components/shared/content/IconCircle';
+import Text from '@components/shared/content/Text';
 import { useUnit } from '@hooks/useUnit';
 import { formatMeasuredLength } from '@services/units/formatLength';
 import { layout } from '@theme/layout';

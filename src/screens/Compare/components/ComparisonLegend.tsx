@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Line, Svg } from 'react-native-svg';
 
 import type { StyleComparison } from '@app-types/comparison';
-import Text from '@components/shared/Text';
+import Text from '@components/shared/content/Text';
 import type { ComparedSteps } from '@services/compare/comparedOutlines';
 import { formatStep } from '@services/units/formatLength';
 import { layout } from '@theme/layout';

@@ -5,7 +5,7 @@ import type { NameMatch, StyleChange, StyleComparison } from '@app-types/compari
 import type { Piece, Size } from '@app-types/style';
 import type { Camera } from '@app-types/viewport';
 import type { CanvasHandle } from '@components/pattern/ZoomableCanvas';
-import PickerField from '@components/shared/PickerField';
+import PickerField from '@components/shared/fields/PickerField';
 import { findComparedSteps, locateComparedPoint } from '@services/compare/comparedOutlines';
 import { computeBounds, expandBounds } from '@services/geometry/bounds';
 import { findBaseSize } from '@services/grading/steps';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Style } from '@app-types/style';
-import Text from '@components/shared/Text';
-import Touchable from '@components/shared/Touchable';
+import Touchable from '@components/shared/buttons/Touchable';
+import Text from '@components/shared/content/Text';
 import { formatStyleTitle } from '@services/records/labels';
 import { layout } from '@theme/layout';
 import { colors, dimensions, radius, spacing } from '@theme/theme';

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import AlertText from '@components/shared/AlertText';
-import Button from '@components/shared/Button';
+import Button from '@components/shared/buttons/Button';
+import AlertText from '@components/shared/feedback/AlertText';
 import { layout } from '@theme/layout';
 import { colors, dimensions, spacing } from '@theme/theme';
 

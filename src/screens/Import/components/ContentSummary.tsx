@@ -4,7 +4,7 @@ import Shapes from 'lucide-react-native/icons/shapes';
 import type { ReactElement } from 'react';
 
 import type { StyleTree } from '@app-types/style';
-import SummaryTiles from '@components/shared/SummaryTiles';
+import SummaryTiles from '@components/shared/content/SummaryTiles';
 import { listPiecePoints, listPointsWithoutRule } from '@services/records/lookup';
 import { sumBy } from '@utils/arrays';
 import { formatInteger } from '@utils/text';

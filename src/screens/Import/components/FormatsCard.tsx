@@ -5,10 +5,10 @@ import Table from 'lucide-react-native/icons/table';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Card from '@components/shared/Card';
-import IconCircle from '@components/shared/IconCircle';
-import Text from '@components/shared/Text';
-import TitleBlock from '@components/shared/TitleBlock';
+import Card from '@components/shared/content/Card';
+import IconCircle from '@components/shared/content/IconCircle';
+import Text from '@components/shared/content/Text';
+import TitleBlock from '@components/shared/content/TitleBlock';
 import { layout } from '@theme/layout';
 import { spacing } from '@theme/theme';
 

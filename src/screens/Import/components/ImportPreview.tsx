@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
 import type { ImportContent, ImportTarget, ParsedImport } from '@app-types/import';
-import Banner from '@components/shared/Banner';
-import SegmentedControl from '@components/shared/SegmentedControl';
+import Banner from '@components/shared/feedback/Banner';
+import SegmentedControl from '@components/shared/fields/SegmentedControl';
 import { useAppContext } from '@hooks/useAppContext';
 import { proposeStyleName } from '@services/import/styleName';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import PickerField from '@components/shared/PickerField';
-import type { Option } from '@components/shared/SegmentedControl';
-import Text from '@components/shared/Text';
+import Text from '@components/shared/content/Text';
+import PickerField from '@components/shared/fields/PickerField';
+import type { Option } from '@components/shared/fields/SegmentedControl';
 import { layout } from '@theme/layout';
 
 interface Props<Value> {

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { ImportSource } from '@app-types/import';
-import ScreenHeader from '@components/shared/ScreenHeader';
+import ScreenHeader from '@components/shared/screen/ScreenHeader';
 import { useMeasuredSize } from '@hooks/useMeasuredSize';
 import { layout } from '@theme/layout';
 import { spacing } from '@theme/theme';

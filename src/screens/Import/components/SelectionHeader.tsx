@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Button from '@components/shared/Button';
-import Text from '@components/shared/Text';
+import Button from '@components/shared/buttons/Button';
+import Text from '@components/shared/content/Text';
 import { layout } from '@theme/layout';
 import { spacing } from '@theme/theme';
 import { formatCount } from '@utils/text';

@@ -2,10 +2,10 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Button from '@components/shared/Button';
-import Card from '@components/shared/Card';
-import IconCircle from '@components/shared/IconCircle';
-import Text from '@components/shared/Text';
+import Button from '@components/shared/buttons/Button';
+import Card from '@components/shared/content/Card';
+import IconCircle from '@components/shared/content/IconCircle';
+import Text from '@components/shared/content/Text';
 import { layout } from '@theme/layout';
 import { dimensions, spacing } from '@theme/theme';
 

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 
-import ConfirmationDialog from '@components/shared/ConfirmationDialog';
+import ConfirmationDialog from '@components/shared/overlays/ConfirmationDialog';
 import { useOpenOverlay } from '@hooks/useOverlay';
 
 /** Asks before going back while `isDirty`. A confirmed import leaves by navigating, and is not asked. */

@@ -1,7 +1,7 @@
 import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
 
 import type { WorkspaceTabParamList } from '@app-types/navigation';
-import { SAVE_FAILURE_MESSAGE, showSuccess } from '@components/shared/toasts';
+import { SAVE_FAILURE_MESSAGE, showSuccess } from '@components/shared/feedback/toasts';
 import { useApplyEdit } from '@hooks/useApplyEdit';
 import { useOperation } from '@hooks/useOperation';
 import type { StyleEdit } from '@store/openStyleStore';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { StyleTree } from '@app-types/style';
-import { SAVE_FAILURE_MESSAGE, showSuccess } from '@components/shared/toasts';
+import { SAVE_FAILURE_MESSAGE, showSuccess } from '@components/shared/feedback/toasts';
 import { useAppContext } from '@hooks/useAppContext';
 import { useOperation } from '@hooks/useOperation';
 import { useShowStyle } from '@hooks/useShowStyle';

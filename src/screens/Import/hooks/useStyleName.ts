@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { TextFieldProps } from '@components/shared/TextField';
+import type { TextFieldProps } from '@components/shared/fields/TextField';
 import { isUndecoded } from '@services/import/undecodedNames';
 import { createNameField } from '@services/validation/fields';
 

@@ -7,10 +7,10 @@ import { useStore } from 'zustand';
 import type { Size } from '@app-types/style';
 import SizeLegend from '@components/pattern/SizeLegend';
 import { filterPieces } from '@components/piece/PieceFilter';
-import FieldFrame from '@components/shared/FieldFrame';
-import FormSheet from '@components/shared/FormSheet';
-import ListRow from '@components/shared/ListRow';
-import SegmentedControl, { type Option } from '@components/shared/SegmentedControl';
+import ListRow from '@components/shared/content/ListRow';
+import FieldFrame from '@components/shared/fields/FieldFrame';
+import SegmentedControl, { type Option } from '@components/shared/fields/SegmentedControl';
+import FormSheet from '@components/shared/overlays/FormSheet';
 import { useLayer } from '@hooks/useOverlay';
 import { useStyleTree } from '@hooks/useStyleTree';
 

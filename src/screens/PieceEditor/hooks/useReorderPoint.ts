@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import type { Piece } from '@app-types/style';
-import { showNotice } from '@components/shared/toasts';
+import { showNotice } from '@components/shared/feedback/toasts';
 import { reorderPoint } from '@services/editing/points';
 import { STRAIGHT_EDGE } from '@services/records/factories';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Piece } from '@app-types/style';
 import PieceThumbnail from '@components/pattern/PieceThumbnail';
 import { INCREMENT_CHIP_WIDTH } from '@components/rule/IncrementChips';
-import Text from '@components/shared/Text';
+import Text from '@components/shared/content/Text';
 import { useUnit } from '@hooks/useUnit';
 import { layout } from '@theme/layout';
 import { colors, radius, spacing } from '@theme/theme';

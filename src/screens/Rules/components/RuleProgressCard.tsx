@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import RuleSheet from '@components/rule/RuleSheet';
-import Button from '@components/shared/Button';
-import Card from '@components/shared/Card';
-import ProgressBar from '@components/shared/ProgressBar';
-import Text from '@components/shared/Text';
+import Button from '@components/shared/buttons/Button';
+import Card from '@components/shared/content/Card';
+import Text from '@components/shared/content/Text';
+import ProgressBar from '@components/shared/feedback/ProgressBar';
 import { useOpenOverlay } from '@hooks/useOverlay';
 import { useStyleTree } from '@hooks/useStyleTree';
 import { listPiecePoints, listPointsWithoutRule } from '@services/records/lookup';

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import ExampleArtwork from '@components/pattern/ExampleArtwork';
-import Button from '@components/shared/Button';
-import MessageCard from '@components/shared/MessageCard';
+import Button from '@components/shared/buttons/Button';
+import MessageCard from '@components/shared/feedback/MessageCard';
 import { useOpenExample } from '@components/style/useOpenExample';
 import { layout } from '@theme/layout';
 

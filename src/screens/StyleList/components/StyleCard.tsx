@@ -7,11 +7,11 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { AuditStatus, StyleSummary } from '@app-types/style';
-import Badge, { type BadgeProps } from '@components/shared/Badge';
-import Card from '@components/shared/Card';
-import IconButton from '@components/shared/IconButton';
-import Text from '@components/shared/Text';
-import Touchable from '@components/shared/Touchable';
+import IconButton from '@components/shared/buttons/IconButton';
+import Touchable from '@components/shared/buttons/Touchable';
+import Card from '@components/shared/content/Card';
+import Text from '@components/shared/content/Text';
+import Badge, { type BadgeProps } from '@components/shared/feedback/Badge';
 import StyleDrawing from '@components/style/StyleDrawing';
 import { useOpenStyleMenu } from '@components/style/useOpenStyleMenu';
 import { useAppContext } from '@hooks/useAppContext';

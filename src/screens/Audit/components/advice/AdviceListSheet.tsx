@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
 import type { Advice, AdviceTarget } from '@app-types/advice';
-import BottomSheet from '@components/shared/BottomSheet';
+import BottomSheet from '@components/shared/overlays/BottomSheet';
 import { useLayer } from '@hooks/useOverlay';
 import { formatCount } from '@utils/text';
 

@@ -11,9 +11,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Advice, AdviceCode, AdviceTarget } from '@app-types/advice';
-import IconCircle from '@components/shared/IconCircle';
-import Text from '@components/shared/Text';
-import Touchable from '@components/shared/Touchable';
+import Touchable from '@components/shared/buttons/Touchable';
+import IconCircle from '@components/shared/content/IconCircle';
+import Text from '@components/shared/content/Text';
 import { layout } from '@theme/layout';
 import { colors, spacing } from '@theme/theme';
 

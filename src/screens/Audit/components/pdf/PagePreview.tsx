@@ -2,10 +2,10 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import AlertText from '@components/shared/AlertText';
-import IconCircle from '@components/shared/IconCircle';
-import ProgressBar from '@components/shared/ProgressBar';
-import Text from '@components/shared/Text';
+import IconCircle from '@components/shared/content/IconCircle';
+import Text from '@components/shared/content/Text';
+import AlertText from '@components/shared/feedback/AlertText';
+import ProgressBar from '@components/shared/feedback/ProgressBar';
 import type { TaskProgress } from '@hooks/useTaskResult';
 import type { PageLayout, LayoutRefusal } from '@services/export/pdf/layout/pageLayout';
 import { layout } from '@theme/layout';

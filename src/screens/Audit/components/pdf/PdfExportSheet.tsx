@@ -1,8 +1,8 @@
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
 
-import Button from '@components/shared/Button';
-import FormSheet from '@components/shared/FormSheet';
+import Button from '@components/shared/buttons/Button';
+import FormSheet from '@components/shared/overlays/FormSheet';
 import { useAppContext } from '@hooks/useAppContext';
 import { useShareFile } from '@hooks/useShareFile';
 import { useStyleTree } from '@hooks/useStyleTree';

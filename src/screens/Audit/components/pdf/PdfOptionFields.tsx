@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import SizeLegend from '@components/pattern/SizeLegend';
-import ListRow from '@components/shared/ListRow';
-import SegmentedControl, { type Option } from '@components/shared/SegmentedControl';
-import SwitchRow from '@components/shared/SwitchRow';
-import Text from '@components/shared/Text';
+import ListRow from '@components/shared/content/ListRow';
+import Text from '@components/shared/content/Text';
+import SegmentedControl, { type Option } from '@components/shared/fields/SegmentedControl';
+import SwitchRow from '@components/shared/fields/SwitchRow';
 import { useOpenOverlay } from '@hooks/useOverlay';
 import { useStyleTree } from '@hooks/useStyleTree';
 import { PAPER_FORMATS } from '@services/export/pdf/paperFormats';

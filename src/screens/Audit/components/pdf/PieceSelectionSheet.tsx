@@ -2,10 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { FlatList, View } from 'react-native';
 
 import PieceThumbnail from '@components/pattern/PieceThumbnail';
-import BottomSheet from '@components/shared/BottomSheet';
-import Button from '@components/shared/Button';
-import CheckboxRow from '@components/shared/CheckboxRow';
-import Text from '@components/shared/Text';
+import Button from '@components/shared/buttons/Button';
+import Text from '@components/shared/content/Text';
+import CheckboxRow from '@components/shared/fields/CheckboxRow';
+import BottomSheet from '@components/shared/overlays/BottomSheet';
 import { useLayer } from '@hooks/useOverlay';
 import { useStyleTree } from '@hooks/useStyleTree';
 import { formatCutInstruction } from '@services/nest/pieceLabel';

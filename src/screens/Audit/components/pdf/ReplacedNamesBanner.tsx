@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import Banner from '@components/shared/Banner';
-import Button from '@components/shared/Button';
+import Button from '@components/shared/buttons/Button';
+import Banner from '@components/shared/feedback/Banner';
 import type { PdfOptions } from '@services/export/pdf/pdfOptions';
 import type { NameReplacement } from '@services/export/pdf/printableNames';
 

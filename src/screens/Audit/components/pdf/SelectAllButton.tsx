@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import Button from '@components/shared/Button';
+import Button from '@components/shared/buttons/Button';
 import type { FieldProps } from '@hooks/useForm';
 
 interface Props extends FieldProps<ReadonlySet<string>> {

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import { showFailure } from '@components/shared/toasts';
+import { showFailure } from '@components/shared/feedback/toasts';
 import { useAppContext } from '@hooks/useAppContext';
 import { useStyleTree } from '@hooks/useStyleTree';
 import { loadTypeface, type Typeface } from '@services/export/pdf/file/typeface';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import type { Piece } from '@app-types/style';
-import Button from '@components/shared/Button';
-import FormSheet from '@components/shared/FormSheet';
-import NumberField from '@components/shared/NumberField';
-import PickerField from '@components/shared/PickerField';
-import SegmentedControl from '@components/shared/SegmentedControl';
+import Button from '@components/shared/buttons/Button';
+import NumberField from '@components/shared/fields/NumberField';
+import PickerField from '@components/shared/fields/PickerField';
+import SegmentedControl from '@components/shared/fields/SegmentedControl';
+import FormSheet from '@components/shared/overlays/FormSheet';
 import { useForm } from '@hooks/useForm';
 import { useLayer } from '@hooks/useOverlay';
 import { useUnit } from '@hooks/useUnit';

@@ -1,10 +1,10 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
 import type { AllowanceAnswer, PatternDraft } from '@app-types/patternImport';
-import Banner from '@components/shared/Banner';
-import Button from '@components/shared/Button';
-import Card from '@components/shared/Card';
-import TextField from '@components/shared/TextField';
+import Button from '@components/shared/buttons/Button';
+import Card from '@components/shared/content/Card';
+import Banner from '@components/shared/feedback/Banner';
+import TextField from '@components/shared/fields/TextField';
 import { useAppContext } from '@hooks/useAppContext';
 import { applyAllowanceAnswer, createImportedStyle } from '@services/import/importedStyle';
 import { findOpenQuestion, findPieceCountProblem } from '@services/import/patternProblems';

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import type { Piece, Size, StyleTree } from '@app-types/style';
 import PieceThumbnail from '@components/pattern/PieceThumbnail';
-import Button from '@components/shared/Button';
-import FormSheet from '@components/shared/FormSheet';
-import TextField from '@components/shared/TextField';
+import Button from '@components/shared/buttons/Button';
+import TextField from '@components/shared/fields/TextField';
+import FormSheet from '@components/shared/overlays/FormSheet';
 import { useLayer } from '@hooks/useOverlay';
 import {
   findNameError,

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { PatternDraft } from '@app-types/patternImport';
-import Banner from '@components/shared/Banner';
-import Button from '@components/shared/Button';
+import Button from '@components/shared/buttons/Button';
+import Banner from '@components/shared/feedback/Banner';
 import { useOpenOverlay } from '@hooks/useOverlay';
 import {
   countUndecodedNames,

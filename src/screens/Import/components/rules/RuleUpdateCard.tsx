@@ -2,8 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import PieceThumbnail from '@components/pattern/PieceThumbnail';
-import Card from '@components/shared/Card';
-import Text from '@components/shared/Text';
+import Card from '@components/shared/content/Card';
+import Text from '@components/shared/content/Text';
 import { useUnit } from '@hooks/useUnit';
 import { describeRuleUpdate } from '@services/import/rules/describeRuleUpdate';
 import type { RuleUpdate } from '@services/import/rules/ruleUpdates';

@@ -5,8 +5,8 @@ import { type ReactElement, useCallback } from 'react';
 
 import type { RulesTable } from '@app-types/csvImport';
 import type { StyleTree } from '@app-types/style';
-import ProgressCard from '@components/shared/ProgressCard';
-import SummaryTiles from '@components/shared/SummaryTiles';
+import SummaryTiles from '@components/shared/content/SummaryTiles';
+import ProgressCard from '@components/shared/feedback/ProgressCard';
 import { useTaskResult } from '@hooks/useTaskResult';
 import { applyRuleUpdates, diffRules, type RuleDiff } from '@services/import/rules/ruleUpdates';
 import { formatCount, formatInteger } from '@utils/text';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { SizeChartDraft, SizeChartOptions } from '@app-types/csvImport';
-import SwitchRow from '@components/shared/SwitchRow';
+import SwitchRow from '@components/shared/fields/SwitchRow';
 import { listMappedColumns } from '@services/import/sizeChart/sizeChartDraft';
 import { LENGTH_UNITS, UNIT_NAMES } from '@services/units/units';
 

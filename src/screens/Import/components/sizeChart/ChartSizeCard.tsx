@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ChartColumn, Size } from '@app-types/style';
 import SizeDot from '@components/pattern/SizeDot';
-import Badge from '@components/shared/Badge';
-import Card from '@components/shared/Card';
-import CheckMark from '@components/shared/CheckMark';
-import Text from '@components/shared/Text';
-import Touchable from '@components/shared/Touchable';
+import Touchable from '@components/shared/buttons/Touchable';
+import Card from '@components/shared/content/Card';
+import Text from '@components/shared/content/Text';
+import Badge from '@components/shared/feedback/Badge';
+import CheckMark from '@components/shared/fields/CheckMark';
 import type { FieldProps } from '@hooks/useForm';
 import { useUnit } from '@hooks/useUnit';
 import { BASE_STEP } from '@services/grading/steps';

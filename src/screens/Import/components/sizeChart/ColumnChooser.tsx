@@ -5,9 +5,9 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ChartOrientation, SizeChartDraft, SizeChartOptions } from '@app-types/csvImport';
-import Card from '@components/shared/Card';
-import ListRow from '@components/shared/ListRow';
-import SegmentedControl, { type Option } from '@components/shared/SegmentedControl';
+import Card from '@components/shared/content/Card';
+import ListRow from '@components/shared/content/ListRow';
+import SegmentedControl, { type Option } from '@components/shared/fields/SegmentedControl';
 import { formatHeading, listFilledIndexes } from '@services/import/sizeChart/chartGrid';
 import { CHART_FIELD_LABELS, CHART_FIELDS } from '@services/import/sizeChart/headings';
 import { listMappedColumns } from '@services/import/sizeChart/sizeChartDraft';

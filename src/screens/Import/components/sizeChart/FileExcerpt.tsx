@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { CsvTable } from '@app-types/csvImport';
-import Card from '@components/shared/Card';
-import Text from '@components/shared/Text';
+import Card from '@components/shared/content/Card';
+import Text from '@components/shared/content/Text';
 import { getCell } from '@services/import/csv/cells';
 import { formatLetterName } from '@services/validation/names';
 import { layout } from '@theme/layout';

@@ -2,9 +2,9 @@ import { type ReactElement, useState } from 'react';
 
 import type { CsvTable } from '@app-types/csvImport';
 import type { Size, StyleTree } from '@app-types/style';
-import Card from '@components/shared/Card';
-import SwitchRow from '@components/shared/SwitchRow';
-import TextField from '@components/shared/TextField';
+import Card from '@components/shared/content/Card';
+import SwitchRow from '@components/shared/fields/SwitchRow';
+import TextField from '@components/shared/fields/TextField';
 import { useAppContext } from '@hooks/useAppContext';
 import { findBaseSize } from '@services/grading/steps';
 import { createImportedStyle } from '@services/import/importedStyle';

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { StyleTree } from '@app-types/style';
 import NestPreview from '@components/pattern/NestPreview';
-import Banner from '@components/shared/Banner';
-import Card from '@components/shared/Card';
-import CheckboxRow from '@components/shared/CheckboxRow';
+import Card from '@components/shared/content/Card';
+import Banner from '@components/shared/feedback/Banner';
+import CheckboxRow from '@components/shared/fields/CheckboxRow';
 import { formatSizeRange, formatStyleTitle } from '@services/records/labels';
 import { spacing } from '@theme/theme';
 import { formatCount, joinCaption } from '@utils/text';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { StyleTree } from '@app-types/style';
-import Card from '@components/shared/Card';
-import TextField from '@components/shared/TextField';
+import Card from '@components/shared/content/Card';
+import TextField from '@components/shared/fields/TextField';
 import { updateStyle } from '@services/editing/treeUpdates';
 import { keepPieces, listRemovedCheckNames } from '@services/import/importedStyle';
 import { findPieceCountProblem } from '@services/import/patternProblems';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Piece, Point } from '@app-types/style';
 import OutlineBadge from '@components/piece/OutlineBadge';
-import Text from '@components/shared/Text';
+import Text from '@components/shared/content/Text';
 import { useUnit } from '@hooks/useUnit';
 import { findOutlineProblem, MIN_OUTLINE_POINT_COUNT } from '@services/audit/outlineCheck';
 import { BASE_STEP } from '@services/grading/steps';

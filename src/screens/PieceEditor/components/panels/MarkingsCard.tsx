@@ -6,11 +6,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Piece } from '@app-types/style';
-import Button from '@components/shared/Button';
-import Card from '@components/shared/Card';
-import ListRow from '@components/shared/ListRow';
-import PagedRows from '@components/shared/PagedRows';
-import Text from '@components/shared/Text';
+import Button from '@components/shared/buttons/Button';
+import Card from '@components/shared/content/Card';
+import ListRow from '@components/shared/content/ListRow';
+import PagedRows from '@components/shared/content/PagedRows';
+import Text from '@components/shared/content/Text';
 import { useOpenOverlay } from '@hooks/useOverlay';
 import { useUnit } from '@hooks/useUnit';
 import { MIN_OUTLINE_POINT_COUNT } from '@services/audit/outlineCheck';

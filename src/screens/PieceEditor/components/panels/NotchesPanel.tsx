@@ -4,9 +4,9 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { Point } from '@app-types/style';
 import PieceThumbnail from '@components/pattern/PieceThumbnail';
-import Button from '@components/shared/Button';
-import Card from '@components/shared/Card';
-import ListRow from '@components/shared/ListRow';
+import Button from '@components/shared/buttons/Button';
+import Card from '@components/shared/content/Card';
+import ListRow from '@components/shared/content/ListRow';
 import { useOpenOverlay } from '@hooks/useOverlay';
 import { layout } from '@theme/layout';
 import { spacing } from '@theme/theme';

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import Card from '@components/shared/Card';
-import Text from '@components/shared/Text';
+import Card from '@components/shared/content/Card';
+import Text from '@components/shared/content/Text';
 import { layout } from '@theme/layout';
 import { spacing } from '@theme/theme';
 

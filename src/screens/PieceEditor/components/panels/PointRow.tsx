@@ -4,8 +4,8 @@ import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import type { Point } from '@app-types/style';
-import Text from '@components/shared/Text';
-import Touchable from '@components/shared/Touchable';
+import Touchable from '@components/shared/buttons/Touchable';
+import Text from '@components/shared/content/Text';
 import { useOpenOverlay } from '@hooks/useOverlay';
 import { useUnit } from '@hooks/useUnit';
 import { formatLength } from '@services/units/formatLength';

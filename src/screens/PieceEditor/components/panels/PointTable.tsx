@@ -3,8 +3,8 @@ import { type FlatList, StyleSheet, View } from 'react-native';
 import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list';
 
 import { DIRECTIONS } from '@components/rule/directions';
-import Card from '@components/shared/Card';
-import Text from '@components/shared/Text';
+import Card from '@components/shared/content/Card';
+import Text from '@components/shared/content/Text';
 import { useAppContext } from '@hooks/useAppContext';
 import { useUnit } from '@hooks/useUnit';
 import { layout } from '@theme/layout';

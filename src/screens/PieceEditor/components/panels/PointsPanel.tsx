@@ -4,8 +4,8 @@ import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import Banner from '@components/shared/Banner';
-import Button from '@components/shared/Button';
+import Button from '@components/shared/buttons/Button';
+import Banner from '@components/shared/feedback/Banner';
 import { useOpenOverlay } from '@hooks/useOverlay';
 import { LIMIT_MESSAGES, MAX_COUNT } from '@services/validation/limits';
 import { layout } from '@theme/layout';

@@ -6,11 +6,11 @@ import { View } from 'react-native';
 
 import type { Position } from '@app-types/geometry';
 import type { CurvePoint, Piece } from '@app-types/style';
-import Button from '@components/shared/Button';
-import FieldFrame from '@components/shared/FieldFrame';
-import IconButton from '@components/shared/IconButton';
-import ListRow from '@components/shared/ListRow';
-import PagedRows from '@components/shared/PagedRows';
+import Button from '@components/shared/buttons/Button';
+import IconButton from '@components/shared/buttons/IconButton';
+import ListRow from '@components/shared/content/ListRow';
+import PagedRows from '@components/shared/content/PagedRows';
+import FieldFrame from '@components/shared/fields/FieldFrame';
 import { useOpenOverlay } from '@hooks/useOverlay';
 import { useUnit } from '@hooks/useUnit';
 import { insertCurvePoint, updateEdge } from '@services/editing/edges';

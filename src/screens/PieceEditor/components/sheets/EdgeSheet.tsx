@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import type { EdgeFinish } from '@app-types/style';
-import Button from '@components/shared/Button';
-import FieldFrame from '@components/shared/FieldFrame';
-import FormSheet from '@components/shared/FormSheet';
-import NumberField from '@components/shared/NumberField';
-import SegmentedControl, { type Option } from '@components/shared/SegmentedControl';
+import Button from '@components/shared/buttons/Button';
+import FieldFrame from '@components/shared/fields/FieldFrame';
+import NumberField from '@components/shared/fields/NumberField';
+import SegmentedControl, { type Option } from '@components/shared/fields/SegmentedControl';
+import FormSheet from '@components/shared/overlays/FormSheet';
 import { useForm } from '@hooks/useForm';
 import { useLayer } from '@hooks/useOverlay';
 import { usePiece } from '@hooks/useStyleTree';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { Position } from '@app-types/geometry';
 import type { Piece } from '@app-types/style';
-import DeleteButton from '@components/shared/DeleteButton';
+import DeleteButton from '@components/shared/buttons/DeleteButton';
 import { usePiece } from '@hooks/useStyleTree';
 import { proposeGrainline } from '@services/editing/markings';
 import { savePiece } from '@services/editing/pieces';

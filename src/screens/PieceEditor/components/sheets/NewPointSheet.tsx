@@ -2,11 +2,11 @@ import { type ReactElement, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
 import type { CreateId, Point } from '@app-types/style';
-import Button from '@components/shared/Button';
-import FormSheet from '@components/shared/FormSheet';
-import MoreOptions from '@components/shared/MoreOptions';
-import SwitchRow from '@components/shared/SwitchRow';
-import TextField from '@components/shared/TextField';
+import Button from '@components/shared/buttons/Button';
+import MoreOptions from '@components/shared/fields/MoreOptions';
+import SwitchRow from '@components/shared/fields/SwitchRow';
+import TextField from '@components/shared/fields/TextField';
+import FormSheet from '@components/shared/overlays/FormSheet';
 import { useAppContext } from '@hooks/useAppContext';
 import { useForm } from '@hooks/useForm';
 import { useLayer } from '@hooks/useOverlay';

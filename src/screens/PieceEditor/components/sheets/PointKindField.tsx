@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { PointKind } from '@app-types/style';
-import FieldFrame from '@components/shared/FieldFrame';
-import SegmentedControl, { type Option } from '@components/shared/SegmentedControl';
+import FieldFrame from '@components/shared/fields/FieldFrame';
+import SegmentedControl, { type Option } from '@components/shared/fields/SegmentedControl';
 import type { FieldProps } from '@hooks/useForm';
 
 const KIND_OPTIONS: readonly Option<PointKind>[] = [

@@ -5,12 +5,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Piece, Point } from '@app-types/style';
-import Button from '@components/shared/Button';
-import DeleteButton from '@components/shared/DeleteButton';
-import FormSheet from '@components/shared/FormSheet';
-import ListRow from '@components/shared/ListRow';
-import MoreOptions from '@components/shared/MoreOptions';
-import TextField from '@components/shared/TextField';
+import Button from '@components/shared/buttons/Button';
+import DeleteButton from '@components/shared/buttons/DeleteButton';
+import ListRow from '@components/shared/content/ListRow';
+import MoreOptions from '@components/shared/fields/MoreOptions';
+import TextField from '@components/shared/fields/TextField';
+import FormSheet from '@components/shared/overlays/FormSheet';
 import { useForm } from '@hooks/useForm';
 import { useLayer, useOpenOverlay } from '@hooks/useOverlay';
 import { useLocatedPoint, useStyleTree } from '@hooks/useStyleTree';

@@ -3,7 +3,7 @@ import { type TextInput, View } from 'react-native';
 
 import type { Position } from '@app-types/geometry';
 import type { LengthUnit } from '@app-types/settings';
-import NumberField from '@components/shared/NumberField';
+import NumberField from '@components/shared/fields/NumberField';
 import type { FieldProps } from '@hooks/useForm';
 import { useUnit } from '@hooks/useUnit';
 import { createLengthField, type Field } from '@services/validation/fields';

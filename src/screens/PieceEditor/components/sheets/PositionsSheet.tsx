@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 
 import type { Position } from '@app-types/geometry';
 import type { Piece } from '@app-types/style';
-import Banner from '@components/shared/Banner';
-import Button from '@components/shared/Button';
-import FormSheet from '@components/shared/FormSheet';
+import Button from '@components/shared/buttons/Button';
+import Banner from '@components/shared/feedback/Banner';
+import FormSheet from '@components/shared/overlays/FormSheet';
 import { useForm } from '@hooks/useForm';
 import { useLayer } from '@hooks/useOverlay';
 import { useUnit } from '@hooks/useUnit';

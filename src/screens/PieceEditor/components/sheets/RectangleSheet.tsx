@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import Button from '@components/shared/Button';
-import FormSheet from '@components/shared/FormSheet';
-import NumberField from '@components/shared/NumberField';
+import Button from '@components/shared/buttons/Button';
+import NumberField from '@components/shared/fields/NumberField';
+import FormSheet from '@components/shared/overlays/FormSheet';
 import { useForm } from '@hooks/useForm';
 import { useLayer } from '@hooks/useOverlay';
 import { useUnit } from '@hooks/useUnit';

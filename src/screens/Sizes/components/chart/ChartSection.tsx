@@ -12,10 +12,10 @@ import {
 } from 'react-native';
 
 import type { StyleSummary } from '@app-types/style';
-import Banner from '@components/shared/Banner';
-import Button from '@components/shared/Button';
-import MessageCard from '@components/shared/MessageCard';
-import { showError } from '@components/shared/toasts';
+import Button from '@components/shared/buttons/Button';
+import Banner from '@components/shared/feedback/Banner';
+import MessageCard from '@components/shared/feedback/MessageCard';
+import { showError } from '@components/shared/feedback/toasts';
 import SizeSheet from '@components/size/SizeSheet';
 import NextStepBanner from '@components/style/NextStepBanner';
 import StyleChooserSheet from '@components/style/StyleChooserSheet';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler } from 'react-native-reanimated';
 
 import type { Piece, Size } from '@app-types/style';
-import Text from '@components/shared/Text';
+import Text from '@components/shared/content/Text';
 import { useStyleTree } from '@hooks/useStyleTree';
 import { useUnit } from '@hooks/useUnit';
 import { MIN_OUTLINE_POINT_COUNT } from '@services/audit/outlineCheck';

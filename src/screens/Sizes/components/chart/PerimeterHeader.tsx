@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import SizeDot from '@components/pattern/SizeDot';
-import Text from '@components/shared/Text';
+import Text from '@components/shared/content/Text';
 import { useStyleTree } from '@hooks/useStyleTree';
 import { layout } from '@theme/layout';
 import { colors, radius, spacing } from '@theme/theme';

@@ -3,10 +3,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Size } from '@app-types/style';
 import SizeDot from '@components/pattern/SizeDot';
-import Badge from '@components/shared/Badge';
-import Card from '@components/shared/Card';
-import Text from '@components/shared/Text';
-import Touchable from '@components/shared/Touchable';
+import Touchable from '@components/shared/buttons/Touchable';
+import Card from '@components/shared/content/Card';
+import Text from '@components/shared/content/Text';
+import Badge from '@components/shared/feedback/Badge';
 import SizeSheet from '@components/size/SizeSheet';
 import { useOpenOverlay } from '@hooks/useOverlay';
 import { useStyleTree } from '@hooks/useStyleTree';

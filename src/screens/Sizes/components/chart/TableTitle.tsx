@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Text from '@components/shared/Text';
+import Text from '@components/shared/content/Text';
 import { useUnit } from '@hooks/useUnit';
 import { layout } from '@theme/layout';
 import { dimensions } from '@theme/theme';

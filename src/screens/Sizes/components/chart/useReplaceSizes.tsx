@@ -1,4 +1,4 @@
-import ConfirmationDialog from '@components/shared/ConfirmationDialog';
+import ConfirmationDialog from '@components/shared/overlays/ConfirmationDialog';
 import { useApplyEdit } from '@hooks/useApplyEdit';
 import { useLayer, useOpenOverlay } from '@hooks/useOverlay';
 import { useStyleTree } from '@hooks/useStyleTree';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Badge from '@components/shared/Badge';
-import Card from '@components/shared/Card';
-import Text from '@components/shared/Text';
-import TitleBlock from '@components/shared/TitleBlock';
-import Touchable from '@components/shared/Touchable';
+import Touchable from '@components/shared/buttons/Touchable';
+import Card from '@components/shared/content/Card';
+import Text from '@components/shared/content/Text';
+import TitleBlock from '@components/shared/content/TitleBlock';
+import Badge from '@components/shared/feedback/Badge';
 import { layout } from '@theme/layout';
 import { spacing } from '@theme/theme';
 import { joinCaption } from '@utils/text';

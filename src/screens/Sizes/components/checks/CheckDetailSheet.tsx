@@ -1,11 +1,11 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 
-import Banner from '@components/shared/Banner';
-import Button from '@components/shared/Button';
-import DeleteButton from '@components/shared/DeleteButton';
-import FormSheet from '@components/shared/FormSheet';
-import Text from '@components/shared/Text';
+import Button from '@components/shared/buttons/Button';
+import DeleteButton from '@components/shared/buttons/DeleteButton';
+import Text from '@components/shared/content/Text';
+import Banner from '@components/shared/feedback/Banner';
+import FormSheet from '@components/shared/overlays/FormSheet';
 import { useOpenOverlay } from '@hooks/useOverlay';
 import { useStyleTree } from '@hooks/useStyleTree';
 import { useUnit } from '@hooks/useUnit';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import StaticCanvas from '@components/pattern/StaticCanvas';
-import Text from '@components/shared/Text';
+import Text from '@components/shared/content/Text';
 import { BASE_STEP } from '@services/grading/steps';
 import { computePieceBounds } from '@services/nest/pieceDrawing';
 import { layout } from '@theme/layout';

@@ -4,11 +4,11 @@ import { type ReactElement, useCallback } from 'react';
 import { FlatList, View } from 'react-native';
 
 import NoPointsMessage from '@components/piece/NoPointsMessage';
-import Banner from '@components/shared/Banner';
-import Button, { type ButtonProps } from '@components/shared/Button';
-import FloatingButton from '@components/shared/FloatingButton';
-import MessageCard from '@components/shared/MessageCard';
-import ProgressCard from '@components/shared/ProgressCard';
+import Button, { type ButtonProps } from '@components/shared/buttons/Button';
+import FloatingButton from '@components/shared/buttons/FloatingButton';
+import Banner from '@components/shared/feedback/Banner';
+import MessageCard from '@components/shared/feedback/MessageCard';
+import ProgressCard from '@components/shared/feedback/ProgressCard';
 import { useOpenOverlay } from '@hooks/useOverlay';
 import { useStyleTree } from '@hooks/useStyleTree';
 import { useTaskResult } from '@hooks/useTaskResult';

@@ -3,8 +3,8 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import type { Piece } from '@app-types/style';
 import PieceThumbnail from '@components/pattern/PieceThumbnail';
-import Text from '@components/shared/Text';
-import Touchable from '@components/shared/Touchable';
+import Touchable from '@components/shared/buttons/Touchable';
+import Text from '@components/shared/content/Text';
 import { useStyleTree } from '@hooks/useStyleTree';
 import { listMeasurablePieces } from '@services/checks/outlineRanges';
 import { layout } from '@theme/layout';

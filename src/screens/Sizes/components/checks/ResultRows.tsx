@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import SizeDot from '@components/pattern/SizeDot';
-import Text from '@components/shared/Text';
+import Text from '@components/shared/content/Text';
 import { layout } from '@theme/layout';
 import { colors, spacing } from '@theme/theme';
 

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import Text from '@components/shared/Text';
+import Text from '@components/shared/content/Text';
 import { useMeasuredSize } from '@hooks/useMeasuredSize';
 import { colors, radius } from '@theme/theme';
 

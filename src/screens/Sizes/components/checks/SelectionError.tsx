@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
-import AlertText from '@components/shared/AlertText';
+import AlertText from '@components/shared/feedback/AlertText';
 import { useFormScope } from '@hooks/useFormScope';
 
 interface Props {

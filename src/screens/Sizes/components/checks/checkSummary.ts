@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { Path, Position } from '@app-types/geometry';
 import type { LengthUnit } from '@app-types/settings';
 import type { Piece, Size } from '@app-types/style';
-import type { BadgeProps } from '@components/shared/Badge';
+import type { BadgeProps } from '@components/shared/feedback/Badge';
 import type { ColorName } from '@theme/theme';
 import { formatCount } from '@utils/text';
 

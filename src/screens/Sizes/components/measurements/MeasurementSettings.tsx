@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import FieldFrame from '@components/shared/FieldFrame';
-import NumberField from '@components/shared/NumberField';
-import PickerField from '@components/shared/PickerField';
-import type { Option } from '@components/shared/SegmentedControl';
-import TextField from '@components/shared/TextField';
+import FieldFrame from '@components/shared/fields/FieldFrame';
+import NumberField from '@components/shared/fields/NumberField';
+import PickerField from '@components/shared/fields/PickerField';
+import type { Option } from '@components/shared/fields/SegmentedControl';
+import TextField from '@components/shared/fields/TextField';
 import type { Form } from '@hooks/useForm';
 import { useStyleTree } from '@hooks/useStyleTree';
 import { useUnit } from '@hooks/useUnit';

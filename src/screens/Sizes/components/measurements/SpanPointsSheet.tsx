@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
 import type { OutlineRange, Piece } from '@app-types/style';
-import Button from '@components/shared/Button';
-import FormSheet from '@components/shared/FormSheet';
-import PickerField from '@components/shared/PickerField';
+import Button from '@components/shared/buttons/Button';
+import PickerField from '@components/shared/fields/PickerField';
+import FormSheet from '@components/shared/overlays/FormSheet';
 import { useLayer } from '@hooks/useOverlay';
 import { layout } from '@theme/layout';
 

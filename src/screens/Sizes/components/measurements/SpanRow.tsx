@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MeasurementSpan, SpanKind } from '@app-types/style';
-import IconButton from '@components/shared/IconButton';
-import SegmentedControl from '@components/shared/SegmentedControl';
-import TitleBlock from '@components/shared/TitleBlock';
+import IconButton from '@components/shared/buttons/IconButton';
+import TitleBlock from '@components/shared/content/TitleBlock';
+import SegmentedControl from '@components/shared/fields/SegmentedControl';
 import { useStyleTree } from '@hooks/useStyleTree';
 import { useUnit } from '@hooks/useUnit';
 import { formatRangeName, getRangePiece } from '@services/checks/outlineRanges';

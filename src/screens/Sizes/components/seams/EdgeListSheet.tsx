@@ -2,9 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { FlatList, View } from 'react-native';
 
 import type { Piece } from '@app-types/style';
-import BottomSheet from '@components/shared/BottomSheet';
-import Button from '@components/shared/Button';
-import CheckboxRow from '@components/shared/CheckboxRow';
+import Button from '@components/shared/buttons/Button';
+import CheckboxRow from '@components/shared/fields/CheckboxRow';
+import BottomSheet from '@components/shared/overlays/BottomSheet';
 import { useLayer } from '@hooks/useOverlay';
 import { useUnit } from '@hooks/useUnit';
 import { SEAM_SIDE_LETTERS } from '@services/checks/checkLabels';

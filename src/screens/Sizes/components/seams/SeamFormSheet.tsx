@@ -4,12 +4,12 @@ import { View } from 'react-native';
 
 import type { Position } from '@app-types/geometry';
 import type { Viewport } from '@app-types/viewport';
-import Button from '@components/shared/Button';
-import FieldFrame from '@components/shared/FieldFrame';
-import FormSheet from '@components/shared/FormSheet';
-import NumberField from '@components/shared/NumberField';
-import TextField from '@components/shared/TextField';
-import { showSuccess } from '@components/shared/toasts';
+import Button from '@components/shared/buttons/Button';
+import { showSuccess } from '@components/shared/feedback/toasts';
+import FieldFrame from '@components/shared/fields/FieldFrame';
+import NumberField from '@components/shared/fields/NumberField';
+import TextField from '@components/shared/fields/TextField';
+import FormSheet from '@components/shared/overlays/FormSheet';
 import { useApplyEdit } from '@hooks/useApplyEdit';
 import { useForm } from '@hooks/useForm';
 import { useLayer, useOpenOverlay } from '@hooks/useOverlay';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import TitleBlock from '@components/shared/TitleBlock';
-import Touchable from '@components/shared/Touchable';
+import Touchable from '@components/shared/buttons/Touchable';
+import TitleBlock from '@components/shared/content/TitleBlock';
 import type { FieldProps } from '@hooks/useForm';
 import { useStyleTree } from '@hooks/useStyleTree';
 import { useUnit } from '@hooks/useUnit';

@@ -9,12 +9,12 @@ import { fontFamilies } from '@theme/fonts';
 import { layout } from '@theme/layout';
 import { colors, dimensions, radius, spacing } from '@theme/theme';
 
-import Button from './Button';
 import FieldFrame, { type FieldFrameProps } from './FieldFrame';
-import FormSheet from './FormSheet';
 import type { Option } from './SegmentedControl';
-import Text from './Text';
-import Touchable from './Touchable';
+import Button from '../buttons/Button';
+import Touchable from '../buttons/Touchable';
+import Text from '../content/Text';
+import FormSheet from '../overlays/FormSheet';
 
 interface Props<Value extends string | number> extends FieldProps<Value>, FieldFrameProps {
   options: readonly Option<Value>[];

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { FieldProps } from '@hooks/useForm';
 
 import CheckMark from './CheckMark';
-import ListRow, { type ListRowProps } from './ListRow';
+import ListRow, { type ListRowProps } from '../content/ListRow';
 
 type Props = FieldProps<boolean> & Pick<ListRowProps, 'label' | 'caption' | 'leading'>;
 

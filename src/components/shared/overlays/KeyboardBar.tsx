@@ -7,10 +7,10 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 import { layout } from '@theme/layout';
 import { colors, dimensions, spacing } from '@theme/theme';
 
-import Button from './Button';
-import IconButton from './IconButton';
-import Text from './Text';
-import Touchable from './Touchable';
+import Button from '../buttons/Button';
+import IconButton from '../buttons/IconButton';
+import Touchable from '../buttons/Touchable';
+import Text from '../content/Text';
 
 interface Props {
   /** Shows the fraction keys when given. */

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import { layout } from '@theme/layout';
 
-import Button from './Button';
+import Button from '../buttons/Button';
 
 interface Props {
   /** True when the record already uses one of the options. */

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { formatInteger } from '@utils/text';
 
-import Button from './Button';
+import Button from '../buttons/Button';
 
 interface Props<Item> {
   items: readonly Item[];

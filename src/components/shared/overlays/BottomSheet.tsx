@@ -14,8 +14,8 @@ import { layout } from '@theme/layout';
 import { colors, dimensions, durationsMs, radius, spacing } from '@theme/theme';
 
 import ConfirmationDialog from './ConfirmationDialog';
-import IconButton from './IconButton';
-import TitleBlock from './TitleBlock';
+import IconButton from '../buttons/IconButton';
+import TitleBlock from '../content/TitleBlock';
 
 export interface BottomSheetProps {
   title: string;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import Card from './Card';
 import ProgressBar from './ProgressBar';
-import Text from './Text';
+import Card from '../content/Card';
+import Text from '../content/Text';
 
 interface Props {
   title: string;

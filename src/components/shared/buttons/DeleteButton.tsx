@@ -6,7 +6,7 @@ import { useLayer, useOpenOverlay } from '@hooks/useOverlay';
 import type { StyleEdit } from '@store/openStyleStore';
 
 import Button from './Button';
-import ConfirmationDialog from './ConfirmationDialog';
+import ConfirmationDialog from '../overlays/ConfirmationDialog';
 
 interface Props {
   label: string;

@@ -8,8 +8,8 @@ import { openAppStores } from '@store/appStores';
 import { layout } from '@theme/layout';
 import { colors } from '@theme/theme';
 
-import FailureScreen from './FailureScreen';
-import Screen from './Screen';
+import FailureScreen from '../screen/FailureScreen';
+import Screen from '../screen/Screen';
 
 interface Props {
   dependencies: AppDependencies;

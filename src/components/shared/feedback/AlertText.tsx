@@ -3,7 +3,7 @@ import { AccessibilityInfo, type TextStyle } from 'react-native';
 
 import type { ColorName } from '@theme/theme';
 
-import Text from './Text';
+import Text from '../content/Text';
 
 interface Props {
   message: string;

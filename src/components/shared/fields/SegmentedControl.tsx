@@ -5,8 +5,8 @@ import type { FieldProps } from '@hooks/useForm';
 import { layout } from '@theme/layout';
 import { colors, dimensions, radius, shadows, spacing } from '@theme/theme';
 
-import Text from './Text';
-import Touchable from './Touchable';
+import Touchable from '../buttons/Touchable';
+import Text from '../content/Text';
 
 export interface Option<Value> {
   readonly value: Value;

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import type { LengthUnit } from '@app-types/settings';
 import { isNegativeText, setTextFraction, setTextSign } from '@services/validation/numberText';
 
-import IconButton from './IconButton';
 import TextField, { type TextFieldProps } from './TextField';
+import IconButton from '../buttons/IconButton';
 
 export interface NumberFieldProps extends TextFieldProps {
   /** The unit of a length. Inches get fraction keys above the keyboard. */

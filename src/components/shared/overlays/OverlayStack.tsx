@@ -8,7 +8,7 @@ import { type Overlay, selectActiveOverlayId } from '@store/overlayStore';
 import { layout } from '@theme/layout';
 import { durationsMs } from '@theme/theme';
 
-import StyleTreeProvider from './StyleTreeProvider';
+import StyleTreeProvider from '../providers/StyleTreeProvider';
 
 interface Props {
   /** The screens. */

@@ -4,9 +4,9 @@ import { type StoreApi, useStore } from 'zustand';
 
 import { colors } from '@theme/theme';
 
-import Button from './Button';
 import Dialog from './Dialog';
-import ProgressBar from './ProgressBar';
+import Button from '../buttons/Button';
+import ProgressBar from '../feedback/ProgressBar';
 
 interface Props {
   title: string;

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@theme/theme';
 
-import Button from './Button';
-import MessageCard from './MessageCard';
 import Screen from './Screen';
+import Button from '../buttons/Button';
+import MessageCard from '../feedback/MessageCard';
 
 interface Props {
   title: string;

@@ -4,9 +4,9 @@ import { ScrollView, View } from 'react-native';
 import { useLayer } from '@hooks/useOverlay';
 import { layout } from '@theme/layout';
 
-import Button from './Button';
 import Dialog from './Dialog';
-import Text from './Text';
+import Button from '../buttons/Button';
+import Text from '../content/Text';
 
 interface Props {
   title: string;

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { type ColorName, colors, dimensions, radius, spacing } from '@theme/theme';
 
-import Text from './Text';
 import Touchable from './Touchable';
+import Text from '../content/Text';
 
 interface Props {
   label: string;

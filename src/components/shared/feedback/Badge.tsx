@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, spacing, type Tone, tones } from '@theme/theme';
 
-import Text from './Text';
+import Text from '../content/Text';
 
 export interface BadgeProps {
   label: string;

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import AlertText from './AlertText';
-import Text from './Text';
+import Text from '../content/Text';
+import AlertText from '../feedback/AlertText';
 
 export interface FieldFrameProps {
   label: string;

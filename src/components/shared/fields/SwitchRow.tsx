@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import type { FieldProps } from '@hooks/useForm';
 import { colors, durationsMs, radius } from '@theme/theme';
 
-import ListRow, { type ListRowProps } from './ListRow';
+import ListRow, { type ListRowProps } from '../content/ListRow';
 
 type Props = FieldProps<boolean> & Pick<ListRowProps, 'label' | 'caption'>;
 

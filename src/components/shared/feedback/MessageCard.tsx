@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing, type Tone } from '@theme/theme';
 
-import Card from './Card';
-import IconCircle from './IconCircle';
-import Text from './Text';
+import Card from '../content/Card';
+import IconCircle from '../content/IconCircle';
+import Text from '../content/Text';
 
 export interface MessageCardProps {
   title: string;

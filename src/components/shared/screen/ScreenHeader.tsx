@@ -7,8 +7,8 @@ import { useIsNarrowWindow } from '@hooks/useIsNarrowWindow';
 import { layout } from '@theme/layout';
 import { dimensions, spacing } from '@theme/theme';
 
-import IconButton from './IconButton';
-import TitleBlock from './TitleBlock';
+import IconButton from '../buttons/IconButton';
+import TitleBlock from '../content/TitleBlock';
 
 interface Props {
   title: string;

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { layout } from '@theme/layout';
 import { colors, radius, spacing, tones } from '@theme/theme';
 
-import Text from './Text';
+import Text from '../content/Text';
 
 interface Props {
   message: string;

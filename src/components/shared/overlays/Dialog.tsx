@@ -7,7 +7,7 @@ import { useOverlayTransition } from '@hooks/useOverlayTransition';
 import { layout } from '@theme/layout';
 import { colors, radius, spacing } from '@theme/theme';
 
-import Text from './Text';
+import Text from '../content/Text';
 
 interface Props {
   title: string;

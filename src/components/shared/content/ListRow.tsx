@@ -7,7 +7,7 @@ import { colors, spacing, type Tone } from '@theme/theme';
 
 import IconCircle from './IconCircle';
 import TitleBlock from './TitleBlock';
-import Touchable from './Touchable';
+import Touchable from '../buttons/Touchable';
 
 export interface ListRowProps extends AccessibilityProps {
   label: string;

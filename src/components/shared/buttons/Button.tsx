@@ -4,8 +4,8 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { type ColorName, colors, dimensions, radius, spacing } from '@theme/theme';
 
-import Text from './Text';
 import Touchable from './Touchable';
+import Text from '../content/Text';
 
 type ButtonVariant = 'primary' | 'secondary' | 'tinted' | 'danger' | 'dangerTinted' | 'link';
 

@@ -8,7 +8,7 @@ import { fontFamilies } from '@theme/fonts';
 import { layout } from '@theme/layout';
 import { colors, dimensions, MAX_FONT_SCALE, radius, spacing } from '@theme/theme';
 
-import IconButton from './IconButton';
+import IconButton from '../buttons/IconButton';
 
 interface Props extends FieldProps<string> {
   label: string;

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useLayer } from '@hooks/useOverlay';
 
 import FormSheet from './FormSheet';
-import ListRow, { type ListRowProps } from './ListRow';
+import ListRow, { type ListRowProps } from '../content/ListRow';
 
 export type MenuAction = Pick<
   ListRowProps,
