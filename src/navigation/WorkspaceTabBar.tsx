@@ -12,7 +12,7 @@ import type { WorkspaceTabParamList } from '@app-types/navigation';
 import Touchable from '@components/shared/buttons/Touchable';
 import Text from '@components/shared/content/Text';
 import { layout } from '@theme/layout';
-import { colors, dimensions, radius, spacing } from '@theme/theme';
+import { colors, radius, spacing } from '@theme/theme';
 
 interface Tab {
   name: keyof WorkspaceTabParamList;
@@ -44,8 +44,8 @@ export default function WorkspaceTabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   return (
-    <View style={[layout.topDivider, styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+    <View style={[layout.bottomBar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={[layout.contentWidth, styles.tabs]}>
         {TABS.map((tab) => (
           <TabButton
             key={tab.name}
@@ -84,13 +84,7 @@ const TabButton = memo(function TabButton({
 });
 
 const styles = StyleSheet.create({
-  bar: { alignItems: 'center', backgroundColor: colors.card },
-  tabs: {
-    width: '100%',
-    maxWidth: dimensions.maxContentWidth,
-    flexDirection: 'row',
-    paddingHorizontal: spacing.xs,
-  },
+  tabs: { flexDirection: 'row', paddingHorizontal: spacing.xs },
   tab: { flexGrow: 1, alignItems: 'center', gap: 1, paddingVertical: 6 },
   iconPill: {
     paddingHorizontal: 14,

@@ -4,6 +4,11 @@ import { colors, dimensions, spacing } from './theme';
 
 /** Room below a list for a floating button. */
 const FLOATING_BUTTON_CLEARANCE = 84;
+const CONTENT_WIDTH = {
+  width: '100%',
+  maxWidth: dimensions.maxContentWidth,
+  alignSelf: 'center',
+} as const;
 
 /** Flexbox arrangements that most screens use. */
 export const layout = StyleSheet.create({
@@ -16,14 +21,11 @@ export const layout = StyleSheet.create({
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   stack: { gap: spacing.md },
   centered: { alignItems: 'center', justifyContent: 'center' },
-  contentColumn: {
-    flex: 1,
-    width: '100%',
-    maxWidth: dimensions.maxContentWidth,
-    alignSelf: 'center',
-  },
+  contentWidth: CONTENT_WIDTH,
+  contentColumn: { flex: 1, ...CONTENT_WIDTH },
   gutter: { paddingHorizontal: spacing.lg },
   topDivider: { borderTopWidth: 1, borderTopColor: colors.divider },
+  bottomBar: { borderTopWidth: 1, borderTopColor: colors.divider, backgroundColor: colors.card },
   scrollContent: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
   toolbar: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   footer: {

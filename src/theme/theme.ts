@@ -55,9 +55,9 @@ export const backdrop = {
   locations: [0, 0.16, 0.55, 1],
 } as const;
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
-export const radius = { input: 12, tile: 16, card: 20, round: 999 } as const;
+export const radius = { small: 8, input: 12, tile: 16, card: 20, round: 999 } as const;
 
 export const dimensions = {
   minTarget: 44,

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Piece } from '@app-types/style';
+import { listRecordOptions } from '@components/shared/fields/options';
 import PickerField from '@components/shared/fields/PickerField';
 import { useStyleTree } from '@hooks/useStyleTree';
 import { layout } from '@theme/layout';
@@ -29,10 +30,7 @@ export default function PieceFilter({ pieceId, onChange }: Props): ReactElement 
       label="Piece"
       isLabelHidden
       surface="card"
-      options={[
-        { value: ALL_PIECES, label: 'All pieces' },
-        ...pieces.map(({ id, name }) => ({ value: id, label: name })),
-      ]}
+      options={[{ value: ALL_PIECES, label: 'All pieces' }, ...listRecordOptions(pieces)]}
       value={pieces.find(({ id }) => id === pieceId)?.id ?? ALL_PIECES}
       onChange={(value) => onChange(value === ALL_PIECES ? undefined : value)}
       style={layout.fill}

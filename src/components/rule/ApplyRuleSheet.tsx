@@ -10,6 +10,7 @@ import ZoomableCanvas from '@components/pattern/ZoomableCanvas';
 import Button from '@components/shared/buttons/Button';
 import { showSuccess } from '@components/shared/feedback/toasts';
 import CheckboxRow from '@components/shared/fields/CheckboxRow';
+import { listRecordOptions } from '@components/shared/fields/options';
 import PickerField from '@components/shared/fields/PickerField';
 import BottomSheet from '@components/shared/overlays/BottomSheet';
 import { useApplyEdit } from '@hooks/useApplyEdit';
@@ -109,7 +110,7 @@ export default function ApplyRuleSheet({ sourcePointId, rule, onApplied }: Props
         <PickerField
           label="Piece"
           isLabelHidden
-          options={pieces.map(({ id, name }) => ({ value: id, label: name }))}
+          options={listRecordOptions(pieces)}
           value={pieceId}
           onChange={setPieceId}
         />

@@ -11,7 +11,7 @@ import { createLengthField, type Field } from '@services/validation/fields';
 import { INPUT_RANGE } from '@services/validation/limits';
 import { isNegativeText, setTextSign } from '@services/validation/numberText';
 import { layout } from '@theme/layout';
-import { colors, dimensions } from '@theme/theme';
+import { colors, dimensions, radius } from '@theme/theme';
 
 import { type Axis, DIRECTIONS } from './directions';
 
@@ -77,6 +77,6 @@ const styles = StyleSheet.create({
   fields: { flexWrap: 'wrap' },
   field: { flexGrow: 1, flexBasis: 160 },
   directionTarget: { width: dimensions.minTarget, height: dimensions.minTarget, padding: 2 },
-  direction: { flex: 1, borderRadius: 8 },
+  direction: { flex: 1, borderRadius: radius.small },
   selectedDirection: { backgroundColor: colors.primary },
 });

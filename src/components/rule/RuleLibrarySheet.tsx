@@ -19,7 +19,7 @@ import { formatStyleTitle } from '@services/records/labels';
 import { listLibraryEntries } from '@services/rules/ruleLibrary';
 import { matchesQuery } from '@services/validation/names';
 import { layout } from '@theme/layout';
-import { spacing } from '@theme/theme';
+import { dimensions, spacing } from '@theme/theme';
 
 import IncrementChips from './IncrementChips';
 
@@ -107,7 +107,7 @@ export default function RuleLibrarySheet({
               onPress={() => takeRule(rule, onChoose)}
               style={[layout.fill, styles.entry]}
             >
-              <PieceThumbnail piece={piece} highlight={point} size={48} />
+              <PieceThumbnail piece={piece} highlight={point} size={dimensions.control} />
               <View style={[layout.fill, styles.description]}>
                 <Text variant="strong">{rule.name}</Text>
                 {rule.rationale !== '' && (

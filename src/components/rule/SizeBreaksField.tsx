@@ -1,4 +1,3 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import GitCommitHorizontal from 'lucide-react-native/icons/git-commit-horizontal';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -7,6 +6,7 @@ import { View } from 'react-native';
 import type { Movement, SizeBreak } from '@app-types/style';
 import Button from '@components/shared/buttons/Button';
 import ListRow from '@components/shared/content/ListRow';
+import RowChevron from '@components/shared/content/RowChevron';
 import { useOpenOverlay } from '@hooks/useOverlay';
 import { useStyleTree } from '@hooks/useStyleTree';
 import { useUnit } from '@hooks/useUnit';
@@ -47,7 +47,7 @@ export default function SizeBreaksField({ movement, onChange }: Props): ReactEle
           trailing={
             <>
               <IncrementChips increment={sizeBreak} />
-              <ChevronRight size={18} color={colors.mutedText} />
+              <RowChevron />
             </>
           }
           onPress={() => openBreakSheet(sizeBreak)}

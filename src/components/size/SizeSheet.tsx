@@ -29,6 +29,7 @@ import {
 } from '@services/validation/fields';
 import { INPUT_RANGE, MAX_TEXT_LENGTH } from '@services/validation/limits';
 import { layout } from '@theme/layout';
+import { spacing } from '@theme/theme';
 
 interface Props {
   /** Without it the sheet adds a size. */
@@ -160,6 +161,6 @@ export default function SizeSheet({ sizeId }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexWrap: 'wrap', rowGap: 12 },
+  grid: { flexWrap: 'wrap', rowGap: spacing.md },
   cell: { flexGrow: 1, flexBasis: '40%' },
 });

@@ -19,6 +19,10 @@ import { computeVisibleBounds } from '@services/viewport/viewport';
 
 import { getOutermostLineKind, type LineMode } from './nestViewStore';
 
+/** A piece smaller than this on screen is drawn as outlines alone. */
+export const MIN_DETAILED_PIXELS = 90;
+export const DOT_SPACING_PIXELS = 9;
+
 /** A point with its base position in nest coordinates. */
 export interface PlacedPoint extends Position {
   readonly placement: PiecePlacement;

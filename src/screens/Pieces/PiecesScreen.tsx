@@ -9,7 +9,7 @@ import ExampleArtwork from '@components/pattern/ExampleArtwork';
 import PieceSheet from '@components/piece/PieceSheet';
 import Button from '@components/shared/buttons/Button';
 import FloatingButton from '@components/shared/buttons/FloatingButton';
-import SummaryTiles from '@components/shared/content/SummaryTiles';
+import SummaryTiles, { formatTileCount } from '@components/shared/content/SummaryTiles';
 import Banner from '@components/shared/feedback/Banner';
 import MessageCard from '@components/shared/feedback/MessageCard';
 import NextStepBanner from '@components/style/NextStepBanner';
@@ -20,7 +20,6 @@ import { BASE_STEP } from '@services/grading/steps';
 import { LIMIT_MESSAGES, MAX_COUNT } from '@services/validation/limits';
 import { layout } from '@theme/layout';
 import { sumBy } from '@utils/arrays';
-import { formatInteger } from '@utils/text';
 
 import PieceCard from './components/PieceCard';
 
@@ -54,18 +53,8 @@ export default function PiecesScreen(): ReactElement {
     <View style={layout.stack}>
       <SummaryTiles
         tiles={[
-          {
-            icon: Shapes,
-            tone: 'primary',
-            value: String(pieces.length),
-            label: pieces.length === 1 ? 'Piece' : 'Pieces',
-          },
-          {
-            icon: CircleDot,
-            tone: 'violet',
-            value: formatInteger(pointCount),
-            label: pointCount === 1 ? 'Point' : 'Points',
-          },
+          { icon: Shapes, tone: 'primary', ...formatTileCount(pieces.length, 'Piece') },
+          { icon: CircleDot, tone: 'violet', ...formatTileCount(pointCount, 'Point') },
           {
             icon: CircleCheck,
             tone: closedCount === pieces.length ? 'success' : 'warning',

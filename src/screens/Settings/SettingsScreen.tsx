@@ -10,6 +10,7 @@ import { useStore } from 'zustand';
 import Card from '@components/shared/content/Card';
 import IconCircle from '@components/shared/content/IconCircle';
 import ListRow from '@components/shared/content/ListRow';
+import SectionHeading from '@components/shared/content/SectionHeading';
 import Text from '@components/shared/content/Text';
 import TitleBlock from '@components/shared/content/TitleBlock';
 import { attemptSave } from '@components/shared/feedback/toasts';
@@ -61,9 +62,7 @@ export default function SettingsScreen(): ReactElement {
       <ScreenHeader title="Settings" />
       <ScrollView contentContainerStyle={layout.scrollContent}>
         <Card>
-          <Text variant="heading" role="heading">
-            Units
-          </Text>
+          <SectionHeading title="Units" />
           <SegmentedControl
             label="Units"
             options={UNIT_OPTIONS}
@@ -75,9 +74,7 @@ export default function SettingsScreen(): ReactElement {
           </Text>
         </Card>
         <Card>
-          <Text variant="heading" role="heading">
-            Styles
-          </Text>
+          <SectionHeading title="Styles" />
           <View>
             <ListRow
               icon={Archive}
@@ -100,14 +97,10 @@ export default function SettingsScreen(): ReactElement {
           </View>
         </Card>
         <Card>
-          <View style={layout.row}>
-            <Text variant="heading" role="heading" style={layout.fill}>
-              About Sizerun
-            </Text>
-            <Text variant="caption" color="mutedText">
-              Version {Constants.expoConfig?.version}
-            </Text>
-          </View>
+          <SectionHeading
+            title="About Sizerun"
+            note={`Version ${Constants.expoConfig?.version ?? ''}`}
+          />
           {STATEMENTS.map(({ icon, tone, title, text }) => (
             <View key={title} style={[layout.topAlignedRow, layout.stack]}>
               <IconCircle icon={icon} tone={tone} />

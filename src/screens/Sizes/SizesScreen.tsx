@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { SizesSection, WorkspaceTabParamList } from '@app-types/navigation';
-import SegmentedControl, { type Option } from '@components/shared/fields/SegmentedControl';
+import type { Option } from '@components/shared/fields/options';
+import SegmentedControl from '@components/shared/fields/SegmentedControl';
 import { layout } from '@theme/layout';
 
 import ChartSection from './components/chart/ChartSection';

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { layout } from '@theme/layout';
 import { type ColorName, colors, dimensions, radius, spacing } from '@theme/theme';
 
 import Touchable from './Touchable';
@@ -53,7 +54,7 @@ export default function Button({
         variant={isCompact ? 'strong' : 'heading'}
         color={labelColor}
         align="center"
-        style={styles.label}
+        style={layout.shrink}
       >
         {label}
       </Text>
@@ -74,7 +75,6 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: dimensions.minTarget, gap: 6, paddingHorizontal: 14 },
   icon: { flexShrink: 0 },
-  label: { flexShrink: 1 },
   primary: { backgroundColor: colors.primary },
   secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
   tinted: { backgroundColor: colors.primaryTint },

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { layout } from '@theme/layout';
 import { type ColorName, colors, dimensions, radius, spacing } from '@theme/theme';
 
 import Touchable from './Touchable';
@@ -36,7 +37,7 @@ export default function Chip({
         variant="strong"
         color={isSelected ? 'onSolid' : 'text'}
         numberOfLines={1}
-        style={styles.label}
+        style={layout.shrink}
       >
         {label}
       </Text>
@@ -55,5 +56,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   selected: { backgroundColor: colors.primary },
-  label: { flexShrink: 1 },
 });

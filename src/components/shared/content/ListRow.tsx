@@ -1,11 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { type AccessibilityProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { colors, spacing, type Tone } from '@theme/theme';
+import { dimensions, spacing, type Tone } from '@theme/theme';
 
 import IconCircle from './IconCircle';
+import RowChevron from './RowChevron';
 import TitleBlock from './TitleBlock';
 import Touchable from '../buttons/Touchable';
 
@@ -30,7 +30,7 @@ export default function ListRow({
   icon,
   tone,
   leading,
-  trailing = <ChevronRight size={18} color={colors.mutedText} />,
+  trailing = <RowChevron />,
   style,
   ...touchableProps
 }: ListRowProps): ReactElement {
@@ -56,7 +56,7 @@ export default function ListRow({
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: 48,
+    minHeight: dimensions.control,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsNarrowWindow } from '@hooks/useIsNarrowWindow';
 import { layout } from '@theme/layout';
 import { colors, radius, spacing, type Tone } from '@theme/theme';
+import { formatInteger } from '@utils/text';
 
 import IconCircle from './IconCircle';
 import TitleBlock from './TitleBlock';
@@ -15,6 +16,10 @@ interface Props {
 
 /** A longer figure needs the room of the icons. */
 const MAX_VALUE_LENGTH_WITH_ICONS = 6;
+
+export function formatTileCount(count: number, noun: string): { value: string; label: string } {
+  return { value: formatInteger(count), label: count === 1 ? noun : `${noun}s` };
+}
 
 export default function SummaryTiles({ tiles }: Props): ReactElement {
   const isNarrowWindow = useIsNarrowWindow();

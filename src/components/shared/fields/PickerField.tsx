@@ -10,7 +10,7 @@ import { layout } from '@theme/layout';
 import { colors, dimensions, radius, spacing } from '@theme/theme';
 
 import FieldFrame, { type FieldFrameProps } from './FieldFrame';
-import type { Option } from './SegmentedControl';
+import type { Option } from './options';
 import Button from '../buttons/Button';
 import Touchable from '../buttons/Touchable';
 import Text from '../content/Text';

@@ -5,15 +5,11 @@ import type { FieldProps } from '@hooks/useForm';
 import { layout } from '@theme/layout';
 import { colors, dimensions, radius, shadows, spacing } from '@theme/theme';
 
+import type { Option } from './options';
 import Touchable from '../buttons/Touchable';
 import Text from '../content/Text';
 
-export interface Option<Value> {
-  readonly value: Value;
-  readonly label: string;
-}
-
-interface Props<Value> extends FieldProps<Value> {
+export interface SegmentedControlProps<Value> extends FieldProps<Value> {
   /** Read by screen readers only. */
   label: string;
   options: readonly Option<Value>[];
@@ -24,7 +20,7 @@ export default function SegmentedControl<Value>({
   options,
   value,
   onChange,
-}: Props<Value>): ReactElement {
+}: SegmentedControlProps<Value>): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { layout } from '@theme/layout';
-import { colors, dimensions, spacing } from '@theme/theme';
+import { colors, dimensions, radius, spacing } from '@theme/theme';
 
 import Button from '../buttons/Button';
 import IconButton from '../buttons/IconButton';
@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 2,
     paddingVertical: 5,
   },
-  key: { flex: 1, paddingHorizontal: 6, borderRadius: spacing.sm, backgroundColor: colors.card },
+  key: { flex: 1, paddingHorizontal: 6, borderRadius: radius.small, backgroundColor: colors.card },
   doneButton: { paddingHorizontal: spacing.lg },
 });

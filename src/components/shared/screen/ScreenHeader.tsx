@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCloseScreen } from '@hooks/useCloseScreen';
 import { useIsNarrowWindow } from '@hooks/useIsNarrowWindow';
 import { layout } from '@theme/layout';
-import { dimensions, spacing } from '@theme/theme';
+import { spacing } from '@theme/theme';
 
 import IconButton from '../buttons/IconButton';
 import TitleBlock from '../content/TitleBlock';
@@ -28,7 +28,7 @@ export default function ScreenHeader({
   const closeScreen = useCloseScreen();
   const titleVariant = useIsNarrowWindow() ? 'heading' : 'title';
   return (
-    <View style={[layout.row, styles.header]}>
+    <View style={[layout.contentWidth, layout.row, styles.header]}>
       {!isRoot && <IconButton icon={ChevronLeft} label="Back" onPress={closeScreen} />}
       <TitleBlock
         title={title}
@@ -43,11 +43,5 @@ export default function ScreenHeader({
 }
 
 const styles = StyleSheet.create({
-  header: {
-    width: '100%',
-    maxWidth: dimensions.maxContentWidth,
-    alignSelf: 'center',
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
+  header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -6,7 +6,7 @@ import type { Advice } from '@app-types/advice';
 import Button from '@components/shared/buttons/Button';
 import Card from '@components/shared/content/Card';
 import ListRow from '@components/shared/content/ListRow';
-import Text from '@components/shared/content/Text';
+import SectionHeading from '@components/shared/content/SectionHeading';
 import ProgressCard from '@components/shared/feedback/ProgressCard';
 import { useOpenOverlay } from '@hooks/useOverlay';
 import { useStyleTree } from '@hooks/useStyleTree';
@@ -31,14 +31,7 @@ export default function AdviceSection(): ReactElement {
   );
   return (
     <View style={styles.section}>
-      <View style={layout.wrappingRow}>
-        <Text variant="title" role="heading" style={layout.grow}>
-          Worth checking
-        </Text>
-        <Text variant="caption" color="mutedText">
-          Never blocks export
-        </Text>
-      </View>
+      <SectionHeading title="Worth checking" note="Never blocks export" variant="title" />
       {result ? (
         <AdviceCard adviceList={result} />
       ) : (

@@ -16,7 +16,7 @@ import { findOutlineProblem } from '@services/audit/outlineCheck';
 import { BASE_STEP } from '@services/grading/steps';
 import { findPiece, findPoint } from '@services/records/lookup';
 import { layout } from '@theme/layout';
-import { colors, spacing } from '@theme/theme';
+import { colors, dimensions, spacing } from '@theme/theme';
 
 interface Props {
   code: AuditCheckCode;
@@ -83,5 +83,10 @@ export default function AuditItemRow({ code, item }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 48, paddingLeft: 14, paddingRight: spacing.sm, paddingVertical: 6 },
+  row: {
+    minHeight: dimensions.control,
+    paddingLeft: 14,
+    paddingRight: spacing.sm,
+    paddingVertical: 6,
+  },
 });

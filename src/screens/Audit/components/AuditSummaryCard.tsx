@@ -13,6 +13,7 @@ import TitleBlock from '@components/shared/content/TitleBlock';
 import ProgressCard from '@components/shared/feedback/ProgressCard';
 import { layout } from '@theme/layout';
 import type { Tone } from '@theme/theme';
+import { spacing } from '@theme/theme';
 import { sumBy } from '@utils/arrays';
 import { formatCount } from '@utils/text';
 
@@ -76,5 +77,5 @@ export default function AuditSummaryCard({
 
 const styles = StyleSheet.create({
   // The button takes a row of its own when the summary would get less than this basis.
-  summary: { flexGrow: 100, flexBasis: 190, gap: 12 },
+  summary: { flexGrow: 100, flexBasis: 190, gap: spacing.md },
 });

@@ -9,8 +9,8 @@ import Button from '@components/shared/buttons/Button';
 import IconCircle from '@components/shared/content/IconCircle';
 import TitleBlock from '@components/shared/content/TitleBlock';
 import Banner from '@components/shared/feedback/Banner';
-import FieldFrame from '@components/shared/fields/FieldFrame';
-import SegmentedControl, { type Option } from '@components/shared/fields/SegmentedControl';
+import type { Option } from '@components/shared/fields/options';
+import SegmentedField from '@components/shared/fields/SegmentedField';
 import FormSheet from '@components/shared/overlays/FormSheet';
 import { useAppContext } from '@hooks/useAppContext';
 import { useShareFile } from '@hooks/useShareFile';
@@ -76,22 +76,20 @@ export default function DxfExportSheet(): ReactElement {
       {listExportNotices(tree).map((message) => (
         <Banner key={message} message={message} />
       ))}
-      <FieldFrame label="Grading" hint={GRADING_HINTS[options.grading]}>
-        <SegmentedControl
-          label="Grading"
-          options={GRADING_OPTIONS}
-          value={options.grading}
-          onChange={(grading) => setOptions({ ...options, grading })}
-        />
-      </FieldFrame>
-      <FieldFrame label="Standard" hint={STANDARD_HINTS[options.standard]}>
-        <SegmentedControl
-          label="Standard"
-          options={STANDARD_OPTIONS}
-          value={options.standard}
-          onChange={(standard) => setOptions({ ...options, standard })}
-        />
-      </FieldFrame>
+      <SegmentedField
+        label="Grading"
+        hint={GRADING_HINTS[options.grading]}
+        options={GRADING_OPTIONS}
+        value={options.grading}
+        onChange={(grading) => setOptions({ ...options, grading })}
+      />
+      <SegmentedField
+        label="Standard"
+        hint={STANDARD_HINTS[options.standard]}
+        options={STANDARD_OPTIONS}
+        value={options.standard}
+        onChange={(standard) => setOptions({ ...options, standard })}
+      />
       <View style={layout.row}>
         <IconCircle icon={isNest ? Layers : FileArchive} tone="violet" />
         <TitleBlock

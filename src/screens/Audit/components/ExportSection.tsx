@@ -8,7 +8,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Card from '@components/shared/content/Card';
-import Text from '@components/shared/content/Text';
+import SectionHeading from '@components/shared/content/SectionHeading';
 import SwitchRow from '@components/shared/fields/SwitchRow';
 import { useOpenOverlay } from '@hooks/useOverlay';
 import { useShareFile } from '@hooks/useShareFile';
@@ -18,7 +18,6 @@ import { exportMeasurementSheetCsv } from '@services/export/measurementSheetCsv'
 import { exportNestSvg } from '@services/export/nestSvg';
 import { exportRulesCsv } from '@services/export/rulesCsv';
 import { exportSizeChartCsv } from '@services/export/sizeChartCsv';
-import { layout } from '@theme/layout';
 import { spacing } from '@theme/theme';
 
 import DxfExportSheet from './DxfExportSheet';
@@ -89,16 +88,12 @@ export default function ExportSection({ isLocked }: Props): ReactElement {
 
   return (
     <>
-      <View style={[layout.wrappingRow, styles.heading]}>
-        <Text variant="title" role="heading">
-          Export
-        </Text>
-        {isLocked && (
-          <Text variant="caption" color="mutedText">
-            Available once the audit passes
-          </Text>
-        )}
-      </View>
+      <SectionHeading
+        title="Export"
+        note={isLocked ? 'Available once the audit passes' : undefined}
+        variant="title"
+        style={styles.heading}
+      />
       <View style={styles.tiles}>
         {formats.map((format) => (
           <ExportTile key={format.title} format={format} isLocked={isLocked} />
@@ -119,7 +114,7 @@ export default function ExportSection({ isLocked }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  heading: { justifyContent: 'space-between', marginTop: spacing.xs },
+  heading: { marginTop: spacing.xs },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   options: { paddingVertical: spacing.sm },
 });

@@ -1,13 +1,12 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import type { StyleChange } from '@app-types/comparison';
 import Card from '@components/shared/content/Card';
 import IconCircle from '@components/shared/content/IconCircle';
-import Text from '@components/shared/content/Text';
+import SectionHeading from '@components/shared/content/SectionHeading';
 import TitleBlock from '@components/shared/content/TitleBlock';
-import { layout } from '@theme/layout';
 import { spacing } from '@theme/theme';
 import { formatCount } from '@utils/text';
 
@@ -39,14 +38,11 @@ export default function ChangeList({ changes, selectedChange, onPress }: Props):
         initialNumToRender={8}
         windowSize={7}
         ListHeaderComponent={
-          <View style={[layout.wrappingRow, styles.header]}>
-            <Text variant="heading" role="heading" style={layout.grow}>
-              {formatCount(changes.length, 'change')}
-            </Text>
-            <Text variant="caption" color="mutedText">
-              Largest movement first
-            </Text>
-          </View>
+          <SectionHeading
+            title={formatCount(changes.length, 'change')}
+            note="Largest movement first"
+            style={styles.header}
+          />
         }
         renderItem={({ item }) => (
           <ChangeRow change={item} isSelected={item === selectedChange} onPress={onPress} />

@@ -14,7 +14,7 @@ import {
 } from '@services/compare/comparedOutlines';
 import { formatCompoundPathData, formatPathData } from '@services/geometry/pathData';
 import { drawPiece } from '@services/nest/pieceDrawing';
-import { selectSpacedItems } from '@services/viewport/levelOfDetail';
+import { selectVisibleMarkers } from '@services/viewport/levelOfDetail';
 import { colors } from '@theme/theme';
 
 import ComparisonLegend from './ComparisonLegend';
@@ -35,7 +35,7 @@ interface VersionOutlineProps {
   pixelsPerMm: number;
 }
 
-const MIN_DOT_SPACING = 12;
+const DOT_SPACING_PIXELS = 12;
 /** Centers the fitted piece, below the legend. */
 const CANVAS_INSETS = { top: 34, left: 60 };
 
@@ -83,7 +83,7 @@ export default function ComparisonCanvas({
           stroke="none"
         />
         <PointDots
-          positions={selectSpacedItems(changedPositions, MIN_DOT_SPACING / pixelsPerMm)}
+          positions={selectVisibleMarkers(changedPositions, viewport, DOT_SPACING_PIXELS)}
           pixelsPerMm={pixelsPerMm}
         />
       </PatternSpace>

@@ -7,7 +7,7 @@ import Text from '@components/shared/content/Text';
 import type { ComparedSteps } from '@services/compare/comparedOutlines';
 import { formatStep } from '@services/units/formatLength';
 import { layout } from '@theme/layout';
-import { colors, spacing } from '@theme/theme';
+import { colors, radius, spacing } from '@theme/theme';
 
 import { VERSION_STROKES, type VersionStroke } from './versionStrokes';
 
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     columnGap: spacing.md,
     paddingHorizontal: spacing.xs,
-    borderRadius: spacing.sm,
+    borderRadius: radius.small,
     backgroundColor: colors.translucentCard,
     pointerEvents: 'none',
   },

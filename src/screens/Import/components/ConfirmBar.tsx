@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Button from '@components/shared/buttons/Button';
 import AlertText from '@components/shared/feedback/AlertText';
 import { layout } from '@theme/layout';
-import { colors, dimensions, spacing } from '@theme/theme';
+import { spacing } from '@theme/theme';
 
 export interface ConfirmBarProps {
   confirmLabel: string;
@@ -30,8 +30,8 @@ export default function ConfirmBar({
   }
 
   return (
-    <View style={[layout.topDivider, styles.bar, { paddingBottom: bottom }]}>
-      <View style={styles.content}>
+    <View style={[layout.bottomBar, { paddingBottom: bottom }]}>
+      <View style={[layout.contentWidth, styles.content]}>
         {problem && <AlertText message={problem} color="warning" align="center" />}
         <Button
           label={confirmLabel}
@@ -45,12 +45,5 @@ export default function ConfirmBar({
 }
 
 const styles = StyleSheet.create({
-  bar: { alignItems: 'center', backgroundColor: colors.card },
-  content: {
-    width: '100%',
-    maxWidth: dimensions.maxContentWidth,
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -4,10 +4,9 @@ import Shapes from 'lucide-react-native/icons/shapes';
 import type { ReactElement } from 'react';
 
 import type { StyleTree } from '@app-types/style';
-import SummaryTiles from '@components/shared/content/SummaryTiles';
+import SummaryTiles, { formatTileCount } from '@components/shared/content/SummaryTiles';
 import { listPiecePoints, listPointsWithoutRule } from '@services/records/lookup';
 import { sumBy } from '@utils/arrays';
-import { formatInteger } from '@utils/text';
 
 type Props = Pick<StyleTree, 'pieces' | 'sizes'>;
 
@@ -19,14 +18,10 @@ export default function ContentSummary({ pieces, sizes }: Props): ReactElement {
   return (
     <SummaryTiles
       tiles={[
-        { icon: Shapes, tone: 'primary', ...formatTileTexts(pieces.length, 'Piece') },
-        { icon: Ruler, tone: 'violet', ...formatTileTexts(sizes.length, 'Size') },
-        { icon: Move, tone: 'success', ...formatTileTexts(ruleCount, 'Rule') },
+        { icon: Shapes, tone: 'primary', ...formatTileCount(pieces.length, 'Piece') },
+        { icon: Ruler, tone: 'violet', ...formatTileCount(sizes.length, 'Size') },
+        { icon: Move, tone: 'success', ...formatTileCount(ruleCount, 'Rule') },
       ]}
     />
   );
-}
-
-function formatTileTexts(count: number, noun: string): { value: string; label: string } {
-  return { value: formatInteger(count), label: count === 1 ? noun : `${noun}s` };
 }

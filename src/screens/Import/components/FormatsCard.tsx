@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Card from '@components/shared/content/Card';
 import IconCircle from '@components/shared/content/IconCircle';
-import Text from '@components/shared/content/Text';
+import SectionHeading from '@components/shared/content/SectionHeading';
 import TitleBlock from '@components/shared/content/TitleBlock';
 import { layout } from '@theme/layout';
 import { spacing } from '@theme/theme';
@@ -32,9 +32,7 @@ const FORMATS = [
 export default function FormatsCard(): ReactElement {
   return (
     <Card>
-      <Text variant="heading" role="heading">
-        What you can import
-      </Text>
+      <SectionHeading title="What you can import" />
       {FORMATS.map(({ icon, tone, title, caption }) => (
         <View key={title} style={[layout.row, styles.row]}>
           <IconCircle icon={icon} tone={tone} />

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Text from '@components/shared/content/Text';
+import type { Option } from '@components/shared/fields/options';
 import PickerField from '@components/shared/fields/PickerField';
-import type { Option } from '@components/shared/fields/SegmentedControl';
 import { layout } from '@theme/layout';
 
 interface Props<Value> {

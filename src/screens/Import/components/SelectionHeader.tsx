@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Button from '@components/shared/buttons/Button';
+import SelectAllButton from '@components/shared/buttons/SelectAllButton';
 import Text from '@components/shared/content/Text';
 import { layout } from '@theme/layout';
 import { spacing } from '@theme/theme';
@@ -22,16 +22,15 @@ export default function SelectionHeader<Item>({
   const { items, selectedItems, setSelected } = selection;
   if (items.length < 2) return null;
 
-  const isAllSelected = selectedItems.length === items.length;
   return (
     <View style={[layout.row, styles.header]}>
       <Text variant="label" color="mutedText" style={layout.fill}>
         {`${selectedItems.length} of ${formatCount(items.length, noun)} selected`}
       </Text>
-      <Button
-        label={isAllSelected ? 'Select none' : 'Select all'}
-        variant="link"
-        onPress={() => setSelected(items, !isAllSelected)}
+      <SelectAllButton
+        noun={`${noun}s`}
+        value={selectedItems.length === items.length}
+        onChange={(isAllSelected) => setSelected(items, isAllSelected)}
       />
     </View>
   );

@@ -10,10 +10,12 @@ import { BASE_STEP } from '@services/grading/steps';
 import { selectVisibleMarkers } from '@services/viewport/levelOfDetail';
 
 import {
+  DOT_SPACING_PIXELS,
   getPlacementSizePixels,
   getStackOffset,
   listPlacedPoints,
   listVisiblePlacements,
+  MIN_DETAILED_PIXELS,
   type NestScene,
 } from '../nestScene';
 import PieceName from './PieceName';
@@ -24,9 +26,7 @@ interface Props {
   viewport: Viewport;
 }
 
-const MIN_MARKED_PIXELS = 90;
 const MIN_LARGE_DOT_PIXELS_PER_MM = 0.5;
-const DOT_SPACING_PIXELS = 9;
 
 /** Piece names, point dots, missing-rule warnings and the selection, where there is room for them. */
 export default function NestMarkers({ scene, viewport }: Props): ReactElement {
@@ -34,7 +34,7 @@ export default function NestMarkers({ scene, viewport }: Props): ReactElement {
   const { pixelsPerMm } = viewport;
   const placements = listVisiblePlacements(scene, viewport);
   const markedPlacements = placements.filter(
-    (placement) => getPlacementSizePixels(placement, viewport) >= MIN_MARKED_PIXELS,
+    (placement) => getPlacementSizePixels(placement, viewport) >= MIN_DETAILED_PIXELS,
   );
 
   const dots = visibleSteps.includes(BASE_STEP)

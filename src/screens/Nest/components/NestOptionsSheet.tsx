@@ -9,7 +9,8 @@ import SizeLegend from '@components/pattern/SizeLegend';
 import { filterPieces } from '@components/piece/PieceFilter';
 import ListRow from '@components/shared/content/ListRow';
 import FieldFrame from '@components/shared/fields/FieldFrame';
-import SegmentedControl, { type Option } from '@components/shared/fields/SegmentedControl';
+import type { Option } from '@components/shared/fields/options';
+import SegmentedField from '@components/shared/fields/SegmentedField';
 import FormSheet from '@components/shared/overlays/FormSheet';
 import { useLayer } from '@hooks/useOverlay';
 import { useStyleTree } from '@hooks/useStyleTree';
@@ -48,14 +49,12 @@ export default function NestOptionsSheet({ viewStore }: Props): ReactElement {
 
   return (
     <FormSheet title="View options" caption="These do not change your exports">
-      <FieldFrame label="Lines">
-        <SegmentedControl
-          label="Lines"
-          options={LINE_MODE_OPTIONS}
-          value={lineMode}
-          onChange={(value) => changeView({ lineMode: value })}
-        />
-      </FieldFrame>
+      <SegmentedField
+        label="Lines"
+        options={LINE_MODE_OPTIONS}
+        value={lineMode}
+        onChange={(value) => changeView({ lineMode: value })}
+      />
       {sizes.length > 1 && (
         <FieldFrame label="Isolate one size">
           <SizeLegend

@@ -11,6 +11,7 @@ import {
   getPlacementSizePixels,
   getStackOffset,
   listVisiblePlacements,
+  MIN_DETAILED_PIXELS,
   type NestScene,
 } from '../nestScene';
 import { getOutermostLineKind } from '../nestViewStore';
@@ -20,8 +21,6 @@ interface Props {
   viewport: Viewport;
 }
 
-/** A piece smaller than this on screen is drawn without notches, markings and grainline. */
-const MIN_DETAILED_PIXELS = 90;
 /** A piece smaller than this on screen gets thinner lines, so that its sizes stay apart. */
 const MIN_FULL_STROKE_PIXELS = 260;
 

@@ -10,14 +10,13 @@ import { selectVisibleMarkers } from '@services/viewport/levelOfDetail';
 import { toScreenPosition } from '@services/viewport/viewport';
 import { colors } from '@theme/theme';
 
-import { placePoint } from '../nestScene';
+import { DOT_SPACING_PIXELS, placePoint } from '../nestScene';
 
 interface Props {
   placements: readonly PiecePlacement[];
   viewport: Viewport;
 }
 
-const DOT_SPACING_PIXELS = 9;
 const TRIANGLE_SPACING_PIXELS = 22;
 /** More triangles than this would hide the outlines, so they are then spread out. */
 const MAX_DENSE_TRIANGLE_COUNT = 24;

@@ -2,7 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Piece } from '@app-types/style';
-import SegmentedControl, { type Option } from '@components/shared/fields/SegmentedControl';
+import type { Option } from '@components/shared/fields/options';
+import SegmentedControl from '@components/shared/fields/SegmentedControl';
 import { useBackButton } from '@hooks/useBackButton';
 import { listPiecePoints } from '@services/records/lookup';
 import { layout } from '@theme/layout';

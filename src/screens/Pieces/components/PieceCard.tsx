@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import FoldHorizontal from 'lucide-react-native/icons/fold-horizontal';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,13 +9,14 @@ import PieceThumbnail from '@components/pattern/PieceThumbnail';
 import OutlineBadge from '@components/piece/OutlineBadge';
 import Touchable from '@components/shared/buttons/Touchable';
 import Card from '@components/shared/content/Card';
+import RowChevron from '@components/shared/content/RowChevron';
 import Text from '@components/shared/content/Text';
 import Badge from '@components/shared/feedback/Badge';
 import { findOutlineProblem } from '@services/audit/outlineCheck';
 import { isCutOnFold } from '@services/grading/folds';
 import { BASE_STEP } from '@services/grading/steps';
 import { layout } from '@theme/layout';
-import { colors, spacing } from '@theme/theme';
+import { spacing } from '@theme/theme';
 import { formatCount, joinCaption } from '@utils/text';
 
 interface Props {
@@ -60,7 +60,7 @@ export default memo(function PieceCard({ piece }: Props): ReactElement {
             )}
           </View>
         </View>
-        <ChevronRight size={18} color={colors.mutedText} />
+        <RowChevron />
       </Card>
     </Touchable>
   );

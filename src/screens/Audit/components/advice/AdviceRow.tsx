@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import BetweenHorizontalStart from 'lucide-react-native/icons/between-horizontal-start';
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Move from 'lucide-react-native/icons/move';
 import RulerDimensionLine from 'lucide-react-native/icons/ruler-dimension-line';
 import Spline from 'lucide-react-native/icons/spline';
@@ -13,9 +12,10 @@ import { StyleSheet, View } from 'react-native';
 import type { Advice, AdviceCode, AdviceTarget } from '@app-types/advice';
 import Touchable from '@components/shared/buttons/Touchable';
 import IconCircle from '@components/shared/content/IconCircle';
+import RowChevron from '@components/shared/content/RowChevron';
 import Text from '@components/shared/content/Text';
 import { layout } from '@theme/layout';
-import { colors, spacing } from '@theme/theme';
+import { spacing } from '@theme/theme';
 
 interface Props {
   advice: Advice;
@@ -49,7 +49,7 @@ export default function AdviceRow({ advice, hasDivider, onOpen }: Props): ReactE
           {message}
         </Text>
       </View>
-      <ChevronRight size={18} color={colors.mutedText} />
+      <RowChevron />
     </Touchable>
   );
 }

@@ -1,22 +1,22 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import SizeLegend from '@components/pattern/SizeLegend';
+import SelectAllButton from '@components/shared/buttons/SelectAllButton';
 import ListRow from '@components/shared/content/ListRow';
+import RowChevron from '@components/shared/content/RowChevron';
 import Text from '@components/shared/content/Text';
-import SegmentedControl, { type Option } from '@components/shared/fields/SegmentedControl';
+import type { Option } from '@components/shared/fields/options';
+import SegmentedControl from '@components/shared/fields/SegmentedControl';
 import SwitchRow from '@components/shared/fields/SwitchRow';
 import { useOpenOverlay } from '@hooks/useOverlay';
 import { useStyleTree } from '@hooks/useStyleTree';
 import { PAPER_FORMATS } from '@services/export/pdf/paperFormats';
 import { PAPERS, type PdfOptions, type PrintScale } from '@services/export/pdf/pdfOptions';
 import { layout } from '@theme/layout';
-import { colors } from '@theme/theme';
 import { toggleItem } from '@utils/arrays';
 
 import PieceSelectionSheet from './PieceSelectionSheet';
-import SelectAllButton from './SelectAllButton';
 
 const PAPER_OPTIONS = PAPERS.map((value) => ({ value, label: PAPER_FORMATS[value].label }));
 const SCALE_OPTIONS: Option<PrintScale>[] = [
@@ -45,6 +45,10 @@ export default function PdfOptionFields({ options, onChange }: Props): ReactElem
     );
   }
 
+  function setAllSizesSelected(isAllSelected: boolean): void {
+    onChange({ sizeIds: new Set(isAllSelected ? sizes.map(({ id }) => id) : []) });
+  }
+
   return (
     <View>
       <View style={layout.stack}>
@@ -66,10 +70,9 @@ export default function PdfOptionFields({ options, onChange }: Props): ReactElem
           Sizes
         </Text>
         <SelectAllButton
-          records={sizes}
           noun="sizes"
-          value={options.sizeIds}
-          onChange={(sizeIds) => onChange({ sizeIds })}
+          value={options.sizeIds.size === sizes.length}
+          onChange={setAllSizesSelected}
         />
       </View>
       <SizeLegend
@@ -86,7 +89,7 @@ export default function PdfOptionFields({ options, onChange }: Props): ReactElem
             <Text variant="caption" color="mutedText">
               {pieceCountText}
             </Text>
-            <ChevronRight size={18} color={colors.mutedText} />
+            <RowChevron />
           </View>
         }
       />

@@ -3,6 +3,7 @@ import { FlatList, View } from 'react-native';
 
 import PieceThumbnail from '@components/pattern/PieceThumbnail';
 import Button from '@components/shared/buttons/Button';
+import SelectAllButton from '@components/shared/buttons/SelectAllButton';
 import Text from '@components/shared/content/Text';
 import CheckboxRow from '@components/shared/fields/CheckboxRow';
 import BottomSheet from '@components/shared/overlays/BottomSheet';
@@ -12,8 +13,6 @@ import { formatCutInstruction } from '@services/nest/pieceLabel';
 import { layout } from '@theme/layout';
 import { dimensions } from '@theme/theme';
 import { toggleItem } from '@utils/arrays';
-
-import SelectAllButton from './SelectAllButton';
 
 interface Props {
   initialPieceIds: ReadonlySet<string>;
@@ -31,6 +30,10 @@ export default function PieceSelectionSheet({ initialPieceIds, onChange }: Props
     onChange(nextPieceIds);
   }
 
+  function setAllPiecesSelected(isAllSelected: boolean): void {
+    changeSelection(new Set(isAllSelected ? pieces.map(({ id }) => id) : []));
+  }
+
   return (
     <BottomSheet title="Pieces to print">
       <View style={[layout.row, layout.gutter]}>
@@ -38,10 +41,9 @@ export default function PieceSelectionSheet({ initialPieceIds, onChange }: Props
           {pieceIds.size} of {pieces.length} selected
         </Text>
         <SelectAllButton
-          records={pieces}
           noun="pieces"
-          value={pieceIds}
-          onChange={changeSelection}
+          value={pieceIds.size === pieces.length}
+          onChange={setAllPiecesSelected}
         />
       </View>
       <FlatList

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { Piece } from '@app-types/style';
 import Button from '@components/shared/buttons/Button';
 import NumberField from '@components/shared/fields/NumberField';
+import { listRecordOptions } from '@components/shared/fields/options';
 import PickerField from '@components/shared/fields/PickerField';
 import SegmentedControl from '@components/shared/fields/SegmentedControl';
 import FormSheet from '@components/shared/overlays/FormSheet';
@@ -68,7 +69,7 @@ export default function KnownLengthSheet({ pieces, onSubmit }: Props): ReactElem
     >
       <PickerField
         label="Piece or test square"
-        options={pieces.map(({ id, name }) => ({ value: id, label: name }))}
+        options={listRecordOptions(pieces)}
         {...form.getFieldProps('pieceId')}
       />
       <SegmentedControl

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { ScaleOverride } from '@app-types/patternImport';
 import type { Piece } from '@app-types/style';
 import Button from '@components/shared/buttons/Button';
-import type { Option } from '@components/shared/fields/SegmentedControl';
+import type { Option } from '@components/shared/fields/options';
 import { useOpenOverlay } from '@hooks/useOverlay';
 import { LENGTH_UNITS, MM_PER_UNIT, UNIT_NAMES } from '@services/units/units';
 

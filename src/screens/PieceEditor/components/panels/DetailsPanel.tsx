@@ -14,6 +14,7 @@ import Button from '@components/shared/buttons/Button';
 import DeleteButton from '@components/shared/buttons/DeleteButton';
 import Card from '@components/shared/content/Card';
 import ListRow from '@components/shared/content/ListRow';
+import SectionHeading from '@components/shared/content/SectionHeading';
 import Text from '@components/shared/content/Text';
 import { showSuccess } from '@components/shared/feedback/toasts';
 import { useApplyEdit } from '@hooks/useApplyEdit';
@@ -92,9 +93,7 @@ export default function DetailsPanel({ piece }: Props): ReactElement {
       <MarkingsCard piece={piece} />
       <Card>
         <View>
-          <Text variant="heading" role="heading">
-            Whole piece
-          </Text>
+          <SectionHeading title="Whole piece" />
           <Text variant="caption" color="mutedText">
             Its rules flip and turn with it.
           </Text>

@@ -10,7 +10,7 @@ import Button from '@components/shared/buttons/Button';
 import Card from '@components/shared/content/Card';
 import ListRow from '@components/shared/content/ListRow';
 import PagedRows from '@components/shared/content/PagedRows';
-import Text from '@components/shared/content/Text';
+import SectionHeading from '@components/shared/content/SectionHeading';
 import { useOpenOverlay } from '@hooks/useOverlay';
 import { useUnit } from '@hooks/useUnit';
 import { MIN_OUTLINE_POINT_COUNT } from '@services/audit/outlineCheck';
@@ -49,9 +49,7 @@ export default function MarkingsCard({ piece }: Props): ReactElement {
   return (
     <Card>
       <View>
-        <Text variant="heading" role="heading">
-          Markings
-        </Text>
+        <SectionHeading title="Markings" />
         {grainline && (
           <ListRow
             icon={MoveVertical}

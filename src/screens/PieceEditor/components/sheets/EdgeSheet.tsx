@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import type { EdgeFinish } from '@app-types/style';
 import Button from '@components/shared/buttons/Button';
-import FieldFrame from '@components/shared/fields/FieldFrame';
 import NumberField from '@components/shared/fields/NumberField';
-import SegmentedControl, { type Option } from '@components/shared/fields/SegmentedControl';
+import type { Option } from '@components/shared/fields/options';
+import SegmentedField from '@components/shared/fields/SegmentedField';
 import FormSheet from '@components/shared/overlays/FormSheet';
 import { useForm } from '@hooks/useForm';
 import { useLayer } from '@hooks/useOverlay';
@@ -80,14 +80,13 @@ export default function EdgeSheet({ pieceId, edgeIndex }: Props): ReactElement {
       drawing={<SheetDrawing piece={draftPiece} highlightedPath={edgePath} />}
       footer={<Button label="Save" onPress={submitEdge} style={layout.grow} />}
     >
-      <FieldFrame label="Finish" hint={FINISH_HINTS[form.inputs.finish]}>
-        <SegmentedControl
-          label="Finish"
-          options={FINISH_OPTIONS}
-          value={form.inputs.finish}
-          onChange={changeFinish}
-        />
-      </FieldFrame>
+      <SegmentedField
+        label="Finish"
+        hint={FINISH_HINTS[form.inputs.finish]}
+        options={FINISH_OPTIONS}
+        value={form.inputs.finish}
+        onChange={changeFinish}
+      />
       {form.inputs.finish !== 'fold' && !piece.isAllowanceIncluded && (
         <NumberField
           label={`Allowance (${unit})`}

@@ -5,8 +5,9 @@ import type { NotchType } from '@app-types/style';
 import Button from '@components/shared/buttons/Button';
 import DeleteButton from '@components/shared/buttons/DeleteButton';
 import MoreOptions from '@components/shared/fields/MoreOptions';
+import { listRecordOptions, type Option } from '@components/shared/fields/options';
 import PickerField from '@components/shared/fields/PickerField';
-import SegmentedControl, { type Option } from '@components/shared/fields/SegmentedControl';
+import SegmentedControl from '@components/shared/fields/SegmentedControl';
 import TextField from '@components/shared/fields/TextField';
 import FormSheet from '@components/shared/overlays/FormSheet';
 import { useForm } from '@hooks/useForm';
@@ -71,7 +72,7 @@ export default function NotchSheet({ pointId }: Props): ReactElement {
     >
       <PickerField
         label="Point"
-        options={freePoints.map(({ id, name }) => ({ value: id, label: name }))}
+        options={listRecordOptions(freePoints)}
         {...form.getFieldProps('pointId')}
       />
       <TextField label="Label" placeholder="Optional" {...form.getFieldProps('label')} />

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { PointKind } from '@app-types/style';
-import FieldFrame from '@components/shared/fields/FieldFrame';
-import SegmentedControl, { type Option } from '@components/shared/fields/SegmentedControl';
+import type { Option } from '@components/shared/fields/options';
+import SegmentedField from '@components/shared/fields/SegmentedField';
 import type { FieldProps } from '@hooks/useForm';
 
 const KIND_OPTIONS: readonly Option<PointKind>[] = [
@@ -19,8 +19,11 @@ const KIND_HINTS: Record<PointKind, string> = {
 
 export default function PointKindField(props: FieldProps<PointKind>): ReactElement {
   return (
-    <FieldFrame label="Kind of point" hint={KIND_HINTS[props.value]}>
-      <SegmentedControl label="Kind of point" options={KIND_OPTIONS} {...props} />
-    </FieldFrame>
+    <SegmentedField
+      label="Kind of point"
+      hint={KIND_HINTS[props.value]}
+      options={KIND_OPTIONS}
+      {...props}
+    />
   );
 }

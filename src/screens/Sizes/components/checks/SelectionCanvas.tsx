@@ -24,7 +24,9 @@ interface Props {
 /** The `drawingHeightFraction` of a form around this canvas. */
 export const SELECTION_CANVAS_HEIGHT_FRACTION = 0.29;
 
-const MIN_DOT_SPACING = 9;
+const DOT_SPACING_PIXELS = 9;
+/** When fewer of the points have room for a dot, full-size dots would cover the highlights. */
+const MIN_SPACED_FRACTION = 0.75;
 const CANVAS_INSETS = { bottom: 20, left: 60 };
 
 /** One piece in its base size, on which the user taps edges or points. */
@@ -42,9 +44,8 @@ export default function SelectionCanvas({
 
   function renderPiece(viewport: Viewport): ReactElement {
     const { pixelsPerMm } = viewport;
-    const spacedPoints = selectSpacedItems(piece.points, MIN_DOT_SPACING / pixelsPerMm);
-    // Full-size dots on a dense outline would cover the highlights.
-    const isDense = spacedPoints.length < piece.points.length * 0.75;
+    const spacedPoints = selectSpacedItems(piece.points, DOT_SPACING_PIXELS / pixelsPerMm);
+    const isDense = spacedPoints.length < piece.points.length * MIN_SPACED_FRACTION;
     return (
       <HighlightedPiece piece={piece} highlights={highlights} viewport={viewport}>
         <PointDots positions={spacedPoints} pixelsPerMm={pixelsPerMm} radius={isDense ? 1 : 3} />

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import FieldFrame from '@components/shared/fields/FieldFrame';
 import NumberField from '@components/shared/fields/NumberField';
+import type { Option } from '@components/shared/fields/options';
 import PickerField from '@components/shared/fields/PickerField';
-import type { Option } from '@components/shared/fields/SegmentedControl';
 import TextField from '@components/shared/fields/TextField';
 import type { Form } from '@hooks/useForm';
 import { useStyleTree } from '@hooks/useStyleTree';

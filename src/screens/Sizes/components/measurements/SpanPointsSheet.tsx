@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import type { OutlineRange, Piece } from '@app-types/style';
 import Button from '@components/shared/buttons/Button';
+import { listRecordOptions } from '@components/shared/fields/options';
 import PickerField from '@components/shared/fields/PickerField';
 import FormSheet from '@components/shared/overlays/FormSheet';
 import { useLayer } from '@hooks/useOverlay';
@@ -15,7 +16,7 @@ interface Props {
 /** Chooses the two ends of a span by name, as tapping them on the drawing does. */
 export default function SpanPointsSheet({ piece, onAdd }: Props): ReactElement {
   const { closeLayer } = useLayer();
-  const options = piece.points.map(({ id, name }) => ({ value: id, label: name }));
+  const options = listRecordOptions(piece.points);
   const [fromPointId, setFromPointId] = useState(options[0].value);
   const [toPointId, setToPointId] = useState(options[options.length - 1].value);
   const hasEqualEnds = fromPointId === toPointId;
