@@ -30,7 +30,7 @@ export default function PdfExportSheet(): ReactElement {
   const { tree: printableTree, replacements } = usePrintableStyle();
   const [options, setOptions] = useState(() => getDefaultPdfOptions(tree, unit));
   const layoutProgress = usePageLayout(printableTree, options);
-  const layout = layoutProgress.result?.status === 'ready' ? layoutProgress.result : null;
+  const pageLayout = layoutProgress.result?.status === 'ready' ? layoutProgress.result : null;
 
   function changeOptions(changes: Partial<PdfOptions>): void {
     setOptions((previousOptions) => ({ ...previousOptions, ...changes }));
@@ -48,9 +48,9 @@ export default function PdfExportSheet(): ReactElement {
       drawingHeightFraction={PREVIEW_HEIGHT_FRACTION}
       footer={
         <Button
-          label={layout ? formatShareLabel(layout, options.paper) : 'Share PDF'}
+          label={pageLayout ? formatShareLabel(pageLayout, options.paper) : 'Share PDF'}
           icon={Share}
-          disabled={!layout}
+          disabled={!pageLayout}
           onPress={sharePdf}
           style={layout.fill}
         />
