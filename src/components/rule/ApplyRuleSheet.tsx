@@ -2,11 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { Point } from '@app-types/style';
-import type { Viewport } from '@app-types/viewport';
-import PatternSpace from '@components/pattern/PatternSpace';
-import PointDots from '@components/pattern/PointDots';
-import SizeOutline from '@components/pattern/SizeOutline';
-import ZoomableCanvas from '@components/pattern/ZoomableCanvas';
 import Button from '@components/shared/buttons/Button';
 import { showSuccess } from '@components/shared/feedback/toasts';
 import CheckboxRow from '@components/shared/fields/CheckboxRow';
@@ -17,14 +12,12 @@ import { useApplyEdit } from '@hooks/useApplyEdit';
 import { useLayer } from '@hooks/useOverlay';
 import { useLocatedPoint, usePiece, useStyleTree } from '@hooks/useStyleTree';
 import { applyRuleToPoints, type RuleFields, saveRule } from '@services/editing/rules';
-import { BASE_STEP } from '@services/grading/steps';
-import { computePieceBounds } from '@services/nest/pieceDrawing';
 import { listPiecePoints } from '@services/records/lookup';
-import { findTouchedItem } from '@services/viewport/hitTesting';
 import { layout } from '@theme/layout';
-import { colors } from '@theme/theme';
 import { toggleItem } from '@utils/arrays';
 import { formatCount } from '@utils/text';
+
+import PointChooserCanvas from './PointChooserCanvas';
 
 interface Props {
   sourcePointId: string;
@@ -43,8 +36,8 @@ export default function ApplyRuleSheet({ sourcePointId, rule, onApplied }: Props
   const piece = usePiece(pieceId);
   const points = listPiecePoints(piece).filter((point) => point.id !== sourcePointId);
 
-  function togglePoint(point: Point | undefined): void {
-    if (point) setPointIds((ids) => toggleItem(ids, point.id));
+  function togglePoint(point: Point): void {
+    setPointIds((ids) => toggleItem(ids, point.id));
   }
 
   function applyRule(): void {
@@ -62,43 +55,6 @@ export default function ApplyRuleSheet({ sourcePointId, rule, onApplied }: Props
     onApplied();
   }
 
-  function renderContent(viewport: Viewport): ReactElement {
-    const { pixelsPerMm } = viewport;
-    return (
-      <PatternSpace viewport={viewport}>
-        <SizeOutline
-          piece={piece}
-          step={BASE_STEP}
-          pixelsPerMm={pixelsPerMm}
-          strokeWidth={0.9}
-          isDetailed
-        />
-        <PointDots
-          positions={points}
-          pixelsPerMm={pixelsPerMm}
-          radius={5}
-          stroke={colors.primary}
-        />
-        <PointDots
-          positions={points.filter(({ id }) => pointIds.has(id))}
-          pixelsPerMm={pixelsPerMm}
-          radius={8}
-          fill={colors.primary}
-          stroke={colors.card}
-        />
-        {piece === source.piece && (
-          <PointDots
-            positions={[source.point]}
-            pixelsPerMm={pixelsPerMm}
-            radius={6}
-            fill={colors.rose}
-            stroke={colors.card}
-          />
-        )}
-      </PatternSpace>
-    );
-  }
-
   return (
     <BottomSheet
       title="Apply rule to points"
@@ -114,13 +70,12 @@ export default function ApplyRuleSheet({ sourcePointId, rule, onApplied }: Props
           value={pieceId}
           onChange={setPieceId}
         />
-        <ZoomableCanvas
-          key={pieceId}
-          label={`Points of ${piece.name}`}
-          surface="drawingArea"
-          contentBounds={computePieceBounds(piece, [BASE_STEP], 'sew')}
-          renderContent={renderContent}
-          onTap={(position, viewport) => togglePoint(findTouchedItem(points, position, viewport))}
+        <PointChooserCanvas
+          piece={piece}
+          source={source}
+          points={points}
+          selectedPointIds={pointIds}
+          onToggle={togglePoint}
         />
       </View>
       <FlatList

@@ -1,12 +1,8 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { StyleSummary, StyleTree } from '@app-types/style';
-import PieceThumbnail from '@components/pattern/PieceThumbnail';
-import Button from '@components/shared/buttons/Button';
-import Touchable from '@components/shared/buttons/Touchable';
-import Text from '@components/shared/content/Text';
 import Banner from '@components/shared/feedback/Banner';
 import PickerField from '@components/shared/fields/PickerField';
 import SearchField from '@components/shared/fields/SearchField';
@@ -19,9 +15,8 @@ import { formatStyleTitle } from '@services/records/labels';
 import { listLibraryEntries } from '@services/rules/ruleLibrary';
 import { matchesQuery } from '@services/validation/names';
 import { layout } from '@theme/layout';
-import { dimensions, spacing } from '@theme/theme';
 
-import IncrementChips from './IncrementChips';
+import RuleLibraryRow from './RuleLibraryRow';
 
 interface Props {
   pointName: string;
@@ -64,6 +59,10 @@ export default function RuleLibrarySheet({
     onTake(rule);
   }
 
+  const matchingEntries =
+    query === ''
+      ? entries
+      : entries.filter(({ rule, point }) => matchesQuery(`${rule.name} ${point.name}`, query));
   const styleOptions = summaries.map((summary) => ({
     value: summary.id,
     label: summary.id === tree.style.id ? 'This style' : formatStyleTitle(summary),
@@ -81,11 +80,7 @@ export default function RuleLibrarySheet({
         <SearchField label="Search rules" value={query} onChange={setQuery} />
       </View>
       <FlatList
-        data={
-          query === ''
-            ? entries
-            : entries.filter(({ rule, point }) => matchesQuery(`${rule.name} ${point.name}`, query))
-        }
+        data={matchingEntries}
         keyExtractor={({ point }) => point.id}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={layout.gutter}
@@ -99,40 +94,14 @@ export default function RuleLibrarySheet({
             }
           />
         }
-        renderItem={({ item: { piece, point, rule } }) => (
-          <View style={[layout.row, layout.topDivider]}>
-            <Touchable
-              aria-label={rule.name}
-              accessibilityHint={rule.rationale}
-              onPress={() => takeRule(rule, onChoose)}
-              style={[layout.fill, styles.entry]}
-            >
-              <PieceThumbnail piece={piece} highlight={point} size={dimensions.control} />
-              <View style={[layout.fill, styles.description]}>
-                <Text variant="strong">{rule.name}</Text>
-                {rule.rationale !== '' && (
-                  <Text variant="caption" color="mutedText" numberOfLines={3}>
-                    {rule.rationale}
-                  </Text>
-                )}
-                <IncrementChips increment={rule} />
-              </View>
-            </Touchable>
-            <Button
-              label="Use"
-              accessibilityLabel={`Use ${rule.name}`}
-              variant="tinted"
-              isCompact
-              onPress={() => takeRule(rule, onSave)}
-            />
-          </View>
+        renderItem={({ item }) => (
+          <RuleLibraryRow
+            entry={item}
+            onChoose={() => takeRule(item.rule, onChoose)}
+            onUse={() => takeRule(item.rule, onSave)}
+          />
         )}
       />
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  entry: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
-  description: { gap: spacing.xs },
-});

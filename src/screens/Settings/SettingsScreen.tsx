@@ -1,18 +1,13 @@
-import Constants from 'expo-constants';
 import Archive from 'lucide-react-native/icons/archive';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import Scissors from 'lucide-react-native/icons/scissors';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import Card from '@components/shared/content/Card';
-import IconCircle from '@components/shared/content/IconCircle';
 import ListRow from '@components/shared/content/ListRow';
 import SectionHeading from '@components/shared/content/SectionHeading';
 import Text from '@components/shared/content/Text';
-import TitleBlock from '@components/shared/content/TitleBlock';
 import { attemptSave } from '@components/shared/feedback/toasts';
 import SegmentedControl from '@components/shared/fields/SegmentedControl';
 import Screen from '@components/shared/screen/Screen';
@@ -21,26 +16,17 @@ import { useOpenExample } from '@components/style/useOpenExample';
 import { useAppContext } from '@hooks/useAppContext';
 import { useShareFile } from '@hooks/useShareFile';
 import { formatBackupFileStem } from '@services/export/fileNames';
-import { PHYSICAL_SAMPLE_NOTICE } from '@services/records/labels';
 import { createStyleFile } from '@services/styleFile/styleFile';
 import { layout } from '@theme/layout';
 import { mapAsTask } from '@utils/task';
 import { formatCount } from '@utils/text';
 
+import AboutCard from './components/AboutCard';
+
 const UNIT_OPTIONS = [
   { value: 'mm', label: 'mm' },
   { value: 'cm', label: 'cm' },
   { value: 'in', label: 'inches' },
-] as const;
-
-const STATEMENTS = [
-  {
-    icon: ShieldCheck,
-    tone: 'success',
-    title: 'Your patterns stay with you',
-    text: 'Sizerun has no account, ads or tracking, and sends nothing anywhere. Your phone’s own backup may include your styles.',
-  },
-  { icon: Scissors, tone: 'warning', title: 'Sew a sample first', text: PHYSICAL_SAMPLE_NOTICE },
 ] as const;
 
 export default function SettingsScreen(): ReactElement {
@@ -96,18 +82,7 @@ export default function SettingsScreen(): ReactElement {
             />
           </View>
         </Card>
-        <Card>
-          <SectionHeading
-            title="About Sizerun"
-            note={`Version ${Constants.expoConfig?.version ?? ''}`}
-          />
-          {STATEMENTS.map(({ icon, tone, title, text }) => (
-            <View key={title} style={[layout.topAlignedRow, layout.stack]}>
-              <IconCircle icon={icon} tone={tone} />
-              <TitleBlock title={title} caption={text} variant="strong" maxLineCount={8} />
-            </View>
-          ))}
-        </Card>
+        <AboutCard />
       </ScrollView>
     </Screen>
   );

@@ -1,20 +1,15 @@
-import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
-import {
-  type LayoutChangeEvent,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardToolbar } from 'react-native-keyboard-controller';
 
-import { type FocusedField, type FormScope, FormScopeContext } from '@hooks/useFormScope';
+import { type FormScope, FormScopeContext } from '@hooks/useFormScope';
 import { useTypingField } from '@hooks/useTypingField';
 import { layout } from '@theme/layout';
 import { spacing } from '@theme/theme';
 
 import BottomSheet, { type BottomSheetProps } from './BottomSheet';
 import KeyboardBar from './KeyboardBar';
+import { useFieldScrolling } from './useFieldScrolling';
 
 interface Props extends BottomSheetProps {
   /** A live drawing that stays pinned while the fields scroll. It fills the area that it is given. */
@@ -39,32 +34,12 @@ export default function FormSheet({
 }: Props): ReactElement {
   const { height: windowHeight } = useWindowDimensions();
   const { typingField, reportFocus, finishTyping } = useTypingField();
-  const scrollViewRef = useRef<ScrollView>(null);
-  const contentRef = useRef<View>(null);
-  const visibleRangeRef = useRef({ top: 0, height: 0 });
-
-  const scope = useMemo((): FormScope => {
-    function scrollIntoView(frameRef: FocusedField['frameRef']): void {
-      if (!contentRef.current) return;
-      frameRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
-        const visibleRange = visibleRangeRef.current;
-        const minOffset = top + height + spacing.sm - visibleRange.height;
-        scrollViewRef.current?.scrollTo({
-          y: Math.min(top, Math.max(minOffset, visibleRange.top)),
-        });
-      });
-    }
-    return { scrollIntoView, reportFocus };
-  }, [reportFocus]);
-
-  useEffect(() => {
-    if (typingField) scope.scrollIntoView(typingField.frameRef);
-  }, [scope, typingField]);
-
-  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
-    visibleRangeRef.current.height = nativeEvent.layout.height;
-    if (typingField) scope.scrollIntoView(typingField.frameRef);
-  }
+  const { scrollViewRef, contentRef, scrollIntoView, handleScroll, handleLayout } =
+    useFieldScrolling(typingField);
+  const scope = useMemo(
+    (): FormScope => ({ scrollIntoView, reportFocus }),
+    [scrollIntoView, reportFocus],
+  );
 
   const drawingHeight = typingField
     ? Math.min(TYPING_DRAWING_HEIGHT.max, windowHeight - TYPING_RESERVED_HEIGHT)
@@ -80,9 +55,7 @@ export default function FormSheet({
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
         scrollEventThrottle={32}
-        onScroll={({ nativeEvent }) => {
-          visibleRangeRef.current.top = nativeEvent.contentOffset.y;
-        }}
+        onScroll={handleScroll}
         onLayout={handleLayout}
       >
         <KeyboardToolbar.Group>

@@ -41,24 +41,9 @@ export default function AuditChecksCard({ result }: Props): ReactElement {
     <Card isFlush>
       {Object.entries(CHECK_TITLES).map(([code, title], index) => {
         const check = result?.checks.find((candidate) => candidate.code === code);
-        const { label, icon: Icon, color } = OUTCOMES[getOutcome(check)];
         return (
           <View key={code} style={index > 0 && layout.topDivider}>
-            <View
-              accessible
-              aria-label={`${title}: ${label}`}
-              style={[layout.row, styles.check, check?.passed === false && styles.failedCheck]}
-            >
-              <Icon size={20} color={colors[color]} />
-              <Text variant="strong" style={layout.fill}>
-                {title}
-              </Text>
-              {check && (
-                <Text variant="footnote" color={color}>
-                  {label}
-                </Text>
-              )}
-            </View>
+            <CheckOutcomeRow title={title} check={check} />
             {check && (
               <PagedRows
                 items={check.items}
@@ -71,6 +56,27 @@ export default function AuditChecksCard({ result }: Props): ReactElement {
         );
       })}
     </Card>
+  );
+}
+
+function CheckOutcomeRow({ title, check }: { title: string; check?: AuditCheck }): ReactElement {
+  const { label, icon: Icon, color } = OUTCOMES[getOutcome(check)];
+  return (
+    <View
+      accessible
+      aria-label={`${title}: ${label}`}
+      style={[layout.row, styles.check, check?.passed === false && styles.failedCheck]}
+    >
+      <Icon size={20} color={colors[color]} />
+      <Text variant="strong" style={layout.fill}>
+        {title}
+      </Text>
+      {check && (
+        <Text variant="footnote" color={color}>
+          {label}
+        </Text>
+      )}
+    </View>
   );
 }
 

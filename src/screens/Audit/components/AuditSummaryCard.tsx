@@ -41,14 +41,13 @@ function summarizeResult(result: AuditResult | null): Summary {
       title: 'Ready to export',
       caption: `All ${checks.length} checks pass`,
     };
+  const itemCount = sumBy(checks, (check) => check.items.length);
+  const passedCount = checks.filter((check) => check.passed).length;
   return {
     icon: TriangleAlert,
     tone: 'warning',
-    title: `${formatCount(
-      sumBy(checks, (check) => check.items.length),
-      'thing',
-    )} to fix`,
-    caption: `${checks.filter((check) => check.passed).length} of ${checks.length} checks pass`,
+    title: `${formatCount(itemCount, 'thing')} to fix`,
+    caption: `${passedCount} of ${checks.length} checks pass`,
   };
 }
 

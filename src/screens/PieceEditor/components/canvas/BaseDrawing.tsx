@@ -21,7 +21,7 @@ interface Props {
   piece: Piece;
   viewport: Viewport;
   /** Draws the edges that keep the outline from closing in the danger color. */
-  marksProblem?: boolean;
+  isProblemMarked?: boolean;
   /** Drawn over the piece, in mm. */
   children?: ReactNode;
 }
@@ -40,11 +40,11 @@ export function computeDrawingBounds(piece: Piece): Bounds {
 export default function BaseDrawing({
   piece,
   viewport,
-  marksProblem = false,
+  isProblemMarked = false,
   children,
 }: Props): ReactElement {
   const { pixelsPerMm } = viewport;
-  const problem = marksProblem ? findOutlineProblem(piece, BASE_STEP) : null;
+  const problem = isProblemMarked ? findOutlineProblem(piece, BASE_STEP) : null;
   const problemEdges =
     problem?.edgeIndexes.map((edgeIndex) => getEdgePath(piece, BASE_STEP, edgeIndex)) ?? [];
   return (

@@ -1,7 +1,7 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Minimize2 from 'lucide-react-native/icons/minimize-2';
 import PenTool from 'lucide-react-native/icons/pen-tool';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Position } from '@app-types/geometry';
@@ -9,25 +9,18 @@ import type { Viewport } from '@app-types/viewport';
 import ZoomableCanvas, { type CanvasHandle } from '@components/pattern/ZoomableCanvas';
 import IconButton from '@components/shared/buttons/IconButton';
 import Banner from '@components/shared/feedback/Banner';
-import { useAppContext } from '@hooks/useAppContext';
 import { useOpenOverlay } from '@hooks/useOverlay';
-import { useUnit } from '@hooks/useUnit';
-import { findOutlineProblem, MIN_OUTLINE_POINT_COUNT } from '@services/audit/outlineCheck';
-import { insertPoint } from '@services/editing/points';
-import { snapPosition } from '@services/editing/snapping';
-import { computeDistanceMm, ORIGIN } from '@services/geometry/vectors';
+import { findOutlineProblem } from '@services/audit/outlineCheck';
 import { findNearestEdge } from '@services/grading/outline';
 import { BASE_STEP } from '@services/grading/steps';
-import { createPoint } from '@services/records/factories';
-import { findPointIndex, listPiecePoints } from '@services/records/lookup';
-import { proposePointName } from '@services/validation/names';
+import { listPiecePoints } from '@services/records/lookup';
 import { findTouchedItem, getTouchRadiusMm } from '@services/viewport/hitTesting';
 import { spacing } from '@theme/theme';
 
 import BaseDrawing, { computeDrawingBounds } from './BaseDrawing';
 import CanvasStatus from './CanvasStatus';
 import EditorMarkers from './EditorMarkers';
-import { useEditPiece } from '../../hooks/useEditPiece';
+import { usePenTool } from '../../hooks/usePenTool';
 import { usePieceDrag } from '../../hooks/usePieceDrag';
 import type { SelectionProps } from '../../selection';
 import EdgeSheet from '../sheets/EdgeSheet';
@@ -39,8 +32,6 @@ interface Props extends SelectionProps {
 }
 
 const INSETS = { left: 64, right: 64, bottom: 46 };
-/** With the pen, only a tap this close to a point selects it, so that dart legs can be placed. */
-const PEN_SELECTION_PIXELS = 9;
 
 export default function EditorCanvas({
   piece,
@@ -49,55 +40,19 @@ export default function EditorCanvas({
   isFullScreen,
   onFullScreenChange,
 }: Props): ReactElement {
-  const { createId } = useAppContext().dependencies;
-  const unit = useUnit();
-  const editPiece = useEditPiece(piece.id);
   const openOverlay = useOpenOverlay();
   const canvasRef = useRef<CanvasHandle>(null);
   const [activeDrag, dragHandler] = usePieceDrag(piece, onSelectPoint);
-  const [isPenChosen, setIsPenChosen] = useState(false);
-  const isDrawing = isPenChosen || piece.points.length === 0;
+  const { isDrawing, togglePen, handlePenTap } = usePenTool(
+    { piece, selectedPoint, onSelectPoint },
+    canvasRef,
+  );
   const shownPiece = activeDrag?.piece ?? piece;
   const problem = findOutlineProblem(piece, BASE_STEP);
 
   useEffect(() => {
     if (selectedPoint) canvasRef.current?.revealPosition(selectedPoint);
   }, [selectedPoint]);
-
-  function addPointAt(touch: Position, { center, pixelsPerMm }: Viewport): void {
-    const { position } = snapPosition(touch, [...piece.points, ORIGIN], pixelsPerMm, unit);
-    const point = createPoint({
-      id: createId(),
-      name: proposePointName(listPiecePoints(piece).map(({ name }) => name)),
-      ...position,
-    });
-    const previousId =
-      selectedPoint && findPointIndex(piece, selectedPoint.id) !== -1
-        ? selectedPoint.id
-        : undefined;
-    if (!editPiece((storedPiece) => insertPoint(storedPiece, point, previousId))) return;
-    // A fixed camera keeps the paper still while the outline grows.
-    canvasRef.current?.setCamera({ center, pixelsPerMm });
-    setIsPenChosen(true);
-    onSelectPoint(point.id);
-  }
-
-  function handlePenTap(touch: Position, viewport: Viewport): void {
-    const point = findTouchedItem(piece.points, touch, viewport);
-    if (!point || computeDistanceMm(point, touch) * viewport.pixelsPerMm > PEN_SELECTION_PIXELS) {
-      addPointAt(touch, viewport);
-    } else if (
-      point === piece.points[0] &&
-      selectedPoint === piece.points.at(-1) &&
-      piece.points.length >= MIN_OUTLINE_POINT_COUNT
-    ) {
-      setIsPenChosen(false);
-      onSelectPoint(undefined);
-      canvasRef.current?.setCamera(null);
-    } else {
-      onSelectPoint(point.id);
-    }
-  }
 
   function handleSelectionTap(touch: Position, viewport: Viewport): void {
     const point = findTouchedItem(listPiecePoints(piece), touch, viewport);
@@ -116,7 +71,7 @@ export default function EditorCanvas({
         contentBounds={computeDrawingBounds(piece)}
         insets={INSETS}
         renderContent={(viewport) => (
-          <BaseDrawing piece={shownPiece} viewport={viewport} marksProblem={!isDrawing} />
+          <BaseDrawing piece={shownPiece} viewport={viewport} isProblemMarked={!isDrawing} />
         )}
         renderMarkers={(viewport) => (
           <EditorMarkers
@@ -134,7 +89,7 @@ export default function EditorCanvas({
             icon={PenTool}
             label="Place points by tapping"
             isSelected={isDrawing}
-            onPress={() => setIsPenChosen(!isDrawing)}
+            onPress={togglePen}
           />
           <IconButton
             icon={isFullScreen ? Minimize2 : Maximize2}

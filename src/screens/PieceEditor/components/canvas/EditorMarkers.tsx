@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Circle, G, Path, Text } from 'react-native-svg';
 
 import type { Piece } from '@app-types/style';
-import type { Viewport } from '@app-types/viewport';
+import type { ScreenPosition, Viewport } from '@app-types/viewport';
 import PatternSpace from '@components/pattern/PatternSpace';
 import PointDots from '@components/pattern/PointDots';
 import { isInsideBounds } from '@services/geometry/bounds';
@@ -23,7 +23,15 @@ interface Props {
   activeDrag: ActiveDrag | null;
 }
 
+interface PointNumberProps {
+  position: ScreenPosition;
+  number: number;
+  isSelected: boolean;
+}
+
 const NUMBER_RADIUS = 9;
+/** Half the height of a digit, as a fraction of the font size. */
+const BASELINE_OFFSET_FRACTION = 0.36;
 /** When fewer of the points have room for a number, the numbers would hide the outline. */
 const MIN_NUMBERED_FRACTION = 0.6;
 const DOT_SPACING_PIXELS = 8;
@@ -86,34 +94,40 @@ export default function EditorMarkers({
           stroke={colors.primary}
         />
       </PatternSpace>
-      {numberedPoints.map((point) => {
-        const { x, y } = toScreenPosition(point, viewport);
-        const number = piece.points.indexOf(point) + 1;
-        const isSelected = point.id === selectedPointId;
-        const fontSize = number < 100 ? 10 : 7.5;
-        return (
-          <G key={point.id}>
-            <Circle
-              cx={x}
-              cy={y}
-              r={NUMBER_RADIUS}
-              fill={isSelected ? colors.primary : colors.card}
-              stroke={colors.primary}
-              strokeWidth={1.25}
-            />
-            <Text
-              x={x}
-              y={y + 0.36 * fontSize}
-              textAnchor="middle"
-              fontFamily={fontFamilies.bold}
-              fontSize={fontSize}
-              fill={isSelected ? colors.onSolid : colors.primary}
-            >
-              {number}
-            </Text>
-          </G>
-        );
-      })}
+      {numberedPoints.map((point) => (
+        <PointNumber
+          key={point.id}
+          position={toScreenPosition(point, viewport)}
+          number={piece.points.indexOf(point) + 1}
+          isSelected={point.id === selectedPointId}
+        />
+      ))}
     </>
+  );
+}
+
+function PointNumber({ position: { x, y }, number, isSelected }: PointNumberProps): ReactElement {
+  const fontSize = number < 100 ? 10 : 7.5;
+  return (
+    <G>
+      <Circle
+        cx={x}
+        cy={y}
+        r={NUMBER_RADIUS}
+        fill={isSelected ? colors.primary : colors.card}
+        stroke={colors.primary}
+        strokeWidth={1.25}
+      />
+      <Text
+        x={x}
+        y={y + BASELINE_OFFSET_FRACTION * fontSize}
+        textAnchor="middle"
+        fontFamily={fontFamilies.bold}
+        fontSize={fontSize}
+        fill={isSelected ? colors.onSolid : colors.primary}
+      >
+        {number}
+      </Text>
+    </G>
   );
 }

@@ -2,14 +2,8 @@ import Copy from 'lucide-react-native/icons/copy';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import Ruler from 'lucide-react-native/icons/ruler';
-import { type ReactElement, useMemo, useState } from 'react';
-import {
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { StyleSummary } from '@app-types/style';
 import Button from '@components/shared/buttons/Button';
@@ -32,12 +26,11 @@ import PerimeterBody from './PerimeterBody';
 import PerimeterHeader from './PerimeterHeader';
 import SizeChartCard from './SizeChartCard';
 import SizeRunSheet from './SizeRunSheet';
+import { usePagedPieces } from './usePagedPieces';
 import { usePerimeterColumns } from './usePerimeterColumns';
 import { useReplaceSizes } from './useReplaceSizes';
 
 const PERIMETER_HEADER_INDEXES = [1];
-/** Enough rows to fill the tallest screen, so that there is always something to scroll. */
-const MATRIX_PAGE_ROW_COUNT = 20;
 
 export default function ChartSection(): ReactElement {
   const { style, sizes, pieces } = useStyleTree();
@@ -46,15 +39,8 @@ export default function ChartSection(): ReactElement {
   const replaceSizes = useReplaceSizes();
   const [contentSize, handleLayout] = useMeasuredSize();
   const columns = usePerimeterColumns(contentSize?.width ?? 0);
-  const [matrixRowCount, setMatrixRowCount] = useState(MATRIX_PAGE_ROW_COUNT);
-  const matrixPieces = useMemo(() => pieces.slice(0, matrixRowCount), [pieces, matrixRowCount]);
+  const [matrixPieces, handleScroll] = usePagedPieces(pieces);
   const hasMatrix = pieces.length > 0;
-
-  function extendMatrixNearEnd({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-    const isNearEnd = contentOffset.y + 2 * layoutMeasurement.height > contentSize.height;
-    if (isNearEnd) setMatrixRowCount(matrixPieces.length + MATRIX_PAGE_ROW_COUNT);
-  }
 
   function copyChart(source: StyleSummary): void {
     const sourceSizes = readStyle(source.id, 0).sizes;
@@ -105,7 +91,7 @@ export default function ChartSection(): ReactElement {
   return (
     <ScrollView
       stickyHeaderIndices={hasMatrix ? PERIMETER_HEADER_INDEXES : undefined}
-      onScroll={extendMatrixNearEnd}
+      onScroll={handleScroll}
       scrollEventThrottle={100}
       contentContainerStyle={styles.content}
     >
