@@ -10,7 +10,7 @@ import { useAppContext } from './useAppContext';
 /** Runs a task in time slices and shows its progress. */
 export type RunTask = <Result>(task: Task<Result>) => Promise<Result>;
 
-export interface OperationOptions {
+interface OperationOptions {
   readonly title: string;
   /** Shown for any error other than a `UserError`. */
   readonly failureMessage: string;
@@ -18,7 +18,7 @@ export interface OperationOptions {
 }
 
 /** Resolves to null when the work failed, was canceled or was ignored as a second tap. */
-export type RunOperation = <Result>(
+type RunOperation = <Result>(
   options: OperationOptions,
   performWork: (runTask: RunTask) => Result | Promise<Result>,
 ) => Promise<Result | null>;

@@ -9,7 +9,7 @@ import { type RunTask, useOperation } from './useOperation';
 const EXPORT_FAILURE_MESSAGE = 'Export failed, try again';
 
 /** Resolves to true once the share sheet has been shown and closed. */
-export type ShareFile = (
+type ShareFile = (
   title: string,
   createFile: (runTask: RunTask) => OutputFile | Promise<OutputFile>,
 ) => Promise<boolean>;

@@ -7,7 +7,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Gives a screen the open style. A screen that is not in focus catches up when it returns. */
+/** Gives a screen the open style. An unfocused screen keeps its last tree until it regains focus. */
 export default function OpenStyleScene({ children }: Props): ReactElement {
   const isFocused = useIsFocused();
   return <StyleTreeProvider isFrozen={!isFocused}>{children}</StyleTreeProvider>;

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 /** The state of one open form. A field without an entry in `editedInputs` shows its stored value. */
-export interface FormState {
+interface FormState {
   readonly editedInputs: Readonly<Record<string, unknown>>;
   /** The fields whose validation error, if any, is on screen. */
   readonly validatedNames: readonly string[];

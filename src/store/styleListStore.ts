@@ -16,6 +16,7 @@ import type { OpenStyleState } from './openStyleStore';
 export interface StyleListState {
   /** As of the last `refreshSummaries` or list action. Edits of the open style do not update it. */
   readonly summaries: readonly StyleSummary[];
+  /** Updates the summary of the open style, the only one that an edit can outdate. */
   refreshSummaries(): void;
   /** Reads any stored style without opening it. */
   readStyle: StyleRepository['loadStyleTree'];

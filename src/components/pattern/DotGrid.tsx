@@ -12,22 +12,22 @@ interface Props {
   viewport: Viewport;
 }
 
-const MIN_DOT_SPACING = 14;
+const MIN_DOT_SPACING_PIXELS = 14;
 const DASH_LENGTH = 0.1;
 
 /** Pattern paper, with dots at round coordinates. Each row is one line with very short dashes. */
 export default function DotGrid({ viewport }: Props): ReactElement {
   const unit = useUnit();
   const { pixelsPerMm, width, height } = viewport;
-  const spacing = Math.max(
-    MIN_DOT_SPACING,
-    findRoundLengthMm(MIN_DOT_SPACING / pixelsPerMm, unit) * pixelsPerMm,
+  const dotSpacing = Math.max(
+    MIN_DOT_SPACING_PIXELS,
+    findRoundLengthMm(MIN_DOT_SPACING_PIXELS / pixelsPerMm, unit) * pixelsPerMm,
   );
   const origin = toScreenPosition(ORIGIN, viewport);
   const rows = Array.from(
-    { length: Math.ceil(height / spacing) + 1 },
+    { length: Math.ceil(height / dotSpacing) + 1 },
     (_, rowIndex) =>
-      `M${origin.x % spacing} ${(origin.y % spacing) + rowIndex * spacing} H${width}`,
+      `M${origin.x % dotSpacing} ${(origin.y % dotSpacing) + rowIndex * dotSpacing} H${width}`,
   );
   return (
     <Path
@@ -35,7 +35,7 @@ export default function DotGrid({ viewport }: Props): ReactElement {
       stroke={colors.gridDot}
       strokeWidth={1.5}
       strokeLinecap="round"
-      strokeDasharray={[DASH_LENGTH, spacing - DASH_LENGTH]}
+      strokeDasharray={[DASH_LENGTH, dotSpacing - DASH_LENGTH]}
     />
   );
 }

@@ -12,7 +12,7 @@ import PieceAnnotations from './PieceAnnotations';
 import PointDots from './PointDots';
 import StaticCanvas from './StaticCanvas';
 
-export interface ExampleArtworkProps {
+interface Props {
   pieceName: 'Bodice front' | 'Bodice back' | 'Sleeve';
   isGraded: boolean;
 }
@@ -22,7 +22,7 @@ const RESERVED_HEIGHT = 430;
 const MAX_HEIGHT_FRACTION = 0.42;
 
 /** A piece of the bundled example, as the illustration of an empty state. */
-export default function ExampleArtwork({ pieceName, isGraded }: ExampleArtworkProps): ReactElement {
+export default function ExampleArtwork({ pieceName, isGraded }: Props): ReactElement {
   const { height: windowHeight } = useWindowDimensions();
   const [{ pieces, sizes }] = useState(loadExampleStyle);
   const [piece] = pieces.filter(({ name }) => name === pieceName);

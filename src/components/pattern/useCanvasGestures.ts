@@ -52,7 +52,7 @@ export function zoomCamera(
   };
 }
 
-/** Pan and pinch move `liveCamera` on the UI thread; React hears of it when both have ended. */
+/** Pan and pinch move `liveCamera` on the UI thread; `onCameraSettled` runs when both have ended. */
 export function useCanvasGestures({
   viewport,
   liveCamera,

@@ -14,7 +14,7 @@ interface Props {
   onChange(pieceId: string | undefined): void;
 }
 
-/** The pieces that a `PieceFilter` with this `pieceId` lets through. */
+/** The pieces that a `PieceFilter` with this `pieceId` selects. */
 export function filterPieces(
   pieces: readonly Piece[],
   pieceId: string | undefined,

@@ -44,8 +44,9 @@ function AxisField({ axis, ...fieldProps }: FieldProps<string> & { axis: Axis })
   const { value, onChange } = fieldProps;
   const hasDirection = isNegativeText(value) || /[1-9]/.test(value);
 
-  const directionButtons = [true, false].map((isNegative) => {
-    const { label, icon: Icon } = DIRECTIONS[axis][isNegative ? 'negative' : 'positive'];
+  const directionButtons = Object.entries(DIRECTIONS[axis]).map(([sign, direction]) => {
+    const { label, icon: Icon } = direction;
+    const isNegative = sign === 'negative';
     const isSelected = hasDirection && isNegativeText(value) === isNegative;
     return (
       <Touchable

@@ -49,8 +49,11 @@ export default function RuleSheet({
 
   /** Goes on to `followingPointId` after saving, or closes without one. */
   function submitRule(rule: RuleFields | null, followingPointId?: string): void {
-    if (!rule || !applyEdit((tree, createId) => saveRule(tree, piece.id, pointId, rule, createId)))
-      return;
+    if (!rule) return;
+    const isSaved = applyEdit((tree, createId) =>
+      saveRule(tree, piece.id, pointId, rule, createId),
+    );
+    if (!isSaved) return;
     if (followingPointId) {
       form.resetForm();
       setPointId(followingPointId);

@@ -64,11 +64,11 @@ export default function SizeSheet({ sizeId }: Props): ReactElement {
 
   function submitSize(): void {
     const values = form.validateForm();
-    if (
-      values &&
-      applyEdit((tree, createId) => saveSize(tree, { id: sizeId ?? createId(), ...values }))
-    )
-      closeLayer();
+    if (!values) return;
+    const isSaved = applyEdit((tree, createId) =>
+      saveSize(tree, { id: sizeId ?? createId(), ...values }),
+    );
+    if (isSaved) closeLayer();
   }
 
   function submitAsBase(baseSize: Size): void {

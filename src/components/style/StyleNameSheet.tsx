@@ -27,7 +27,9 @@ export default function StyleNameSheet({
   const form = useForm({ name: createNameField(initialName) });
 
   function submitName(): void {
-    const values = isActive() && form.validateForm();
+    // The return key submits without a `Touchable`, so it needs its own guard against a repeat.
+    if (!isActive()) return;
+    const values = form.validateForm();
     if (values && attemptSave(() => onSubmit(values.name))) closeLayer();
   }
 

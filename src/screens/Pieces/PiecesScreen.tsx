@@ -12,7 +12,7 @@ import FloatingButton from '@components/shared/buttons/FloatingButton';
 import SummaryTiles, { formatTileCount } from '@components/shared/content/SummaryTiles';
 import Banner from '@components/shared/feedback/Banner';
 import MessageCard from '@components/shared/feedback/MessageCard';
-import NextStepBanner from '@components/style/NextStepBanner';
+import SuggestedTabBanner from '@components/style/SuggestedTabBanner';
 import { useOpenOverlay } from '@hooks/useOverlay';
 import { useStyleTree } from '@hooks/useStyleTree';
 import { findOutlineProblem } from '@services/audit/outlineCheck';
@@ -64,7 +64,7 @@ export default function PiecesScreen(): ReactElement {
         ]}
       />
       {isAtLimit && <Banner tone="primary" message={LIMIT_MESSAGES.piecesPerStyle} />}
-      {closedCount > 0 && <NextStepBanner />}
+      {closedCount > 0 && <SuggestedTabBanner />}
     </View>
   );
   return (

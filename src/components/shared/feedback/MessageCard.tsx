@@ -15,7 +15,7 @@ export interface MessageCardProps {
   tone?: Tone;
   /** Drawn across the top of the card. */
   artwork?: ReactNode;
-  /** The buttons that lead on. */
+  /** The action buttons. */
   children?: ReactNode;
 }
 

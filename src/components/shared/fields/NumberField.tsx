@@ -7,7 +7,7 @@ import { isNegativeText, setTextFraction, setTextSign } from '@services/validati
 import TextField, { type TextFieldProps } from './TextField';
 import IconButton from '../buttons/IconButton';
 
-export interface NumberFieldProps extends TextFieldProps {
+interface Props extends TextFieldProps {
   /** The unit of a length. Inches get fraction keys above the keyboard. */
   unit?: LengthUnit;
   /** Adds a sign button, because the iOS decimal pad has no minus key. */
@@ -21,7 +21,7 @@ export default function NumberField({
   unit,
   isSigned = false,
   ...fieldProps
-}: NumberFieldProps): ReactElement {
+}: Props): ReactElement {
   const { label, value, onChange } = fieldProps;
   const signButton = (
     <IconButton

@@ -70,7 +70,15 @@ export default function TextField({
   }
 
   return (
-    <FieldFrame ref={frameRef} {...{ label, isLabelHidden, isRequired, error, hint, style }}>
+    <FieldFrame
+      ref={frameRef}
+      label={label}
+      isLabelHidden={isLabelHidden}
+      isRequired={isRequired}
+      error={error}
+      hint={hint}
+      style={style}
+    >
       <View
         style={[
           styles.box,

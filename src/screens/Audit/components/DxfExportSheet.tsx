@@ -54,7 +54,7 @@ export default function DxfExportSheet(): ReactElement {
   const isNest = options.grading === 'nest';
 
   function shareDxf(): void {
-    void shareFile('Exporting DXF', (runTask) =>
+    shareFile('Exporting DXF', (runTask) =>
       runTask(exportDxf(tree, options, dependencies.getCurrentDate())),
     );
   }

@@ -7,7 +7,7 @@ import { STRAIGHT_EDGE } from '@services/records/factories';
 
 import { useEditPiece } from './useEditPiece';
 
-function countPlainEdges({ points }: Piece): number {
+function countStraightSeams({ points }: Piece): number {
   return points.filter((point) => isEqual(point.edgeToNext, STRAIGHT_EDGE)).length;
 }
 
@@ -16,10 +16,8 @@ export function useReorderPoint(piece: Piece): (fromIndex: number, toIndex: numb
   const editPiece = useEditPiece(piece.id);
   return (fromIndex, toIndex) => {
     const reorderedPiece = reorderPoint(piece, fromIndex, toIndex);
-    if (
-      editPiece(() => reorderedPiece) &&
-      countPlainEdges(reorderedPiece) > countPlainEdges(piece)
-    ) {
+    const isSaved = editPiece(() => reorderedPiece);
+    if (isSaved && countStraightSeams(reorderedPiece) > countStraightSeams(piece)) {
       showNotice('Edges that now join other points became straight seams. Undo brings them back.');
     }
   };

@@ -37,7 +37,7 @@ export default function PdfExportSheet(): ReactElement {
   }
 
   function sharePdf(): void {
-    void shareFile('Exporting PDF', (runTask) => exportPdf(tree, options, loadFontBytes, runTask));
+    shareFile('Exporting PDF', (runTask) => exportPdf(tree, options, loadFontBytes, runTask));
   }
 
   return (

@@ -66,11 +66,9 @@ export default function DetailsPanel({ piece }: Props): ReactElement {
 
   // Closing the editor shows the copy in the list, and makes a second tap do nothing.
   function duplicateAndClose(): void {
-    if (
-      !navigation.isFocused() ||
-      !applyEdit((tree, createId) => duplicatePiece(tree, piece, createId))
-    )
-      return;
+    if (!navigation.isFocused()) return;
+    const isSaved = applyEdit((tree, createId) => duplicatePiece(tree, piece, createId));
+    if (!isSaved) return;
     showSuccess(`Duplicated ${piece.name}`);
     closeScreen();
   }

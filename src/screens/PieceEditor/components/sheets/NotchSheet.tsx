@@ -50,12 +50,10 @@ export default function NotchSheet({ pointId }: Props): ReactElement {
     const values = form.validateForm();
     if (!values) return;
     const fields = { type: values.type, label: normalizeName(values.label) || null };
-    if (
-      editPiece((_, createId) =>
-        setNotch(pieceWithoutNotch, values.pointId, { id: notch?.id ?? createId(), ...fields }),
-      )
-    )
-      closeLayer();
+    const isSaved = editPiece((_, createId) =>
+      setNotch(pieceWithoutNotch, values.pointId, { id: notch?.id ?? createId(), ...fields }),
+    );
+    if (isSaved) closeLayer();
   }
 
   return (

@@ -32,13 +32,11 @@ export default function RectangleSheet({ pieceId }: Props): ReactElement {
   function submitRectangle(): void {
     const values = form.validateForm();
     if (!values) return;
-    if (
-      editPiece((piece, createId) => ({
-        ...piece,
-        points: createRectanglePoints(values.widthMm, values.heightMm, createId),
-      }))
-    )
-      closeLayer();
+    const isSaved = editPiece((piece, createId) => ({
+      ...piece,
+      points: createRectanglePoints(values.widthMm, values.heightMm, createId),
+    }));
+    if (isSaved) closeLayer();
   }
 
   return (

@@ -11,8 +11,8 @@ import Banner from '@components/shared/feedback/Banner';
 import MessageCard from '@components/shared/feedback/MessageCard';
 import { showError } from '@components/shared/feedback/toasts';
 import SizeSheet from '@components/size/SizeSheet';
-import NextStepBanner from '@components/style/NextStepBanner';
 import StyleChooserSheet from '@components/style/StyleChooserSheet';
+import SuggestedTabBanner from '@components/style/SuggestedTabBanner';
 import { useAppContext } from '@hooks/useAppContext';
 import { useMeasuredSize } from '@hooks/useMeasuredSize';
 import { useOpenOverlay } from '@hooks/useOverlay';
@@ -96,7 +96,7 @@ export default function ChartSection(): ReactElement {
       contentContainerStyle={styles.content}
     >
       <View onLayout={handleLayout} style={styles.chart}>
-        <NextStepBanner />
+        <SuggestedTabBanner />
         {isAtLimit && <Banner tone="primary" message={LIMIT_MESSAGES.sizesPerStyle} />}
         <SizeChartCard action={<Button {...addButtonProps} variant="link" disabled={isAtLimit} />}>
           <Button {...runButtonProps} variant="link" />

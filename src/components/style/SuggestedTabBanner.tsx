@@ -7,12 +7,12 @@ import Banner from '@components/shared/feedback/Banner';
 import { useStyleTree } from '@hooks/useStyleTree';
 import { listPointsWithoutRule } from '@services/records/lookup';
 
-interface NextStep {
+interface SuggestedTab {
   readonly screen: 'Sizes' | 'Rules';
   readonly message: string;
 }
 
-function findNextStep({ pieces, sizes }: StyleTree): NextStep | null {
+function findSuggestedTab({ pieces, sizes }: StyleTree): SuggestedTab | null {
   if (sizes.length === 0)
     return { screen: 'Sizes', message: 'Next, list the sizes to grade into.' };
   const hasMissingRule = pieces.some((piece) => listPointsWithoutRule(piece).length > 0);
@@ -20,11 +20,11 @@ function findNextStep({ pieces, sizes }: StyleTree): NextStep | null {
 }
 
 /** Leads a new user on to the tab that the style needs next. */
-export default function NextStepBanner(): ReactElement | null {
+export default function SuggestedTabBanner(): ReactElement | null {
   const navigation = useNavigation();
-  const nextStep = findNextStep(useStyleTree());
-  if (!nextStep) return null;
-  const { screen, message } = nextStep;
+  const suggestedTab = findSuggestedTab(useStyleTree());
+  if (!suggestedTab) return null;
+  const { screen, message } = suggestedTab;
   const action = (
     <Button
       label={`Go to ${screen}`}
