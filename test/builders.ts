@@ -1,5 +1,5 @@
 import type { GradeRule, Piece, Point, Size, Style, StyleTree } from '@app-types/style';
-import { createPiece, createPoint } from '@services/records/factories';
+import { createPiece, createPoint, createSize, createStyleTree } from '@services/records/factories';
 import { formatLetterName } from '@services/validation/names';
 
 let idCount = 0;
@@ -53,31 +53,12 @@ export function buildPiece(tuples: readonly PointTuple[], overrides: Partial<Pie
 }
 
 export function buildSize(name: string, step: number, overrides: Partial<Size> = {}): Size {
-  return {
-    id: createTestId(),
-    name,
-    step,
-    bustMm: null,
-    waistMm: null,
-    hipMm: null,
-    backLengthMm: null,
-    ...overrides,
-  };
+  return createSize({ id: createTestId(), name, step, ...overrides });
 }
 
 export function buildStyle(overrides: Partial<Style> = {}): Style {
-  const id = createTestId();
-  return {
-    id,
-    name: 'Bodice',
-    revisionLabel: 'Rev 1',
-    parentStyleId: null,
-    familyId: id,
-    createdAt: '2026-12-01T10:00:00.000Z',
-    updatedAt: '2026-12-01T10:00:00.000Z',
-    lastAuditStatus: 'notRun',
-    ...overrides,
-  };
+  const { style } = createStyleTree(createTestId(), 'Bodice', '2026-12-01T10:00:00.000Z');
+  return { ...style, ...overrides };
 }
 
 export function buildStyleTree(overrides: Partial<StyleTree> = {}): StyleTree {

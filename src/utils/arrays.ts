@@ -75,3 +75,28 @@ export function groupBy<Item, Key>(
   }
   return groups;
 }
+
+/** The index of the interval of the ascending `values` that holds `value`, or of the nearest one. */
+export function findIntervalIndex(values: readonly number[], value: number): number {
+  let lowIndex = 0;
+  let highIndex = values.length - 1;
+  while (highIndex - lowIndex > 1) {
+    const middleIndex = (lowIndex + highIndex) >> 1;
+    if (values[middleIndex] <= value) lowIndex = middleIndex;
+    else highIndex = middleIndex;
+  }
+  return lowIndex;
+}
+
+/** `Array.map` that returns `items` itself when `mapItem` replaces none of them. */
+export function mapPreservingIdentity<Item>(
+  items: readonly Item[],
+  mapItem: (item: Item, index: number) => Item,
+): readonly Item[] {
+  const mappedItems = items.map(mapItem);
+  return mappedItems.every((item, index) => item === items[index]) ? items : mappedItems;
+}
+
+export function sortAscending(values: Iterable<number>): number[] {
+  return [...values].sort((first, second) => first - second);
+}

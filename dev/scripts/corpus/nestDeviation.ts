@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import type { Position } from '@app-types/geometry';
 import type { StyleTree } from '@app-types/style';
-import { computeBounds } from '@services/geometry/bounds';
+import { computeBounds, getTopLeft } from '@services/geometry/bounds';
 import { findNearestSegment } from '@services/geometry/polygons';
 import { subtractVectors } from '@services/geometry/vectors';
 import { flattenOutline } from '@services/grading/outline';
@@ -34,7 +34,7 @@ export function measureNestDeviationMm(path: string, { pieces, sizes }: StyleTre
   const distancesMm = pieces.flatMap((piece) => {
     const verticesBySize = sizes.map((size) => listAlignedVertices(piece.name, size.name));
     const bounds = computeBounds(verticesBySize[sizes.findIndex(({ step }) => step === BASE_STEP)]);
-    const origin = { xMm: bounds.minXMm, yMm: bounds.minYMm };
+    const origin = getTopLeft(bounds);
     return sizes.flatMap(({ step }, index) =>
       verticesBySize[index].map(
         (vertex) =>

@@ -4,7 +4,7 @@ import type { Measurement, SeamPair, StyleTree } from '@app-types/style';
 import { BASE_STEP } from '@services/grading/steps';
 import { formatLengthWithUnit, formatMeasuredDifference } from '@services/units/formatLength';
 import { findMinimumBy } from '@utils/arrays';
-import { mapAsTask, scaleProgress, type Task } from '@utils/task';
+import { mapAsTask, mapSubtasks, type Task } from '@utils/task';
 
 import { listChartAdvice } from './chartAdvice';
 import { formatSeamEase, formatSizeNames } from './checkLabels';
@@ -19,10 +19,7 @@ export function* listAdvice(tree: StyleTree, unit: LengthUnit): Task<Advice[]> {
     mapAsTask(tree.measurements, (measurement) => listEaseAdvice(tree, measurement, unit)),
     mapAsTask(tree.pieces, (piece) => listPieceAdvice(piece, tree.sizes, unit)),
   ];
-  const adviceLists: Advice[][][] = [];
-  for (const [index, task] of tasks.entries()) {
-    adviceLists.push(yield* scaleProgress(task, index / tasks.length, (index + 1) / tasks.length));
-  }
+  const adviceLists = yield* mapSubtasks(tasks, (task) => task);
   return [...adviceLists.flat(2), ...listChartAdvice(tree, unit)];
 }
 

@@ -1,14 +1,13 @@
 import type { Path, Position } from '@app-types/geometry';
 import type { Piece } from '@app-types/style';
 import { computePathLengthMm, flattenPath } from '@services/geometry/paths';
-import { computeWinding } from '@services/geometry/polygons';
 import {
   computeDirection,
   computeDistanceMm,
   moveAlong,
   rotateQuarterTurn,
 } from '@services/geometry/vectors';
-import { flattenOutline } from '@services/grading/outline';
+import { getOutlineWinding } from '@services/grading/outline';
 import { BASE_STEP } from '@services/grading/steps';
 import { findMinimumBy } from '@utils/arrays';
 
@@ -24,7 +23,7 @@ export function computeEdgeLabelPosition(
   const longestPath = findMinimumBy(paths, (path) => -computePathLengthMm(path));
   if (!longestPath) return null;
 
-  const winding = computeWinding(flattenOutline(piece, BASE_STEP).vertices);
+  const winding = getOutlineWinding(piece, BASE_STEP);
   const { vertices } = flattenPath(longestPath);
   let remainingMm = computePathLengthMm(longestPath) / 2;
   for (let index = 1; index < vertices.length; index += 1) {

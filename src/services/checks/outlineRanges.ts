@@ -1,7 +1,7 @@
 import type { Path } from '@app-types/geometry';
 import type { Measurement, OutlineRange, Piece, SeamPair, StyleTree } from '@app-types/style';
 import { computePathLengthMm } from '@services/geometry/paths';
-import { findPieceDarts } from '@services/grading/findDarts';
+import { listDartEdgeIndexes } from '@services/grading/findDarts';
 import { sliceOutline } from '@services/grading/outline';
 import { findPiece, findPointIndex } from '@services/records/lookup';
 import { listCyclicIndexes, sumBy } from '@utils/arrays';
@@ -33,13 +33,6 @@ export function getInitialPiece(tree: StyleTree, ranges: readonly OutlineRange[]
 export function isMeasuredOnCutLine(tree: StyleTree, record: SeamPair | Measurement): boolean {
   const ranges = 'spans' in record ? record.spans : [...record.sideA, ...record.sideB];
   return ranges.some((range) => getRangePiece(tree, range).isAllowanceIncluded);
-}
-
-/** The edge indexes of both legs, for each dart. */
-export function listDartEdgeIndexes(piece: Piece): number[][] {
-  return findPieceDarts(piece).map(({ startIndex, endIndex }) =>
-    listCyclicIndexes(startIndex, endIndex, piece.points.length),
-  );
 }
 
 /** Omits each dart that lies entirely within `range`, because it is sewn shut before the seam. */

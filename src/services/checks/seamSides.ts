@@ -1,7 +1,8 @@
 import type { OutlineRange, Piece, SeamPair } from '@app-types/style';
+import { listDartEdgeIndexes } from '@services/grading/findDarts';
 import { toggleItem } from '@utils/arrays';
 
-import { groupEdgeRuns, listDartEdgeIndexes, listRangeEdgeIndexes } from './outlineRanges';
+import { groupEdgeRuns, listRangeEdgeIndexes } from './outlineRanges';
 
 export const SEAM_SIDES = ['sideA', 'sideB'] as const;
 

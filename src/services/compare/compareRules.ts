@@ -2,7 +2,7 @@ import type { StyleChange } from '@app-types/comparison';
 import type { LengthUnit } from '@app-types/settings';
 import type { GradeRule, Increment, Movement, Point } from '@app-types/style';
 import { computeDistanceMm } from '@services/geometry/vectors';
-import { computeOffset, NO_MOVEMENT } from '@services/grading/movement';
+import { computeOffset, findSizeBreak, NO_MOVEMENT } from '@services/grading/movement';
 import { formatLength, formatLengthWithUnit, formatStep } from '@services/units/formatLength';
 
 import {
@@ -50,8 +50,8 @@ function describeRuleChange(
 function describeBreakChanges(before: Movement, after: Movement, unit: LengthUnit): string[] {
   const breakSteps = new Set([...after.breaks, ...before.breaks].map(({ fromStep }) => fromStep));
   return [...breakSteps].flatMap((step) => {
-    const beforeBreak = before.breaks.find(({ fromStep }) => fromStep === step);
-    const afterBreak = after.breaks.find(({ fromStep }) => fromStep === step);
+    const beforeBreak = findSizeBreak(before, step);
+    const afterBreak = findSizeBreak(after, step);
     if (beforeBreak && afterBreak && areIncrementsEqual(beforeBreak, afterBreak)) return [];
     return formatFieldChange(
       `Size break at step ${formatStep(step)}`,

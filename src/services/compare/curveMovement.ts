@@ -1,6 +1,6 @@
 import type { LineSegment, Position } from '@app-types/geometry';
 import type { CurvePoint } from '@app-types/style';
-import { findNearestSegment } from '@services/geometry/polygons';
+import { computeMaxDistanceMm } from '@services/geometry/segmentIndex';
 import { createSimilarityTransform } from '@services/geometry/similarity';
 import { FLATTENING_TOLERANCE_MM } from '@services/geometry/tolerance';
 import { computeDistanceMm } from '@services/geometry/vectors';
@@ -22,8 +22,8 @@ export function computeCurveMovementMm(before: EdgeShape, after: EdgeShape): num
 
   const transformedPoints = before.curvePoints.map(createSimilarityTransform(before, after));
   const movementMm = Math.min(
-    computeMaxDistanceMm(before.curvePoints, after.curvePoints),
-    computeMaxDistanceMm(transformedPoints, after.curvePoints),
+    computeMaxDisplacementMm(before.curvePoints, after.curvePoints),
+    computeMaxDisplacementMm(transformedPoints, after.curvePoints),
   );
   const hasSameCorners = after.curvePoints.every(
     ({ isCorner }, index) => isCorner === before.curvePoints[index].isCorner,
@@ -31,7 +31,7 @@ export function computeCurveMovementMm(before: EdgeShape, after: EdgeShape): num
   return hasSameCorners && movementMm < FLATTENING_TOLERANCE_MM ? null : movementMm;
 }
 
-function computeMaxDistanceMm(first: readonly Position[], second: readonly Position[]): number {
+function computeMaxDisplacementMm(first: readonly Position[], second: readonly Position[]): number {
   return first.reduce(
     (maxMm, position, index) => Math.max(maxMm, computeDistanceMm(position, second[index])),
     0,
@@ -41,8 +41,5 @@ function computeMaxDistanceMm(first: readonly Position[], second: readonly Posit
 /** The largest distance from a curve point of `edge` to the polyline through `otherEdge`. */
 function computeMaxDeviationMm(edge: EdgeShape, otherEdge: EdgeShape): number {
   const polyline = [otherEdge.start, ...otherEdge.curvePoints, otherEdge.end];
-  return edge.curvePoints.reduce(
-    (maxMm, position) => Math.max(maxMm, findNearestSegment(position, polyline, false).distanceMm),
-    0,
-  );
+  return computeMaxDistanceMm(edge.curvePoints, polyline, false);
 }

@@ -1,13 +1,5 @@
 import type { Piece, Point, Style, StyleTree } from '@app-types/style';
-
-/** `Array.map` that returns `items` itself when `mapItem` replaces none of them. */
-export function mapPreservingIdentity<Item>(
-  items: readonly Item[],
-  mapItem: (item: Item, index: number) => Item,
-): readonly Item[] {
-  const mappedItems = items.map(mapItem);
-  return mappedItems.every((item, index) => item === items[index]) ? items : mappedItems;
-}
+import { mapPreservingIdentity } from '@utils/arrays';
 
 export function updateStyle(tree: StyleTree, fields: Partial<Style>): StyleTree {
   return { ...tree, style: { ...tree.style, ...fields } };

@@ -1,6 +1,8 @@
 import type { OutputFile } from '@app-types/files';
 import type { GradeRule, StyleTree } from '@app-types/style';
 import { formatBreakHeading, RULES_CSV_COLUMNS } from '@services/fileFormats/csv';
+import { findSizeBreak } from '@services/grading/movement';
+import { sortAscending } from '@utils/arrays';
 
 import { createCsvFile, type CsvCell } from './csvFile';
 import { formatFileStem } from './fileNames';
@@ -10,9 +12,7 @@ export function exportRulesCsv({ style, pieces }: StyleTree): OutputFile {
   const breaks = pieces.flatMap((piece) =>
     piece.points.flatMap((point) => point.rule?.breaks ?? []),
   );
-  const breakSteps = [...new Set(breaks.map((sizeBreak) => sizeBreak.fromStep))].sort(
-    (first, second) => first - second,
-  );
+  const breakSteps = sortAscending(new Set(breaks.map((sizeBreak) => sizeBreak.fromStep)));
 
   const header = [
     ...RULES_CSV_COLUMNS,
@@ -36,7 +36,7 @@ export function exportRulesCsv({ style, pieces }: StyleTree): OutputFile {
 
 function listRuleCells(rule: GradeRule | null, breakSteps: readonly number[]): CsvCell[] {
   const breakCells = breakSteps.flatMap((step) => {
-    const sizeBreak = rule?.breaks.find(({ fromStep }) => fromStep === step);
+    const sizeBreak = findSizeBreak(rule, step);
     return [sizeBreak?.dxPerStepMm, sizeBreak?.dyPerStepMm];
   });
   return [rule?.name, rule?.dxPerStepMm, rule?.dyPerStepMm, rule?.rationale, ...breakCells].map(

@@ -76,3 +76,13 @@ export function isInsideBounds({ xMm, yMm }: Position, bounds: Bounds): boolean 
     xMm >= bounds.minXMm && xMm <= bounds.maxXMm && yMm >= bounds.minYMm && yMm <= bounds.maxYMm
   );
 }
+
+export function getTopLeft(bounds: Bounds): Position {
+  return { xMm: bounds.minXMm, yMm: bounds.minYMm };
+}
+
+/** The longer side of the bounds of `positions`. */
+export function computeExtentMm(positions: readonly Position[]): number {
+  const bounds = computeBounds(positions);
+  return Math.max(getWidthMm(bounds), getHeightMm(bounds));
+}

@@ -56,3 +56,11 @@ export function computeDirection(start: Position, end: Position): Position {
 export function rotateQuarterTurn(vector: Position): Position {
   return { xMm: -vector.yMm, yMm: vector.xMm };
 }
+
+/** The change of direction at `vertex`, from 0 to 180. */
+export function computeTurnDegrees(previous: Position, vertex: Position, next: Position): number {
+  const incoming = Math.atan2(vertex.yMm - previous.yMm, vertex.xMm - previous.xMm);
+  const outgoing = Math.atan2(next.yMm - vertex.yMm, next.xMm - vertex.xMm);
+  const degrees = (Math.abs(outgoing - incoming) * 180) / Math.PI;
+  return degrees > 180 ? 360 - degrees : degrees;
+}

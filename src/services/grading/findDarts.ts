@@ -4,6 +4,7 @@ import { computeSignedLineDistanceMm, reflectSegment } from '@services/geometry/
 import { flattenPath } from '@services/geometry/paths';
 import { CONTACT_TOLERANCE_MM } from '@services/geometry/tolerance';
 import { addVectors, interpolatePositions, subtractVectors } from '@services/geometry/vectors';
+import { listCyclicIndexes } from '@utils/arrays';
 import { memoizeByIdentity } from '@utils/memoize';
 
 import { gradePiece } from './gradePiece';
@@ -108,4 +109,11 @@ function hasOpening(piece: Piece, step: number, dart: Dart): boolean {
   const foldLine =
     startIndex === tipIndex ? { start: tip, end: middle } : { start: middle, end: tip };
   return areLegsInside(opening) && areLegsInside(foldLine);
+}
+
+/** The edge indexes of both legs, for each dart. */
+export function listDartEdgeIndexes(piece: Piece): number[][] {
+  return findPieceDarts(piece).map(({ startIndex, endIndex }) =>
+    listCyclicIndexes(startIndex, endIndex, piece.points.length),
+  );
 }

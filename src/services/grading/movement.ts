@@ -1,5 +1,5 @@
 import type { Position } from '@app-types/geometry';
-import type { Increment, Movement } from '@app-types/style';
+import type { Increment, Movement, SizeBreak } from '@app-types/style';
 import { ORIGIN } from '@services/geometry/vectors';
 import { removeRoundingError } from '@utils/numbers';
 
@@ -36,6 +36,10 @@ export function applyMovement(basePosition: Position, movement: Movement, step: 
 /** The movement fields of a rule, without its id, name and rationale. */
 export function getMovement({ dxPerStepMm, dyPerStepMm, breaks }: Movement): Movement {
   return { dxPerStepMm, dyPerStepMm, breaks };
+}
+
+export function findSizeBreak(movement: Movement | null, step: number): SizeBreak | null {
+  return movement?.breaks.find(({ fromStep }) => fromStep === step) ?? null;
 }
 
 export function isStationary(movement: Movement): boolean {

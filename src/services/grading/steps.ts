@@ -1,4 +1,5 @@
 import type { Size } from '@app-types/style';
+import { sortAscending } from '@utils/arrays';
 
 export const BASE_STEP = 0;
 
@@ -9,7 +10,7 @@ export function findBaseSize(sizes: readonly Size[]): Size | undefined {
 /** The distinct steps of `sizes` and the base step, ascending. */
 export function listNestSteps(sizes: readonly Pick<Size, 'step'>[]): number[] {
   const steps = new Set([BASE_STEP, ...sizes.map((size) => size.step)]);
-  return [...steps].sort((first, second) => first - second);
+  return sortAscending(steps);
 }
 
 /** Moves the base size to the end, so that it is drawn over the other sizes. */

@@ -1,9 +1,9 @@
 import { findSelfContact } from '@services/geometry/selfContact';
 import { findSignificantIndexes } from '@services/geometry/simplify';
-import { computeDistanceMm } from '@services/geometry/vectors';
+import { computeDistanceMm, computeTurnDegrees } from '@services/geometry/vectors';
 import { getCyclicItem } from '@utils/arrays';
 
-import { computeTurnDegrees, listTurnDegrees } from './measurePolyline';
+import { listTurnDegrees } from './measurePolyline';
 import { areCoincident } from './samplePath';
 import type { Polyline, Vertex } from './types';
 

@@ -1,9 +1,9 @@
 import { computeWinding } from '@services/geometry/polygons';
 import { findSignificantIndexes } from '@services/geometry/simplify';
-import { getCyclicItem, groupBy } from '@utils/arrays';
+import { findIntervalIndex, getCyclicItem, groupBy } from '@utils/arrays';
 
 import { alignLandmarks } from './alignLandmarks';
-import { findIntervalIndex, type MeasuredPolyline, measurePolyline } from './measurePolyline';
+import { type MeasuredPolyline, measurePolyline } from './measurePolyline';
 import type { GradedPolyline, Polyline, Vertex } from './types';
 
 const MIN_VERTEX_SPACING_MM = 0.08;

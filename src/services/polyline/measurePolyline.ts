@@ -1,30 +1,17 @@
 import type { Position } from '@app-types/geometry';
-import { computeBounds, getHeightMm, getWidthMm } from '@services/geometry/bounds';
 import {
   computeDistanceMm,
   computeDotProduct,
+  computeTurnDegrees,
   interpolatePositions,
   subtractVectors,
 } from '@services/geometry/vectors';
+import { findIntervalIndex } from '@utils/arrays';
 
 import type { Polyline } from './types';
 
 /** The mean cosine between corresponding segments of two lines that have the same vertex order. */
 const MIN_DIRECTION_AGREEMENT = 0.9;
-
-/** The longer side of the bounds of `positions`. */
-export function computeExtentMm(positions: readonly Position[]): number {
-  const bounds = computeBounds(positions);
-  return Math.max(getWidthMm(bounds), getHeightMm(bounds));
-}
-
-/** The change of direction at `vertex`, from 0 to 180. */
-export function computeTurnDegrees(previous: Position, vertex: Position, next: Position): number {
-  const incoming = Math.atan2(vertex.yMm - previous.yMm, vertex.xMm - previous.xMm);
-  const outgoing = Math.atan2(next.yMm - vertex.yMm, next.xMm - vertex.xMm);
-  const degrees = (Math.abs(outgoing - incoming) * 180) / Math.PI;
-  return degrees > 180 ? 360 - degrees : degrees;
-}
 
 /** By vertex index. The ends of an open polyline have no turn. */
 export function listTurnDegrees(vertices: readonly Position[], isClosed: boolean): number[] {
@@ -38,18 +25,6 @@ export function listTurnDegrees(vertices: readonly Position[], isClosed: boolean
           vertices[(index + 1) % count],
         ),
   );
-}
-
-/** The index of the interval of the ascending `values` that holds `value`, or of the nearest one. */
-export function findIntervalIndex(values: readonly number[], value: number): number {
-  let lowIndex = 0;
-  let highIndex = values.length - 1;
-  while (highIndex - lowIndex > 1) {
-    const middleIndex = (lowIndex + highIndex) >> 1;
-    if (values[middleIndex] <= value) lowIndex = middleIndex;
-    else highIndex = middleIndex;
-  }
-  return lowIndex;
 }
 
 /** A polyline parameterized by arc length from its first vertex. */

@@ -1,6 +1,7 @@
 import type { Bounds, Position } from '@app-types/geometry';
 import {
   computeBounds,
+  computeExtentMm,
   doBoundsOverlap,
   expandBounds,
   isInsideBounds,
@@ -9,7 +10,7 @@ import { computeSignedArea, isInsidePolygon } from '@services/geometry/polygons'
 import { indexSegments, type ProjectPosition } from '@services/geometry/segmentIndex';
 import { memoizeByIdentity } from '@utils/memoize';
 
-import { computeExtentMm, sampleEvenly } from './measurePolyline';
+import { sampleEvenly } from './measurePolyline';
 import type { Polyline } from './types';
 
 /** A position this near to a line is on it. */

@@ -1,11 +1,11 @@
 import type { Path, PathNode, Position } from '@app-types/geometry';
+import { computeExtentMm } from '@services/geometry/bounds';
 import { flattenPath, hasCurves } from '@services/geometry/paths';
 import { CONTACT_TOLERANCE_MM } from '@services/geometry/tolerance';
-import { computeDistanceMm } from '@services/geometry/vectors';
+import { computeDistanceMm, computeTurnDegrees } from '@services/geometry/vectors';
 import { UserError } from '@services/validation/userError';
 import { getCyclicItem } from '@utils/arrays';
 
-import { computeExtentMm, computeTurnDegrees } from './measurePolyline';
 import type { Polyline, Vertex } from './types';
 
 export const SAMPLING_TOLERANCE_MM = 0.02;

@@ -6,7 +6,7 @@ import {
   computeDistanceMm,
   subtractVectors,
 } from '@services/geometry/vectors';
-import { findMinimumBy, getCyclicItem, listCyclicIndexes } from '@utils/arrays';
+import { findMinimumBy, getCyclicItem, listCyclicIndexes, sortAscending } from '@utils/arrays';
 
 import type { GradedPolyline } from './types';
 
@@ -66,10 +66,6 @@ export function selectPoints(
     errorMm > toleranceMm ? measureSpan(line, startIndex, endIndex).errorMm : errorMm,
   );
   return { indexes: sortAscending(indexes), errorMm: Math.max(0, ...errorsMm) };
-}
-
-function sortAscending(indexes: Iterable<number>): number[] {
-  return [...indexes].sort((first, second) => first - second);
 }
 
 /** An open line needs its ends, and a closed line needs three points. */

@@ -30,6 +30,11 @@ export function getRevisionNumber({ revisionLabel }: Style): number {
   return Number(revisionLabel.slice(REVISION_PREFIX.length));
 }
 
+/** " Rev 2", or "" for the first revision. */
+export function formatRevisionSuffix(style: Style): string {
+  return getRevisionNumber(style) === 1 ? '' : ` ${style.revisionLabel}`;
+}
+
 /** "Bodice Rev 2". */
 export function formatStyleTitle({ name, revisionLabel }: Style): string {
   return `${name} ${revisionLabel}`;

@@ -5,7 +5,7 @@ import type { StyleTree } from '@app-types/style';
 import { MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_MEGABYTES } from '@services/validation/limits';
 import { assertStyleWithinLimits } from '@services/validation/recordLimits';
 import { UserError } from '@services/validation/userError';
-import { mapAsTask, scaleProgress, type Task } from '@utils/task';
+import { mapAsTask, mapSubtasks, type Task } from '@utils/task';
 
 import { findIntegrityProblem } from './integrity';
 import { pieceSchema, styleTreeSchema } from './styleSchema';
@@ -52,13 +52,9 @@ export function* readStyleFileContent(content: unknown): Task<StyleTree[]> {
     throw new UserError('This style file has no styles in it.');
   }
 
-  const styleCount = header.styles.length;
-  const trees: StyleTree[] = [];
-  for (const [index, style] of header.styles.entries()) {
-    const task = readStyleTree(style, ['styles', index]);
-    trees.push(yield* scaleProgress(task, index / styleCount, (index + 1) / styleCount));
-  }
-  return trees;
+  return yield* mapSubtasks(header.styles, (style, index) =>
+    readStyleTree(style, ['styles', index]),
+  );
 }
 
 function parseJson(text: string): unknown {

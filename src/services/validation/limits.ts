@@ -51,3 +51,7 @@ export const LIMIT_MESSAGES: Record<keyof typeof MAX_COUNT, string> = {
 export function assertWithinLimit(limit: keyof typeof MAX_COUNT, count: number): void {
   if (count > MAX_COUNT[limit]) throw new UserError(LIMIT_MESSAGES[limit]);
 }
+
+export function isWithinRange(value: number, { min, max }: NumberRange): boolean {
+  return value >= min && value <= max;
+}

@@ -3,7 +3,7 @@ import { formatLengthRange, MINUS_SIGN } from '@services/units/formatLength';
 import { MM_PER_UNIT } from '@services/units/units';
 import { removeRoundingError } from '@utils/numbers';
 
-import type { NumberRange } from './limits';
+import { isWithinRange, type NumberRange } from './limits';
 
 /** `error` is a message for the user. */
 export type ParsedNumber = { readonly value: number } | { readonly error: string };
@@ -75,7 +75,7 @@ function selectReading(
   if (readings.length === 0) return { error: NOT_A_NUMBER };
   const values = readings
     .map((reading) => removeRoundingError(reading * factor))
-    .filter((value) => value >= range.min && value <= range.max);
+    .filter((value) => isWithinRange(value, range));
   if (values.length === 0) return { error: rangeError };
   if (values.length > 1) return { error: `Type ${readings.join(' or ')}` };
   return { value: values[0] };

@@ -1,5 +1,5 @@
 import type { StyleTree } from '@app-types/style';
-import { getRevisionNumber } from '@services/records/labels';
+import { formatRevisionSuffix } from '@services/records/labels';
 import { memoizeByIdentity } from '@utils/memoize';
 
 /** The names of a style as a DXF and a RUL can hold them. Lists are in the style's order. */
@@ -54,7 +54,7 @@ function convertName(name: string): string {
 
 export const createAsciiNames = memoizeByIdentity(
   ({ style, pieces, sizes }: StyleTree): AsciiNames => {
-    const revisionSuffix = getRevisionNumber(style) === 1 ? '' : ` ${style.revisionLabel}`;
+    const revisionSuffix = formatRevisionSuffix(style);
     const pieceNames = pieces.map(({ name }, index) => convertName(name) || `Piece ${index + 1}`);
     const sizeNames = sizes.map(
       ({ name }, index) => convertName(name).replace(/ /g, '_') || `Size${index + 1}`,

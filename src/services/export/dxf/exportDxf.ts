@@ -7,8 +7,7 @@ import { BASE_STEP } from '@services/grading/steps';
 import { layOutNest, PIECE_GAP_MM, type PiecePlacement } from '@services/nest/layout';
 import { MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_MEGABYTES } from '@services/validation/limits';
 import { UserError } from '@services/validation/userError';
-import { mapSubtasks } from '@utils/subtasks';
-import { mapAsTask, scaleProgress, type Task } from '@utils/task';
+import { mapAsTask, mapSubtasks, scaleProgress, type Task } from '@utils/task';
 
 import { formatFileStem } from '../fileNames';
 import { type AsciiNames, createAsciiNames, createBlockNamer } from './asciiNames';

@@ -7,8 +7,7 @@ import { doDirectionsAgree } from '@services/polyline/measurePolyline';
 import { areCoincident } from '@services/polyline/samplePath';
 import type { GradedPolyline, Polyline } from '@services/polyline/types';
 import { UserError } from '@services/validation/userError';
-import { mapSubtasks } from '@utils/subtasks';
-import type { Task } from '@utils/task';
+import { mapSubtasks, type Task } from '@utils/task';
 
 import { drawCutLineSizes, drawPathSizes, listCornerFlags } from './drawSizes';
 

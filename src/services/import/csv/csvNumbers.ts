@@ -1,6 +1,6 @@
 import type { CsvRow, CsvTable, DecimalMark, TableCell } from '@app-types/csvImport';
 import { MINUS_SIGN } from '@services/units/formatLength';
-import type { NumberRange } from '@services/validation/limits';
+import { isWithinRange, type NumberRange } from '@services/validation/limits';
 
 import { createCellError } from './cells';
 
@@ -76,10 +76,6 @@ export function requireSingleReading(
     );
   }
   return readings[0];
-}
-
-export function isWithinRange(value: number, { min, max }: NumberRange): boolean {
-  return value >= min && value <= max;
 }
 
 function parseDecimal(text: string, mark: DecimalMark): number | null {

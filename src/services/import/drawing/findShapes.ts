@@ -1,5 +1,5 @@
 import type { Bounds, LineSegment } from '@app-types/geometry';
-import { computeExtentMm } from '@services/polyline/measurePolyline';
+import { computeExtentMm } from '@services/geometry/bounds';
 import {
   containsLine,
   getArea,

@@ -10,7 +10,7 @@ import {
   listEnds,
 } from '@services/polyline/regions';
 import type { Polyline } from '@services/polyline/types';
-import { sumBy } from '@utils/arrays';
+import { sortAscending, sumBy } from '@utils/arrays';
 
 import type { Contour, Label } from '../types';
 
@@ -55,7 +55,7 @@ function isRectangle(ring: Contour): boolean {
 
 function hasDimensions(ring: Contour, choices: readonly Dimensions[]): boolean {
   const bounds = getLineBounds(ring);
-  const sidesMm = [getWidthMm(bounds), getHeightMm(bounds)].sort((first, second) => first - second);
+  const sidesMm = sortAscending([getWidthMm(bounds), getHeightMm(bounds)]);
   return choices.some((choice) =>
     choice.every((sideMm, index) => Math.abs(sideMm - sidesMm[index]) <= DIMENSION_TOLERANCE_MM),
   );

@@ -1,5 +1,10 @@
 import type { Position } from '@app-types/geometry';
-import { getBoundsCenter, isInsideBounds, translateBounds } from '@services/geometry/bounds';
+import {
+  computeExtentMm,
+  getBoundsCenter,
+  isInsideBounds,
+  translateBounds,
+} from '@services/geometry/bounds';
 import { flipX, flipY } from '@services/geometry/flips';
 import {
   computeCrossProduct,
@@ -8,7 +13,7 @@ import {
   ORIGIN,
   subtractVectors,
 } from '@services/geometry/vectors';
-import { computeExtentMm, sampleEvenly } from '@services/polyline/measurePolyline';
+import { sampleEvenly } from '@services/polyline/measurePolyline';
 import { computeGapMm, getArea, getLineBounds } from '@services/polyline/regions';
 import { sumBy } from '@utils/arrays';
 

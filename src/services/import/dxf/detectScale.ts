@@ -1,6 +1,6 @@
 import type { PatternDraft } from '@app-types/patternImport';
 import type { LengthUnit } from '@app-types/settings';
-import { computeExtentMm } from '@services/polyline/measurePolyline';
+import { computeExtentMm } from '@services/geometry/bounds';
 import { LENGTH_UNITS, MM_PER_UNIT, UNIT_NAMES } from '@services/units/units';
 
 import { type Entity, getNumberAt } from './parseDxf';

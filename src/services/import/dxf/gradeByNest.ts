@@ -4,8 +4,7 @@ import { addVectors, subtractVectors } from '@services/geometry/vectors';
 import { flattenOutline } from '@services/grading/outline';
 import type { GradedPolyline } from '@services/polyline/types';
 import { findMinimumBy } from '@utils/arrays';
-import { mapSubtasks } from '@utils/subtasks';
-import { mapAsTask, type Task } from '@utils/task';
+import { mapAsTask, mapSubtasks, type Task } from '@utils/task';
 import { formatShortList } from '@utils/text';
 
 import { alignSizes } from './alignSizes';

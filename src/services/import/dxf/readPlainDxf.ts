@@ -8,8 +8,7 @@ import { isInsideBounds } from '@services/geometry/bounds';
 import { computeGapMm, containsPosition, getLineBounds } from '@services/polyline/regions';
 import { samplePath } from '@services/polyline/samplePath';
 import { findMinimumBy, groupBy } from '@utils/arrays';
-import { mapSubtasks } from '@utils/subtasks';
-import type { Task } from '@utils/task';
+import { mapSubtasks, type Task } from '@utils/task';
 
 import { getString, GROUP_CODE } from './parseDxf';
 import { readPieceText } from './pieceText';

@@ -3,7 +3,7 @@ import { removeRepeatedVertices } from '@services/geometry/polygons';
 import { fitNaturalSpline, fitPeriodicSpline } from '@services/geometry/spline';
 import { interpolatePositions } from '@services/geometry/vectors';
 import { approximateCurve } from '@services/polyline/approximateCurve';
-import { findIntervalIndex } from '@services/polyline/measurePolyline';
+import { findIntervalIndex } from '@utils/arrays';
 
 import {
   createDamageError,

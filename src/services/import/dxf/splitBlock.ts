@@ -1,9 +1,8 @@
 import type { Position } from '@app-types/geometry';
 import { LAYER } from '@services/fileFormats/dxfLayers';
-import { findIntervalIndex } from '@services/polyline/measurePolyline';
 import { computeGapMm, containsPosition } from '@services/polyline/regions';
 import { samplePath } from '@services/polyline/samplePath';
-import { groupBy } from '@utils/arrays';
+import { findIntervalIndex, groupBy } from '@utils/arrays';
 
 import type { DxfContent, DxfPath } from './readContent';
 import { type DxfText, parseKeyValue } from './texts';

@@ -1,6 +1,6 @@
 import type { PatternDraft } from '@app-types/patternImport';
 import type { Piece, Size } from '@app-types/style';
-import { computeExtentMm } from '@services/polyline/measurePolyline';
+import { computeExtentMm } from '@services/geometry/bounds';
 import { createSize } from '@services/records/factories';
 import { MAX_TEXT_LENGTH } from '@services/validation/limits';
 import { createUniqueName, getNameKey, normalizeName } from '@services/validation/names';

@@ -1,6 +1,6 @@
 import type { Position } from '@app-types/geometry';
 import type { Marking, Piece, Point } from '@app-types/style';
-import { computeBounds } from '@services/geometry/bounds';
+import { computeBounds, getTopLeft } from '@services/geometry/bounds';
 import { subtractVectors } from '@services/geometry/vectors';
 import { assertPlausibleExtent } from '@services/polyline/samplePath';
 import type { GradedPolyline, Polyline } from '@services/polyline/types';
@@ -45,7 +45,7 @@ export function buildPiece(
   const [outline, ...markingLines] = lines;
   const { id, name, cutQuantity, mirrored, grainline } = source;
   const bounds = computeBounds(outline.positionsBySize[baseIndex]);
-  const origin = { xMm: bounds.minXMm, yMm: bounds.minYMm };
+  const origin = getTopLeft(bounds);
   for (const positions of lines.flatMap((line) => line.positionsBySize)) {
     assertPlausibleExtent([origin, ...positions]);
   }

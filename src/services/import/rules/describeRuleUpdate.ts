@@ -1,5 +1,6 @@
 import type { LengthUnit } from '@app-types/settings';
-import type { Increment, Movement } from '@app-types/style';
+import type { Increment } from '@app-types/style';
+import { findSizeBreak } from '@services/grading/movement';
 import { formatSignedLength, formatStep } from '@services/units/formatLength';
 
 import type { RuleUpdate } from './ruleUpdates';
@@ -16,7 +17,7 @@ export function describeRuleUpdate({ point, rule }: RuleUpdate, unit: LengthUnit
     [...(storedRule?.breaks ?? []), ...rule.breaks].map(({ fromStep }) => fromStep),
   );
   const breakLines = [...breakSteps].flatMap((step) =>
-    describeIncrement(findBreak(rule, step), findBreak(storedRule, step), unit).map(
+    describeIncrement(findSizeBreak(rule, step), findSizeBreak(storedRule, step), unit).map(
       (line) => `From step ${formatStep(step)}: ${line}`,
     ),
   );
@@ -28,10 +29,6 @@ export function describeRuleUpdate({ point, rule }: RuleUpdate, unit: LengthUnit
       ? []
       : [`Rationale: ${rule.rationale || 'removed'}`]),
   ];
-}
-
-function findBreak(movement: Movement | null, step: number): Increment | null {
-  return movement?.breaks.find(({ fromStep }) => fromStep === step) ?? null;
 }
 
 function describeIncrement(

@@ -3,6 +3,7 @@ import isEqual from 'fast-deep-equal';
 import type { RuleRecord, RulesTable } from '@app-types/csvImport';
 import type { CreateId, GradeRule, Increment, Movement, Piece, StyleTree } from '@app-types/style';
 import { mapPiecePoints } from '@services/editing/treeUpdates';
+import { findSizeBreak } from '@services/grading/movement';
 import { listPiecePoints, type LocatedPoint } from '@services/records/lookup';
 import { getNameKey } from '@services/validation/names';
 import { memoizeByIdentity } from '@utils/memoize';
@@ -104,9 +105,7 @@ function mergeMovement(fileMovement: Movement, storedMovement: Movement): Moveme
   return {
     ...mergeIncrement(fileMovement, storedMovement),
     breaks: fileMovement.breaks.map((fileBreak) => {
-      const storedBreak = storedMovement.breaks.find(
-        ({ fromStep }) => fromStep === fileBreak.fromStep,
-      );
+      const storedBreak = findSizeBreak(storedMovement, fileBreak.fromStep);
       return { ...fileBreak, ...mergeIncrement(fileBreak, storedBreak ?? fileBreak) };
     }),
   };

@@ -2,6 +2,7 @@ import type { RuleRecord, RulesTable } from '@app-types/csvImport';
 import type { Position } from '@app-types/geometry';
 import type { PatternDraft, ScaleOverride } from '@app-types/patternImport';
 import type { Piece, Point } from '@app-types/style';
+import { MIN_OUTLINE_POINT_COUNT } from '@services/audit/outlineCheck';
 import { transformMovement } from '@services/grading/movement';
 import { createPiece, createPoint } from '@services/records/factories';
 import { LIMIT_MESSAGES, MAX_COUNT, MAX_STORED_LENGTH_MM } from '@services/validation/limits';
@@ -16,7 +17,6 @@ import { buildSizes, DEFAULT_SIZE_NAME } from '../piece/assembleDraft';
 import { proposeStyleName } from '../styleName';
 import { formatRecordName } from './rulesTable';
 
-const MIN_POINT_COUNT = 3;
 const FORMAT_WARNING =
   'A rules file holds only points and rules, so every edge is straight. Add curves, notches, seam allowances and sizes after importing.';
 
@@ -28,7 +28,7 @@ export function* createRulesDraft(
   const mmPerFileUnit = scaleOverride ?? 1;
   const recordGroups = [...groupBy(records, (record) => getNameKey(record.pieceName)).values()];
   const openPieceNames = recordGroups
-    .filter((group) => group.length < MIN_POINT_COUNT)
+    .filter((group) => group.length < MIN_OUTLINE_POINT_COUNT)
     .map(([{ pieceName }]) => pieceName);
   const recordsWithoutRule = records.filter((record) => !record.movement);
   return {

@@ -1,12 +1,12 @@
 import type { CsvRow, CsvTable } from '@app-types/csvImport';
 import { formatBreakHeading, RULES_CSV_COLUMNS } from '@services/fileFormats/csv';
 import { BASE_STEP } from '@services/grading/steps';
-import { INPUT_RANGE } from '@services/validation/limits';
+import { INPUT_RANGE, isWithinRange } from '@services/validation/limits';
 import { UserError } from '@services/validation/userError';
+import { sortAscending } from '@utils/arrays';
 import { abbreviateText, formatList } from '@utils/text';
 
 import { createCellError } from '../csv/cells';
-import { isWithinRange } from '../csv/csvNumbers';
 import { MAX_PREAMBLE_ROW_COUNT } from '../csv/csvTable';
 
 export interface RulesHeader {
@@ -60,7 +60,7 @@ export function parseRulesHeader(fileName: string, headerRow: CsvRow): RulesHead
     else unknownHeadings.push(abbreviateText(cell.text));
   }
 
-  const sortedSteps = [...breakSteps].sort((first, second) => first - second);
+  const sortedSteps = sortAscending(breakSteps);
   const header = { columnIndexes, breakSteps: sortedSteps, unknownHeadings };
   assertHeaderComplete(fileName, header);
   return header;

@@ -3,6 +3,7 @@ import type { Increment, Movement } from '@app-types/style';
 import { formatBreakHeading } from '@services/fileFormats/csv';
 import {
   INPUT_RANGE,
+  isWithinRange,
   MAX_STORED_LENGTH_MM,
   MAX_TEXT_LENGTH,
   type NumberRange,
@@ -21,7 +22,7 @@ import {
   readCellName,
   readCellText,
 } from '../csv/cells';
-import { isWithinRange, listNumberReadings, requireSingleReading } from '../csv/csvNumbers';
+import { listNumberReadings, requireSingleReading } from '../csv/csvNumbers';
 
 interface RowContext {
   readonly table: CsvTable;

@@ -13,7 +13,7 @@ import { BASE_STEP, sortSizes } from '@services/grading/steps';
 import { createSize } from '@services/records/factories';
 import { CHART_COLUMN_LABELS, CHART_COLUMNS } from '@services/records/labels';
 import { UNIT_NAMES } from '@services/units/units';
-import { INPUT_RANGE } from '@services/validation/limits';
+import { INPUT_RANGE, isWithinRange } from '@services/validation/limits';
 import { normalizeName } from '@services/validation/names';
 import { describeItems } from '@utils/text';
 
@@ -28,7 +28,7 @@ import {
   TYPICAL_RANGES_MM,
 } from './chartValues';
 import { createCellError, formatCellAddress } from '../csv/cells';
-import { isWithinRange, listNumberReadings } from '../csv/csvNumbers';
+import { listNumberReadings } from '../csv/csvNumbers';
 
 export interface ChartContext {
   readonly table: CsvTable;

@@ -10,7 +10,7 @@ import type { LengthUnit } from '@app-types/settings';
 import type { ChartColumn } from '@app-types/style';
 import { CHART_COLUMN_LABELS, CHART_COLUMNS } from '@services/records/labels';
 import { LENGTH_UNITS, MM_PER_UNIT, UNIT_NAMES } from '@services/units/units';
-import { INPUT_RANGE, type NumberRange } from '@services/validation/limits';
+import { INPUT_RANGE, isWithinRange, type NumberRange } from '@services/validation/limits';
 import { parseLength } from '@services/validation/parseNumber';
 import { removeRoundingError } from '@utils/numbers';
 
@@ -18,7 +18,7 @@ import { countFilledCells } from './chartGrid';
 import { isBlankValue } from './chartRecords';
 import { findMentionedUnit, getOnlyUnit, parseUnit } from './headings';
 import { createCellError } from '../csv/cells';
-import { isWithinRange, listNumberReadings, requireSingleReading } from '../csv/csvNumbers';
+import { listNumberReadings, requireSingleReading } from '../csv/csvNumbers';
 
 /** One measurement of one size, before its conversion to mm. */
 export interface ChartValue {

@@ -2,12 +2,11 @@ import type { CreateId, Size, StyleTree } from '@app-types/style';
 import { sortSizes } from '@services/grading/steps';
 import { CHART_COLUMNS } from '@services/records/labels';
 import { formatStep } from '@services/units/formatLength';
-import { INPUT_RANGE, LIMIT_MESSAGES, MAX_COUNT } from '@services/validation/limits';
+import { INPUT_RANGE, isWithinRange, LIMIT_MESSAGES, MAX_COUNT } from '@services/validation/limits';
 import { findMinimumBy } from '@utils/arrays';
 import { describeItems } from '@utils/text';
 
 import { findSizeByName } from './chartSteps';
-import { isWithinRange } from '../csv/csvNumbers';
 
 interface SizeChanges {
   /** All sizes of the style after the import, ascending by step. */

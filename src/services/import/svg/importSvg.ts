@@ -1,6 +1,5 @@
 import type { PatternDraft, ScaleOverride, TextFile } from '@app-types/patternImport';
-import { mapSubtasks } from '@utils/subtasks';
-import { mapAsTask, scaleProgress, type Task } from '@utils/task';
+import { mapAsTask, mapSubtasks, scaleProgress, type Task } from '@utils/task';
 
 import { collectContent, type SvgContent } from './collectContent';
 import { MM_PER_PIXEL } from './lengths';

@@ -7,10 +7,6 @@ export function createBounds({ xMm, yMm }: Position, { widthMm, heightMm }: Exte
   return { minXMm: xMm, minYMm: yMm, maxXMm: xMm + widthMm, maxYMm: yMm + heightMm };
 }
 
-export function getTopLeft(bounds: Bounds): Position {
-  return { xMm: bounds.minXMm, yMm: bounds.minYMm };
-}
-
 export function getExtent(bounds: Bounds): Extent {
   return { widthMm: getWidthMm(bounds), heightMm: getHeightMm(bounds) };
 }

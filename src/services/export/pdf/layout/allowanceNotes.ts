@@ -6,10 +6,9 @@ import { findNearestOnSegment } from '@services/geometry/lines';
 import { computePathLengthMm, flattenPath } from '@services/geometry/paths';
 import { findNearestSegment, getPolygonSegment } from '@services/geometry/polygons';
 import { computeDirection, interpolatePositions, moveAlong } from '@services/geometry/vectors';
-import { findPieceDarts } from '@services/grading/findDarts';
+import { listDartEdgeIndexes } from '@services/grading/findDarts';
 import { getEdgePath } from '@services/grading/outline';
 import { formatLengthWithUnit } from '@services/units/formatLength';
-import { listCyclicIndexes } from '@utils/arrays';
 
 interface AllowanceNote {
   readonly text: string;
@@ -19,9 +18,7 @@ interface AllowanceNote {
 
 /** The allowance of each seam and hem, for a piece whose label can give only a range. */
 export function listAllowanceNotes(piece: Piece, step: number, unit: LengthUnit): AllowanceNote[] {
-  const dartEdgeIndexes = findPieceDarts(piece).flatMap(({ startIndex, endIndex }) =>
-    listCyclicIndexes(startIndex, endIndex, piece.points.length),
-  );
+  const dartEdgeIndexes = listDartEdgeIndexes(piece).flat();
   const edges = piece.points
     .map(({ edgeToNext }, index) => ({ index, edge: edgeToNext }))
     .filter(({ index, edge }) => edge.finish !== 'fold' && !dartEdgeIndexes.includes(index));

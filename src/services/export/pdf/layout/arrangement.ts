@@ -1,12 +1,12 @@
 import type { Bounds, Path } from '@app-types/geometry';
-import { expandBounds, mergeBounds } from '@services/geometry/bounds';
+import { expandBounds, getTopLeft, mergeBounds } from '@services/geometry/bounds';
 import { findSignificantIndexes } from '@services/geometry/simplify';
 import { ORIGIN, subtractVectors } from '@services/geometry/vectors';
 import { sumBy } from '@utils/arrays';
 import { memoizeByIdentity } from '@utils/memoize';
 import { mapAsTask, type Task } from '@utils/task';
 
-import { getExtent, getTopLeft } from '../graphics/rectangles';
+import { getExtent } from '../graphics/rectangles';
 import { createPlacementMatrix, type Matrix, transformBounds } from '../graphics/transform';
 import { type Extent, PAPER_FORMATS } from '../paperFormats';
 import type { LayoutOptions } from '../pdfOptions';

@@ -1,7 +1,6 @@
 import type { LineSegment, Path } from '@app-types/geometry';
 import type { Piece } from '@app-types/style';
 import { transformPath } from '@services/geometry/paths';
-import { computeWinding } from '@services/geometry/polygons';
 import {
   computeDirection,
   computeDistanceMm,
@@ -10,7 +9,7 @@ import {
   rotateQuarterTurn,
 } from '@services/geometry/vectors';
 import { getFoldLines } from '@services/grading/folds';
-import { flattenOutline } from '@services/grading/outline';
+import { getOutlineWinding } from '@services/grading/outline';
 import { printColors } from '@theme/printColors';
 
 import { createTextStyle, type TextStyle } from '../graphics/graphics';
@@ -41,7 +40,7 @@ export function listLineCaptions(
   options: LayoutOptions,
 ): LineCaption[] {
   const style = createTextStyle(Math.max(FONT_SIZE_PT, getLabelFontSizesPt(options).min));
-  const winding = computeWinding(flattenOutline(piece, step).vertices);
+  const winding = getOutlineWinding(piece, step);
   const foldCaptions = getFoldLines(piece, step).flatMap((fold) => {
     const offsetMm = winding * FOLD_CAPTION_OFFSET_MM;
     if (isOpenedOut) return createCaption('Center line, do not cut', style, fold, offsetMm);

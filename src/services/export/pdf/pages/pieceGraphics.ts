@@ -1,10 +1,10 @@
 import type { Position } from '@app-types/geometry';
+import { getTopLeft } from '@services/geometry/bounds';
 import { sortForDrawing } from '@services/grading/steps';
 
 import { getAnnotationStroke, getSizeStroke } from './lineStyles';
 import type { PageContext } from './pageContext';
 import { drawText, type Graphic, scaleStroke, translateGraphics } from '../graphics/graphics';
-import { getTopLeft } from '../graphics/rectangles';
 import { computeBaselineMm } from '../graphics/textLayout';
 import { createPlacementMatrix, createScalingMatrix, transformBounds } from '../graphics/transform';
 import { findLabelFontSizePt, getLabelFontSizesPt, layOutLabel } from '../layout/labelText';

@@ -1,11 +1,16 @@
 import type { Bounds } from '@app-types/geometry';
-import { doBoundsOverlap, expandBounds, getBoundsCenter } from '@services/geometry/bounds';
+import {
+  doBoundsOverlap,
+  expandBounds,
+  getBoundsCenter,
+  getTopLeft,
+} from '@services/geometry/bounds';
 import { computePathBounds } from '@services/geometry/paths';
 import { printColors } from '@theme/printColors';
 
 import type { PageContext } from './pageContext';
 import { createTextStyle, drawText, type Graphic } from '../graphics/graphics';
-import { createBounds, getTopLeft } from '../graphics/rectangles';
+import { createBounds } from '../graphics/rectangles';
 import { computeBaselineMm } from '../graphics/textLayout';
 import { createScalingMatrix, transformBounds } from '../graphics/transform';
 import { createLabelBoxPath } from '../layout/labelBox';

@@ -1,10 +1,10 @@
 import type { Bounds } from '@app-types/geometry';
-import { getBoundsCenter, getWidthMm } from '@services/geometry/bounds';
+import { getBoundsCenter, getTopLeft, getWidthMm } from '@services/geometry/bounds';
 import { formatLetterName } from '@services/validation/names';
 import { printColors } from '@theme/printColors';
 import { joinCaption } from '@utils/text';
 
-import { createBounds, getTopLeft } from '../graphics/rectangles';
+import { createBounds } from '../graphics/rectangles';
 import { layOutParagraphs } from '../graphics/textLayout';
 import { PAPER_FORMATS } from '../paperFormats';
 import { drawAlignmentMarks } from './alignmentMarks';
