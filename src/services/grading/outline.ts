@@ -11,6 +11,7 @@ import { getCyclicItem, listCyclicIndexes } from '@utils/arrays';
 import { memoizeByIdentity } from '@utils/memoize';
 
 import { gradePiece } from './gradePiece';
+import { BASE_STEP } from './steps';
 
 /** A graded outline as a polygon, for intersection tests and offsets. */
 export interface FlattenedOutline {
@@ -89,7 +90,7 @@ export interface NearestEdge {
 
 /** The edge of the base outline that is nearest to `position`. */
 export function findNearestEdge(piece: Piece, position: Position): NearestEdge {
-  const { vertices, getEdgeIndex } = flattenOutline(piece, 0);
+  const { vertices, getEdgeIndex } = flattenOutline(piece, BASE_STEP);
   const { segmentIndex, distanceMm } = findNearestSegment(position, vertices);
   return { edgeIndex: getEdgeIndex(segmentIndex), distanceMm };
 }

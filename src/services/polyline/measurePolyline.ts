@@ -1,4 +1,5 @@
-import type { Position } from '@app-types/geometry';
+import type { LineSegment, Position } from '@app-types/geometry';
+import { getPolygonSegment } from '@services/geometry/polygons';
 import {
   computeDistanceMm,
   computeDotProduct,
@@ -6,7 +7,7 @@ import {
   interpolatePositions,
   subtractVectors,
 } from '@services/geometry/vectors';
-import { findIntervalIndex } from '@utils/arrays';
+import { findIntervalIndex, findMinimumBy } from '@utils/arrays';
 
 import type { Polyline } from './types';
 
@@ -81,4 +82,12 @@ export function doDirectionsAgree(
       computeDistanceMm(second[index], second[index - 1]);
   }
   return dotProductSum >= MIN_DIRECTION_AGREEMENT * lengthProductSum;
+}
+
+/** Null when `lines` has no segment with a length. */
+export function findLongestSegment(lines: readonly Polyline[]): LineSegment | null {
+  const segments = lines.flatMap(({ vertices }) =>
+    vertices.slice(1).map((_, index) => getPolygonSegment(vertices, index)),
+  );
+  return findMinimumBy(segments, ({ start, end }) => -computeDistanceMm(start, end), 0) ?? null;
 }

@@ -1,7 +1,18 @@
 import type { Position } from '@app-types/geometry';
 import { computeBounds, getBoundsCenter } from '@services/geometry/bounds';
-import { computeGapMm, isOnLine } from '@services/polyline/regions';
+import { indexPositions } from '@services/polyline/positionIndex';
+import {
+  computeGapMm,
+  getLineBounds,
+  isAlongLine,
+  isOnLine,
+  isSmallMark,
+  listEnds,
+  ON_LINE_TOLERANCE_MM,
+} from '@services/polyline/regions';
 import type { Polyline } from '@services/polyline/types';
+
+import type { Contour } from '../types';
 
 /** On a curve, the middle between the two ends of a V is this near to the outline. */
 const MAX_NOTCH_GAP_MM = 2;
@@ -11,8 +22,29 @@ export function locateNotchMarks(marks: readonly Polyline[], outline: Polyline):
   return clusterMarks(marks).map((cluster) => locateCluster(cluster, outline));
 }
 
+/** The short lines that are notches by their shape. One that a line continues is part of that line. */
+export function listNotchTicks(contours: readonly Contour[], outline: Polyline): Polyline[] {
+  const openLines = contours.filter((contour) => !contour.isClosed);
+  const lineEnds = indexPositions(
+    openLines.filter((line) => !isTickOn(line, outline)).flatMap(listEnds),
+    ON_LINE_TOLERANCE_MM,
+  );
+  const ticks = openLines
+    .filter((line) => isSmallMark(line) && isTickOn(line, outline) && !isAlongLine(line, outline))
+    .filter((tick) =>
+      listEnds(tick).every((end) => isOnLine(end, outline) || lineEnds.findItems(end).length === 0),
+    );
+  return removeSpanningMarks(ticks, outline);
+}
+
+/** True for a slit or a V that starts on `outline` or is centered on it. */
+function isTickOn(contour: Contour, outline: Polyline): boolean {
+  const positions = [...contour.vertices, getBoundsCenter(getLineBounds(contour))];
+  return contour.vertices.length <= 3 && positions.some((position) => isOnLine(position, outline));
+}
+
 /** Drops the marks that lead from one edge to another, across a dart or a narrow piece. */
-export function removeSpanningMarks(marks: readonly Polyline[], outline: Polyline): Polyline[] {
+function removeSpanningMarks(marks: readonly Polyline[], outline: Polyline): Polyline[] {
   return clusterMarks(marks)
     .filter((cluster) => computeGapMm(locateCluster(cluster, outline), outline) <= MAX_NOTCH_GAP_MM)
     .flat();

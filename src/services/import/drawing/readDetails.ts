@@ -1,23 +1,18 @@
-import type { LineSegment } from '@app-types/geometry';
 import { getBoundsCenter } from '@services/geometry/bounds';
-import { getPolygonSegment } from '@services/geometry/polygons';
 import { computeDistanceMm } from '@services/geometry/vectors';
-import { listTurnDegrees } from '@services/polyline/measurePolyline';
-import { indexPositions } from '@services/polyline/positionIndex';
+import { findLongestSegment, listTurnDegrees } from '@services/polyline/measurePolyline';
 import {
   containsLine,
   getLineBounds,
   isAlongLine,
-  isOnLine,
   isSmallMark,
   listEnds,
-  ON_LINE_TOLERANCE_MM,
 } from '@services/polyline/regions';
 import { createCorner } from '@services/polyline/samplePath';
 import type { Polyline } from '@services/polyline/types';
 import { findMinimumBy, groupBy } from '@utils/arrays';
 
-import { locateNotchMarks, removeSpanningMarks } from './notchMarks';
+import { listNotchTicks, locateNotchMarks } from './notchMarks';
 import { isTestSquare } from './pageElements';
 import type { Contour, PieceGeometry, SourceMarking } from '../types';
 
@@ -102,21 +97,6 @@ function listFoldParts(outline: Contour): Contour[] {
   );
 }
 
-/** The short lines that are notches by their shape. One that a line continues is part of that line. */
-function listNotchTicks(contours: readonly Contour[], outline: Polyline): Polyline[] {
-  const openLines = contours.filter((contour) => !contour.isClosed);
-  const lineEnds = indexPositions(
-    openLines.filter((line) => !isTickOn(line, outline)).flatMap(listEnds),
-    ON_LINE_TOLERANCE_MM,
-  );
-  const ticks = openLines
-    .filter((line) => isSmallMark(line) && isTickOn(line, outline) && !isAlongLine(line, outline))
-    .filter((tick) =>
-      listEnds(tick).every((end) => isOnLine(end, outline) || lineEnds.findItems(end).length === 0),
-    );
-  return removeSpanningMarks(ticks, outline);
-}
-
 function createMarking(
   kind: SourceMarking['kind'],
   { vertices, isClosed }: Polyline,
@@ -138,12 +118,6 @@ function isChordOnEdge(contour: Contour, edges: readonly Polyline[]): boolean {
   return !contour.isClosed && edges.some((edge) => isAlongLine(createChord(contour), edge));
 }
 
-/** True for a slit or a V that starts on `outline` or is centered on it. */
-function isTickOn(contour: Contour, outline: Polyline): boolean {
-  const positions = [...contour.vertices, getBoundsCenter(getLineBounds(contour))];
-  return contour.vertices.length <= 3 && positions.some((position) => isOnLine(position, outline));
-}
-
 /** True for one open stroke that draws a straight shaft with a head at its end. */
 function isArrow(contour: Contour): boolean {
   const { vertices, isClosed } = contour;
@@ -155,12 +129,4 @@ function isArrow(contour: Contour): boolean {
       [shaft.start, shaft.end].some((end) => computeDistanceMm(vertex, end) < MAX_ARROWHEAD_MM),
     )
   );
-}
-
-/** The shaft of an arrow. Null when `lines` has no segment with a length. */
-export function findLongestSegment(lines: readonly Polyline[]): LineSegment | null {
-  const segments = lines.flatMap(({ vertices }) =>
-    vertices.slice(1).map((_, index) => getPolygonSegment(vertices, index)),
-  );
-  return findMinimumBy(segments, ({ start, end }) => -computeDistanceMm(start, end), 0) ?? null;
 }

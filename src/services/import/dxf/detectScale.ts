@@ -3,7 +3,7 @@ import type { LengthUnit } from '@app-types/settings';
 import { computeExtentMm } from '@services/geometry/bounds';
 import { LENGTH_UNITS, MM_PER_UNIT, UNIT_NAMES } from '@services/units/units';
 
-import { type Entity, getNumberAt } from './parseDxf';
+import { type Entity, getNumberAt } from './entity';
 import type { DxfContent } from './readContent';
 
 export type FileScale = Pick<PatternDraft, 'fileUnit' | 'mmPerFileUnit' | 'warnings'>;

@@ -19,7 +19,7 @@ import {
   GROUP_CODE,
   hasFlag,
   listPositions,
-} from './parseDxf';
+} from './entity';
 import { readSplinePath } from './splinePath';
 
 const ARC_CODE = { radius: 40, startDegrees: 50, endDegrees: 51 };

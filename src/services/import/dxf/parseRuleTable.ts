@@ -9,7 +9,8 @@ import type { Task } from '@utils/task';
 import { formatCount } from '@utils/text';
 
 import { parseUnit } from './detectScale';
-import { quoteValue, splitLines } from './parseDxf';
+import { quoteValue } from './entity';
+import { splitLines } from './parseDxf';
 import { parseKeyValue } from './texts';
 
 export interface RuleTable {

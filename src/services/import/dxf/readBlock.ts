@@ -7,6 +7,7 @@ import {
 } from '@services/fileFormats/dxfLayers';
 import { computeDistanceMm } from '@services/geometry/vectors';
 import { mergeRepeatedVertices } from '@services/polyline/cleanPolyline';
+import { findLongestSegment } from '@services/polyline/measurePolyline';
 import {
   computeGapMm,
   getArea,
@@ -24,7 +25,7 @@ import { type PieceText, readPieceText } from './pieceText';
 import { indexPointMarkers, type PointMarkers } from './pointMarkers';
 import type { DxfContent } from './readContent';
 import { locateNotchMarks } from '../drawing/notchMarks';
-import { createDrillHole, findLongestSegment } from '../drawing/readDetails';
+import { createDrillHole } from '../drawing/readDetails';
 import type { SourceMarking, SourcePiece } from '../types';
 
 /** One size of one piece. */

@@ -5,10 +5,8 @@ import { UserError } from '@services/validation/userError';
 import { memoizeByIdentity } from '@utils/memoize';
 import { formatInteger } from '@utils/text';
 
-import { getExtrusionSign, getRadians, readEntityPath } from './entityPath';
 import {
   createDamageError,
-  type DxfDocument,
   type Entity,
   FLAG,
   getNumber,
@@ -16,7 +14,9 @@ import {
   getString,
   GROUP_CODE,
   hasFlag,
-} from './parseDxf';
+} from './entity';
+import { getExtrusionSign, getRadians, readEntityPath } from './entityPath';
+import type { DxfDocument } from './parseDxf';
 import { decodeText, type DxfText } from './texts';
 
 export interface DxfPath extends Path {

@@ -3,7 +3,8 @@ import { mapAsTask, scaleProgress, type Task } from '@utils/task';
 import { describeItems } from '@utils/text';
 
 import { detectScale, type FileScale, parseUnit } from './detectScale';
-import { type DxfDocument, getString, GROUP_CODE } from './parseDxf';
+import { getString, GROUP_CODE } from './entity';
+import type { DxfDocument } from './parseDxf';
 import { readPieceText } from './pieceText';
 import { type PieceBlock, readBlock } from './readBlock';
 import {

@@ -10,7 +10,7 @@ import { samplePath } from '@services/polyline/samplePath';
 import { findMinimumBy, groupBy } from '@utils/arrays';
 import { mapSubtasks, type Task } from '@utils/task';
 
-import { getString, GROUP_CODE } from './parseDxf';
+import { getString, GROUP_CODE } from './entity';
 import { readPieceText } from './pieceText';
 import { isPointMarker } from './pointMarkers';
 import type { PieceBlock } from './readBlock';

@@ -14,7 +14,7 @@ import {
   hasFlag,
   listNumbers,
   listPositions,
-} from './parseDxf';
+} from './entity';
 
 const SPLINE_CODE = { knot: 40, weight: 41, degree: 71 };
 const CUBIC_DEGREE = 3;

@@ -1,4 +1,4 @@
-import { type Entity, getString, GROUP_CODE } from './parseDxf';
+import { type Entity, getString, GROUP_CODE } from './entity';
 import type { Label } from '../types';
 
 export interface DxfText extends Label {

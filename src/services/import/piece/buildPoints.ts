@@ -62,6 +62,7 @@ export function buildPoints(line: GradedPolyline, context: PointContext): BuiltP
   function buildRule(index: number, id: string): GradeRule {
     const movement = fitMovement(
       (step) => subtractVectors(positionsBySize[baseIndex + step][index], basePositions[index]),
+      // Negation would give -0 for a base at index 0.
       { min: 0 - baseIndex, max: positionsBySize.length - 1 - baseIndex },
       hasNotchedFold && touchesFold(vertices, index)
         ? FOLD_MOVEMENT_TOLERANCE_MM

@@ -1,16 +1,14 @@
-import type { Position } from '@app-types/geometry';
-import { sampleEvenly } from '@services/polyline/measurePolyline';
 import { samplePath } from '@services/polyline/samplePath';
 import { UserError } from '@services/validation/userError';
 import type { Task } from '@utils/task';
 import { formatInteger } from '@utils/text';
 
 import { getCutInstruction, getElementName, getElementTags, getSizeName } from './elementNames';
-import { parseNumberList } from './lengths';
-import { getTextContent, listElements, type SvgElement } from './parseSvg';
+import { getReference, listElements, type SvgElement } from './parseSvg';
 import { readSubpaths } from './readSubpaths';
 import { getShapeData } from './shapeData';
 import { createPropertyResolver, type Properties } from './styles';
+import { findTextAnchor, splitLabels } from './textLabels';
 import { type Dimensions, formatOffset, readNestedViewport } from './viewport';
 import type { Contour, Label } from '../types';
 
@@ -80,7 +78,7 @@ export function* collectContent(
       if (target)
         yield* visitElement(target, context, pickProperties(properties, ['width', 'height']));
     } else if (element.name === 'text') {
-      const anchor = isVisible(context) && findTextAnchor(element, context, elementsById);
+      const anchor = isVisible(context) && findTextAnchor(element, context.transform, elementsById);
       if (anchor) getContent(context).labels.push(...splitLabels(element, anchor));
     } else if (isVisible(context)) {
       for (const contour of readContours(element, context, contourCount)) {
@@ -112,11 +110,6 @@ function assertWithinLimits(elementCount: number, vertexCount: number, depth: nu
   throw new UserError(
     `This SVG is too detailed: the limits are ${formatInteger(MAX_ELEMENT_COUNT)} objects, ${formatInteger(MAX_VERTEX_COUNT)} points and ${MAX_DEPTH} nested groups. Save a copy with only the pieces you need.`,
   );
-}
-
-/** The target of a `use`, under any namespace prefix. */
-function getReference({ attributes }: SvgElement): string {
-  return Object.entries(attributes).find(([name]) => /(^|:)href$/.test(name))?.[1] ?? '';
 }
 
 function pickProperties(properties: Properties, names: readonly string[]): Properties {
@@ -176,29 +169,4 @@ function readContours(element: SvgElement, context: Context, firstIndex: number)
     isFillOnly,
     cutInstruction,
   }));
-}
-
-/** The position of `text`, or the middle of the path that it follows. */
-function findTextAnchor(
-  text: SvgElement,
-  { transform }: Context,
-  elementsById: ReadonlyMap<string, SvgElement>,
-): Position | undefined {
-  const elements = listElements(text);
-  const textPath = elements.find(({ name }) => name === 'textPath');
-  const path = textPath && elementsById.get(getReference(textPath))?.attributes;
-  const start = elements.find(({ attributes }) => attributes.x !== undefined)?.attributes;
-  const [x = 0] = parseNumberList(start?.x);
-  const [y = 0] = parseNumberList(start?.y);
-  const [baseline] =
-    readSubpaths(path?.d ?? `M${x} ${y}h0`, `${transform} ${path?.transform ?? ''}`) ?? [];
-  return baseline && sampleEvenly(samplePath(baseline), 1)[0];
-}
-
-/** One label at the given anchor for each line of `text`. */
-function splitLabels(text: SvgElement, { xMm, yMm }: Position): Label[] {
-  return getTextContent(text)
-    .split('\n')
-    .map((line) => ({ xMm, yMm, text: line.trim() }))
-    .filter((label) => label.text !== '');
 }

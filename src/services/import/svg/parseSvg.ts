@@ -75,3 +75,8 @@ export function getTextContent({ name, attributes, text, children }: SvgElement)
     (startsLine ? '\n' : '') + text.replace(/\s+/g, ' ') + children.map(getTextContent).join('')
   );
 }
+
+/** The target of a `use` or a `textPath`, under any namespace prefix. */
+export function getReference({ attributes }: SvgElement): string {
+  return Object.entries(attributes).find(([name]) => /(^|:)href$/.test(name))?.[1] ?? '';
+}
