@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPiece, buildSize, buildTriangleStyle } from '../builders';
 import {
@@ -35,30 +35,50 @@ function measurePixelsPerMm() {
   return locatePosition(1, 0).x - locatePosition(0, 0).x;
 }
 
+function buildTriangle(name: string, widthMm = 200) {
+  return buildPiece(
+    [
+      [0, 0],
+      [widthMm, 0],
+      [widthMm, 1.5 * widthMm],
+    ],
+    { name },
+  );
+}
+
 function listSewLines() {
   return listDrawnLines('sew').map((line) => line.pathData);
 }
 
 describe('the nest', () => {
   it('draws only the picked piece', async () => {
-    await renderNest({
-      pieces: ['Front', 'Back'].map((name) =>
-        buildPiece(
-          [
-            [0, 0],
-            [200, 0],
-            [200, 300],
-          ],
-          { name },
-        ),
-      ),
-    });
+    await renderNest({ pieces: [buildTriangle('Front'), buildTriangle('Back')] });
     expect(listSewLines()).toHaveLength(6);
 
     await pickOption('Piece', 'Back');
     await measureCanvas(CANVAS_LABEL);
 
     expect(listSewLines()).toHaveLength(3);
+  });
+
+  it.each([
+    ['wide', { width: 900, height: 300 }, 1],
+    ['tall', { width: 200, height: 900 }, 2],
+  ])('arranges the pieces for a %s canvas', async (_, layout, expectedRowCount) => {
+    await renderNest({ pieces: [buildTriangle('Front'), buildTriangle('Back')] });
+
+    await fireEvent(screen.getByTestId('nest-area'), 'layout', { nativeEvent: { layout } });
+
+    const yTranslations = screen
+      .getAllByTestId('sew-line')
+      .map((line) => line.parent.props.matrix[5]);
+    expect(new Set(yTranslations).size).toBe(expectedRowCount);
+  });
+
+  it('marks the points of a small piece together with those of a large one', async () => {
+    await renderNest({ pieces: [buildTriangle('Front', 400), buildTriangle('Tab', 40)] });
+
+    expect(screen.getByTestId('point-dots').props.d.match(/M/g)).toHaveLength(6);
   });
 
   it('hides a size from the legend', async () => {

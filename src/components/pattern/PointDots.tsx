@@ -26,5 +26,13 @@ export default function PointDots({
   const halfCircle = `a${radiusMm} ${radiusMm} 0 1 0`;
   const circle = `${halfCircle} ${2 * radiusMm} 0 ${halfCircle} ${-2 * radiusMm} 0`;
   const pathData = positions.map(({ xMm, yMm }) => `M${xMm - radiusMm} ${yMm} ${circle}`).join(' ');
-  return <Path d={pathData} fill={fill} stroke={stroke} strokeWidth={1.5 / pixelsPerMm} />;
+  return (
+    <Path
+      testID="point-dots"
+      d={pathData}
+      fill={fill}
+      stroke={stroke}
+      strokeWidth={1.5 / pixelsPerMm}
+    />
+  );
 }

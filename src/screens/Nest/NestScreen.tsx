@@ -11,6 +11,7 @@ import Button from '@components/shared/buttons/Button';
 import IconButton from '@components/shared/buttons/IconButton';
 import Banner from '@components/shared/feedback/Banner';
 import SizeSheet from '@components/size/SizeSheet';
+import { useMeasuredSize } from '@hooks/useMeasuredSize';
 import { useOpenOverlay } from '@hooks/useOverlay';
 import { useStyleTree } from '@hooks/useStyleTree';
 import { findBaseSize } from '@services/grading/steps';
@@ -26,6 +27,7 @@ export default function NestScreen(): ReactElement {
   const openOverlay = useOpenOverlay();
   const [viewStore] = useState(createNestViewStore);
   const { pieceId, hiddenSizeIds } = useStore(viewStore);
+  const [canvasSize, handleCanvasLayout] = useMeasuredSize();
 
   if (pieces.every((piece) => piece.points.length === 0)) {
     return (
@@ -47,7 +49,9 @@ export default function NestScreen(): ReactElement {
           onPress={() => openOverlay(<NestOptionsSheet viewStore={viewStore} />)}
         />
       </View>
-      <NestCanvas viewStore={viewStore} />
+      <View testID="nest-area" onLayout={handleCanvasLayout} style={layout.fill}>
+        <NestCanvas viewStore={viewStore} size={canvasSize} />
+      </View>
       {findBaseSize(sizes) ? (
         <SizeLegend
           sizes={sizes}

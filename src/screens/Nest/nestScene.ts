@@ -19,8 +19,8 @@ import { computeVisibleBounds } from '@services/viewport/viewport';
 
 import { getOutermostLineKind, type LineMode } from './nestViewStore';
 
-/** A piece smaller than this on screen is drawn as outlines alone. */
-export const MIN_DETAILED_PIXELS = 90;
+/** Below this scale, all pieces are drawn without point dots, notches, markings and grainlines. */
+export const MIN_DETAILED_PIXELS_PER_MM = 0.2;
 export const DOT_SPACING_PIXELS = 9;
 
 /** A point with its base position in nest coordinates. */

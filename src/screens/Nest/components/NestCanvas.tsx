@@ -1,10 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useCallback, useRef } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Position } from '@app-types/geometry';
-import type { Viewport } from '@app-types/viewport';
+import type { ScreenSize, Viewport } from '@app-types/viewport';
 import ZoomableCanvas, { type CanvasHandle } from '@components/pattern/ZoomableCanvas';
 import { filterPieces } from '@components/piece/PieceFilter';
 import RuleSheet from '@components/rule/RuleSheet';
@@ -35,21 +35,20 @@ import SelectedPointCard from './SelectedPointCard';
 
 interface Props {
   viewStore: NestViewStore;
+  /** The size of the view that the canvas fills, or null before its first layout. */
+  size: ScreenSize | null;
 }
 
-/** The window's size less the header, controls, legend, tab bar and canvas insets. */
-const SURROUNDING_SIZE = { width: 64, height: 370 };
 const INSETS = { top: 60, right: 16, bottom: 46, left: 16 };
 /** What the zoom buttons and the selected point's card cover. */
 const COVERED_INSETS = { top: 52, right: 0, bottom: 224, left: 0 };
 
-export default function NestCanvas({ viewStore }: Props): ReactElement {
+export default function NestCanvas({ viewStore, size }: Props): ReactElement {
   const { pieces, sizes } = useStyleTree();
   const { pieceId, hiddenSizeIds, lineMode, selectedPointId, stackPointId } = useStore(viewStore);
   const openOverlay = useOpenOverlay();
   const canvasRef = useRef<CanvasHandle>(null);
-  const { width, height } = useWindowDimensions();
-  const aspectRatio = (width - SURROUNDING_SIZE.width) / (height - SURROUNDING_SIZE.height);
+  const aspectRatio = size ? computeContentAspectRatio(size) : 1;
   const hasBaseSize = findBaseSize(sizes) !== undefined;
 
   const { result: nestLayout, fraction } = useTaskResult(
@@ -137,6 +136,12 @@ export default function NestCanvas({ viewStore }: Props): ReactElement {
       )}
     </ZoomableCanvas>
   );
+}
+
+function computeContentAspectRatio({ width, height }: ScreenSize): number {
+  const contentWidth = width - INSETS.left - INSETS.right;
+  const contentHeight = Math.max(1, height - INSETS.top - INSETS.bottom);
+  return contentWidth / contentHeight;
 }
 
 const styles = StyleSheet.create({

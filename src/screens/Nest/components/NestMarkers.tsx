@@ -11,11 +11,10 @@ import { selectVisibleMarkers } from '@services/viewport/levelOfDetail';
 
 import {
   DOT_SPACING_PIXELS,
-  getPlacementSizePixels,
   getStackOffset,
   listPlacedPoints,
   listVisiblePlacements,
-  MIN_DETAILED_PIXELS,
+  MIN_DETAILED_PIXELS_PER_MM,
   type NestScene,
 } from '../nestScene';
 import PieceName from './PieceName';
@@ -33,12 +32,9 @@ export default function NestMarkers({ scene, viewport }: Props): ReactElement {
   const { selection, visibleSteps } = scene;
   const { pixelsPerMm } = viewport;
   const placements = listVisiblePlacements(scene, viewport);
-  const markedPlacements = placements.filter(
-    (placement) => getPlacementSizePixels(placement, viewport) >= MIN_DETAILED_PIXELS,
-  );
-
-  const dots = visibleSteps.includes(BASE_STEP)
-    ? markedPlacements.flatMap((placement) =>
+  const hasDots = visibleSteps.includes(BASE_STEP) && pixelsPerMm >= MIN_DETAILED_PIXELS_PER_MM;
+  const dots = hasDots
+    ? placements.flatMap((placement) =>
         selectVisibleMarkers(listPlacedPoints([placement]), viewport, DOT_SPACING_PIXELS),
       )
     : [];
@@ -46,7 +42,7 @@ export default function NestMarkers({ scene, viewport }: Props): ReactElement {
   return (
     <>
       {scene.placements.length > 1 &&
-        markedPlacements.map((placement) => (
+        placements.map((placement) => (
           <PieceName key={placement.piece.id} placement={placement} viewport={viewport} />
         ))}
       <PatternSpace viewport={viewport}>

@@ -11,7 +11,7 @@ import {
   getPlacementSizePixels,
   getStackOffset,
   listVisiblePlacements,
-  MIN_DETAILED_PIXELS,
+  MIN_DETAILED_PIXELS_PER_MM,
   type NestScene,
 } from '../nestScene';
 import { getOutermostLineKind } from '../nestViewStore';
@@ -27,10 +27,10 @@ const MIN_FULL_STROKE_PIXELS = 260;
 /** The pieces that are in view, at the detail that their size on screen can show. */
 export default function NestPieces({ scene, viewport }: Props): ReactElement[] {
   const { pixelsPerMm } = viewport;
+  const isDetailed = pixelsPerMm >= MIN_DETAILED_PIXELS_PER_MM;
   return listVisiblePlacements(scene, viewport).map((placement) => {
     const { piece, translation } = placement;
     const sizePixels = getPlacementSizePixels(placement, viewport);
-    const isDetailed = sizePixels >= MIN_DETAILED_PIXELS;
     const outlineProps = {
       piece,
       pixelsPerMm,
