@@ -8,6 +8,7 @@ import {
   openSeededStyle,
   openTab,
   pickOption,
+  runAudit,
   tapButton,
   tapOption,
 } from './support/actions';
@@ -37,8 +38,7 @@ test('a seam is formed by tapping edges, without the dart', async ({ page }) => 
 
 test('the measurement sheet of the example has its bust ease in every size', async ({ page }) => {
   await openSeededStyle(page, 'example');
-  await openTab(page, 'Audit & Export');
-  await tapButton(page, 'Run audit');
+  await runAudit(page);
 
   const { path } = await downloadSharedFile(page, 'Measurements');
 
@@ -59,8 +59,7 @@ test.describe('a revision with a flipped cap top rule', () => {
   });
 
   test('passes the audit, and its advice leads to the armhole seam', async ({ page }) => {
-    await openTab(page, 'Audit & Export');
-    await tapButton(page, 'Run audit');
+    await runAudit(page);
     await expect(page.getByText('Ready to export')).toBeVisible();
 
     await tapButton(page, /^Armhole to sleeve cap.*−11\.6 mm in 3XL/);

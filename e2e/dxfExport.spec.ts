@@ -10,7 +10,7 @@ import { loadExampleStyle } from '@services/styleFile/example';
 import { measureMaxDistanceMm } from '@test/referenceGeometry';
 
 import { downloadSharedFile, openSeededStyle, tapOption } from './support/actions';
-import { openDxfSheet, SHARE_DXF_BUTTON } from './support/dxfActions';
+import { openExportSheet, SHARE_DXF_BUTTON } from './support/exportActions';
 
 interface EzdxfReport {
   errors: string[];
@@ -33,7 +33,7 @@ for (const standard of ['ASTM', 'AAMA']) {
   for (const grading of ['Sample + RUL', 'Graded nest']) {
     test(`ezdxf reads the example as ${standard}, ${grading}`, async ({ page }) => {
       await openSeededStyle(page, 'example');
-      await openDxfSheet(page);
+      await openExportSheet(page, 'DXF');
       await tapOption(page, standard);
       await tapOption(page, grading);
       const { path } = await downloadSharedFile(page, SHARE_DXF_BUTTON);

@@ -10,6 +10,7 @@ import {
   downloadSharedFile,
   fillFields,
   openTab,
+  runAudit,
   tapButton,
 } from './support/actions';
 import { measurePixelsPerMm } from './support/canvas';
@@ -94,8 +95,7 @@ test('a new user goes from an empty app to an exported nest', async ({ page }) =
   await test.step('the style passes the audit after a reload', async () => {
     await page.reload();
     await tapButton(page, 'Bodice Rev 1');
-    await openTab(page, 'Audit & Export');
-    await tapButton(page, 'Run audit');
+    await runAudit(page);
     await expect(page.getByText('All 5 checks pass')).toBeVisible();
   });
 

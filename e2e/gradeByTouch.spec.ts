@@ -2,7 +2,14 @@ import { expect, type Page, test } from '@playwright/test';
 
 import exampleFile from '@assets/example.sizerun.json';
 
-import { addStyleWithPiece, openSeed, openTab, tapButton, tapOption } from './support/actions';
+import {
+  addStyleWithPiece,
+  openSeed,
+  openTab,
+  runAudit,
+  tapButton,
+  tapOption,
+} from './support/actions';
 import { locateOnCanvas, tapCanvasAt } from './support/canvas';
 import { dragTouches } from './support/touch';
 
@@ -82,7 +89,6 @@ test('a curved 14-point bodice is drawn and graded within the input budgets', as
 
   // The example's own bodice front grows by 60.5 mm to 1926.3 mm. Tapped points are less exact.
   await expect(page.getByLabel(/^Front, 14: 19[0-5]\d\.\d \(\+(59|60|61)\.\d\)$/)).toBeAttached();
-  await openTab(page, 'Audit & Export');
-  await tapButton(page, 'Run audit');
+  await runAudit(page);
   await expect(page.getByText('All 5 checks pass')).toBeVisible();
 });

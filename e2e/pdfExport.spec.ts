@@ -1,12 +1,12 @@
 import { expect, test } from '@playwright/test';
 
-import { downloadSharedFile, openSeededStyle, tapOption } from './support/actions';
-import { openPdfSheet, selectPdfSizes, SHARE_PAGES_BUTTON } from './support/pdfActions';
+import { downloadSharedFile, openSeededStyle, tapOption, tapSwitch } from './support/actions';
+import { openExportSheet, selectPdfSizes, SHARE_PAGES_BUTTON } from './support/exportActions';
 import { readLayerNames, readPageSizes, readPageTexts, runReader } from './support/pdfReader';
 
 test.beforeEach(async ({ page }) => {
   await openSeededStyle(page, 'example');
-  await openPdfSheet(page);
+  await openExportSheet(page, 'PDF');
 });
 
 test('the default export is a valid A4 file with the pages that the preview counted', async ({
@@ -32,7 +32,7 @@ test('the file has one layer per chosen size and no other size', async ({ page }
 
 test('half scale is stated on every page', async ({ page }) => {
   await tapOption(page, 'Half');
-  await page.getByRole('switch', { name: 'Add measurement sheet' }).tap();
+  await tapSwitch(page, 'Add measurement sheet');
   const { path } = await downloadSharedFile(page, SHARE_PAGES_BUTTON);
 
   const expectedTexts = readPageSizes(path).map(() => expect.stringContaining('Half scale (1:2)'));

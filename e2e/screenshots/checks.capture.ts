@@ -2,10 +2,11 @@ import { test } from '@playwright/test';
 
 import {
   fillFields,
+  openExampleInInches,
   openSeed,
   openSeededStyle,
-  openTab,
   pickOption,
+  runAudit,
   tapButton,
   tapOption,
 } from '../support/actions';
@@ -74,11 +75,7 @@ test('measurements that drift', async ({ page }) => {
 });
 
 test('seams and measurements in inches', async ({ page }) => {
-  await openSeed(page, 'example');
-  await tapButton(page, 'Settings');
-  await tapOption(page, 'inches');
-  await tapButton(page, 'Back');
-  await tapButton(page, 'Fitted dress block Rev 1');
+  await openExampleInInches(page);
   await openSizesSection(page, 'Seams');
   await captureScreenshot(page, 'seams-inches');
   await tapOption(page, 'Measurements');
@@ -90,8 +87,7 @@ test('seams and measurements in inches', async ({ page }) => {
 
 test('advice', async ({ page }) => {
   await openSeededStyle(page, 'mistakes');
-  await openTab(page, 'Audit & Export');
-  await tapButton(page, 'Run audit');
+  await runAudit(page);
   await page
     .getByRole('heading', { name: 'Worth checking' })
     .evaluate((heading) => heading.scrollIntoView());
@@ -102,8 +98,7 @@ test('advice', async ({ page }) => {
 
 test('no advice', async ({ page }) => {
   await openSeededStyle(page, 'example');
-  await openTab(page, 'Audit & Export');
-  await tapButton(page, 'Run audit');
+  await runAudit(page);
   await page.getByText('Nothing stands out').scrollIntoViewIfNeeded();
   await captureScreenshot(page, 'advice-none');
 });

@@ -2,11 +2,11 @@ import { expect, test } from '@playwright/test';
 
 import { openSeededStyle, tapButton, tapOption } from '../support/actions';
 import { captureScreenshot } from '../support/capture';
-import { openDxfSheet, SHARE_DXF_BUTTON } from '../support/dxfActions';
+import { openExportSheet, SHARE_DXF_BUTTON } from '../support/exportActions';
 
 test('DXF options', async ({ page }) => {
   await openSeededStyle(page, 'example');
-  await openDxfSheet(page);
+  await openExportSheet(page, 'DXF');
   await captureScreenshot(page, 'dxf-sample-size');
   await tapOption(page, 'Graded nest');
   await tapOption(page, 'AAMA');
@@ -15,7 +15,7 @@ test('DXF options', async ({ page }) => {
 
 test('DXF that cannot be written', async ({ page }) => {
   await openSeededStyle(page, 'example', 'export');
-  await openDxfSheet(page);
+  await openExportSheet(page, 'DXF');
   await tapButton(page, SHARE_DXF_BUTTON);
   await expect(page.getByText('Export failed, try again')).toBeVisible();
   await captureScreenshot(page, 'dxf-failed');
@@ -23,7 +23,7 @@ test('DXF that cannot be written', async ({ page }) => {
 
 test('DXF at the limits', async ({ page }) => {
   await openSeededStyle(page, 'limits');
-  await openDxfSheet(page);
+  await openExportSheet(page, 'DXF');
   await captureScreenshot(page, 'dxf-limits');
   await tapButton(page, SHARE_DXF_BUTTON);
   await expect(page.getByRole('progressbar', { name: 'Exporting DXF' })).toBeVisible();

@@ -1,12 +1,19 @@
 import { expect, test } from '@playwright/test';
 
-import { fillFields, openSeededStyle, tapButton, tapCheckbox, tapOption } from '../support/actions';
+import {
+  fillFields,
+  openSeededStyle,
+  tapButton,
+  tapCheckbox,
+  tapOption,
+  tapSwitch,
+} from '../support/actions';
 import { captureScreenshot } from '../support/capture';
-import { openPdfSheet, selectPdfSizes, SHARE_PAGES_BUTTON } from '../support/pdfActions';
+import { openExportSheet, selectPdfSizes, SHARE_PAGES_BUTTON } from '../support/exportActions';
 
 test('PDF options', async ({ page }) => {
   await openSeededStyle(page, 'example');
-  await openPdfSheet(page);
+  await openExportSheet(page, 'PDF');
   await captureScreenshot(page, 'pdf-a4');
   await tapOption(page, 'A0');
   await selectPdfSizes(page, ['M', 'L', 'XL']);
@@ -17,7 +24,7 @@ test('PDF options', async ({ page }) => {
   await captureScreenshot(page, 'pdf-projector-one-size');
   await tapOption(page, 'Letter');
   await tapOption(page, 'Half');
-  await page.getByRole('switch', { name: 'Add measurement sheet' }).tap();
+  await tapSwitch(page, 'Add measurement sheet');
   await captureScreenshot(page, 'pdf-letter-half-scale');
   await tapButton(page, /^Pieces,/);
   await tapCheckbox(page, 'Sleeve');
@@ -26,7 +33,7 @@ test('PDF options', async ({ page }) => {
 
 test('PDF with no size', async ({ page }) => {
   await openSeededStyle(page, 'example');
-  await openPdfSheet(page);
+  await openExportSheet(page, 'PDF');
   await selectPdfSizes(page, []);
   await captureScreenshot(page, 'pdf-no-size');
 });
@@ -37,14 +44,14 @@ test('PDF with characters that the font lacks', async ({ page }) => {
   await tapButton(page, 'Rename');
   await fillFields(page, { 'Style name': 'Dress 原型' });
   await tapButton(page, 'Save');
-  await openPdfSheet(page);
+  await openExportSheet(page, 'PDF');
   await expect(page.getByText(/font lacks/)).toBeVisible();
   await captureScreenshot(page, 'pdf-missing-characters');
 });
 
 test('PDF that cannot be written', async ({ page }) => {
   await openSeededStyle(page, 'example', 'export');
-  await openPdfSheet(page);
+  await openExportSheet(page, 'PDF');
   await tapButton(page, SHARE_PAGES_BUTTON);
   await expect(page.getByText('Export failed, try again')).toBeVisible();
   await captureScreenshot(page, 'pdf-failed');
@@ -55,7 +62,7 @@ test('PDF at the limits', async ({ page, context }) => {
   // A slower processor keeps the two progress states on screen until they are captured.
   const session = await context.newCDPSession(page);
   await session.send('Emulation.setCPUThrottlingRate', { rate: 4 });
-  await openPdfSheet(page);
+  await openExportSheet(page, 'PDF');
   await captureScreenshot(page, 'pdf-layout-progress');
   await expect(page.getByText(/the limit is 500/)).toBeVisible({ timeout: 90_000 });
   await captureScreenshot(page, 'pdf-too-many-pages');

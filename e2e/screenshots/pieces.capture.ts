@@ -1,6 +1,12 @@
 import { test } from '@playwright/test';
 
-import { fillFields, openSeed, openSeededStyle, tapButton, tapOption } from '../support/actions';
+import {
+  fillFields,
+  openExampleInInches,
+  openSeededStyle,
+  tapButton,
+  tapOption,
+} from '../support/actions';
 import { locateOnCanvas } from '../support/canvas';
 import { captureScreenshot } from '../support/capture';
 import { dragTouches } from '../support/touch';
@@ -80,11 +86,7 @@ test('notches, details and markings', async ({ page }) => {
 });
 
 test('typing a point in inches', async ({ page }) => {
-  await openSeed(page, 'example');
-  await tapButton(page, 'Settings');
-  await tapOption(page, 'inches');
-  await tapButton(page, 'Back');
-  await tapButton(page, 'Fitted dress block Rev 1');
+  await openExampleInInches(page);
   await tapButton(page, 'Skirt back');
   await tapButton(page, 'Add point');
   await tapButton(page, 'More options');

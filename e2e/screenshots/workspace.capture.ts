@@ -5,12 +5,14 @@ import {
   openSeededStyle,
   openTab,
   pickOption,
+  runAudit,
   tapButton,
   tapCheckbox,
   tapOption,
 } from '../support/actions';
 import { tapCanvasAt } from '../support/canvas';
 import { captureScreenshot } from '../support/capture';
+import { scrollToPerimeters } from '../support/checkActions';
 
 const TAB_NAMES = { rules: 'Rules', sizes: 'Sizes', nest: 'Nest', audit: 'Audit & Export' };
 
@@ -34,6 +36,8 @@ test('the tabs at the limits', async ({ page }) => {
   await captureScreenshot(page, 'sizes-limits');
   await page.getByLabel(/^Panel 12, 20:/).scrollIntoViewIfNeeded();
   await captureScreenshot(page, 'sizes-perimeters-limits');
+  await scrollToPerimeters(page, 'Panel 60');
+  await captureScreenshot(page, 'sizes-perimeters-end');
   await openTab(page, 'Nest');
   await page.getByLabel('Nest drawing').waitFor();
   await captureScreenshot(page, 'nest-limits');
@@ -99,8 +103,7 @@ test('nest', async ({ page }) => {
 
 test('a passing audit', async ({ page }) => {
   await openSeededStyle(page, 'example', 'export');
-  await openTab(page, 'Audit & Export');
-  await tapButton(page, 'Run audit');
+  await runAudit(page);
   await page.getByText('Ready to export').waitFor();
   await captureScreenshot(page, 'audit-passed');
   await tapButton(page, 'Export CSV');
@@ -110,8 +113,7 @@ test('a passing audit', async ({ page }) => {
 
 test('a style with issues', async ({ page }) => {
   await openSeededStyle(page, 'issues');
-  await openTab(page, 'Audit & Export');
-  await tapButton(page, 'Run audit');
+  await runAudit(page);
   await page.getByText(/things to fix/).waitFor();
   await captureScreenshot(page, 'audit-failed');
   await openTab(page, 'Nest');

@@ -27,6 +27,10 @@ export async function tapCheckbox(page: Page, name: string | RegExp) {
   await page.getByRole('checkbox', { name, exact: true }).tap();
 }
 
+export async function tapSwitch(page: Page, name: string) {
+  await page.getByRole('switch', { name, exact: true }).tap();
+}
+
 export async function pickOption(page: Page, fieldLabel: string, optionLabel: string) {
   await page
     .getByRole('combobox', { name: fieldLabel, exact: true })
@@ -64,4 +68,17 @@ export async function addStyleWithPiece(page: Page, styleName: string, pieceName
   await tapButton(page, 'Add piece');
   await fillFields(page, { 'Piece name': pieceName, 'Seam allowance (mm)': 10 });
   await tapButton(page, 'Create piece');
+}
+
+export async function runAudit(page: Page) {
+  await openTab(page, 'Audit & Export');
+  await tapButton(page, 'Run audit');
+}
+
+export async function openExampleInInches(page: Page) {
+  await openSeed(page, 'example');
+  await tapButton(page, 'Settings');
+  await tapOption(page, 'inches');
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Fitted dress block Rev 1');
 }

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { openTab, tapButton, tapOption } from './actions';
 
@@ -14,4 +14,18 @@ export async function openComparison(page: Page) {
     .first()
     .tap();
   await tapButton(page, 'Compare');
+}
+
+/** Scrolls down the perimeter matrix, which adds rows near its end, to the row of `pieceName`. */
+export async function scrollToPerimeters(page: Page, pieceName: string) {
+  const firstColumn = page
+    .getByLabel(/: [\d.]+ \(.+\)$/)
+    .first()
+    .locator('..');
+  const cell = firstColumn.getByLabel(`${pieceName}, `);
+  await expect(async () => {
+    await firstColumn.evaluate((column) => column.scrollIntoView({ block: 'end' }));
+    expect(await cell.count()).toBe(1);
+  }).toPass();
+  await cell.scrollIntoViewIfNeeded();
 }
