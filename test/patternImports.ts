@@ -8,6 +8,7 @@ import { roundToDecimals } from '@utils/numbers';
 import { runTaskSync } from '@utils/task';
 
 import { buildStyleTree } from './builders';
+import { writeAamaFile } from './dxfBuilders';
 
 export function importDxfText(
   dxf: string,
@@ -16,6 +17,10 @@ export function importDxfText(
 ): PatternDraft {
   const ruleFile = ruleTable === undefined ? null : { name: 'test.rul', text: ruleTable };
   return runTaskSync(importDxf({ name: 'test.dxf', text: dxf }, ruleFile, scaleOverride));
+}
+
+export function importBlocks(...blocks: string[]): PatternDraft {
+  return importDxfText(writeAamaFile(blocks));
 }
 
 export function importSvgText(text: string, scaleOverride: ScaleOverride = null): PatternDraft {

@@ -1,5 +1,6 @@
 import type { Position } from '@app-types/geometry';
 import type { Edge, Marking, NotchType, Piece, Point } from '@app-types/style';
+import { computeCutLine } from '@services/cutLine/cutLine';
 import { STRAIGHT_EDGE } from '@services/records/factories';
 
 import { buildPiece, buildPoints, createTestId, type PointTuple } from './builders';
@@ -114,4 +115,8 @@ export function formatCorners(polygon: readonly Position[]): string {
   );
   const startIndex = corners.indexOf(firstCorner);
   return [...corners.slice(startIndex), ...corners.slice(0, startIndex)].join(' ');
+}
+
+export function formatCutLine(piece: Piece, step = 0): string {
+  return formatCorners(computeCutLine(piece, step).nodes);
 }

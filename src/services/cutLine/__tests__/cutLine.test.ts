@@ -9,16 +9,12 @@ import {
   buildRectangle,
   buildShape,
   FOLD_EDGE,
-  formatCorners,
+  formatCutLine,
   parsePositions,
   toPosition,
 } from '@test/shapeBuilders';
 
 import { computeCutLine } from '../cutLine';
-
-function formatCutLine(piece: Piece, step = 0): string {
-  return formatCorners(computeCutLine(piece, step).nodes);
-}
 
 describe('the cut line of a 200 x 300 rectangle', () => {
   it('is 220 x 320 with an allowance of 10', () => {

@@ -4,13 +4,12 @@ import {
   buildShape,
   DART_TIP,
   FOLD_EDGE,
-  formatCorners,
+  formatCutLine,
   parsePositions,
   reverseOutline,
   toRoundedPair,
 } from '@test/shapeBuilders';
 
-import { computeCutLine } from '../cutLine';
 import { computeCapApex } from '../dartCap';
 
 /** A dart 20 wide and 120 deep in the top edge. */
@@ -18,10 +17,6 @@ const DARTED_OUTLINE = '0,0 90,0 100,120 110,0 200,0 200,300 0,300';
 const DART = { startIndex: 1, tipIndex: 2, endIndex: 3 };
 /** Each half of the cap rises at twice the leg's angle, atan(10 / 120). */
 const CAPPED_CUT_LINE = '-10,-10 89.17,-10 100,-11.82 110.83,-10 210,-10 210,310 -10,310';
-
-function formatCutLine(piece: Piece): string {
-  return formatCorners(computeCutLine(piece, 0).nodes);
-}
 
 describe('computeCapApex', () => {
   it('lies on the seam once the dart is folded', () => {

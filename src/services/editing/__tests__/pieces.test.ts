@@ -38,10 +38,13 @@ describe('transformPiece', () => {
 });
 
 describe('duplicatePiece', () => {
-  it('shares no id or name with the original', () => {
-    const tree = duplicatePiece(example, bodiceFront, createTestId);
+  const tree = duplicatePiece(example, bodiceFront, createTestId);
 
+  it('numbers the name of the copy', () => {
     expect(tree.pieces[1].name).toBe('Bodice front 2');
+  });
+
+  it('shares no id with the original', () => {
     expect(findIntegrityProblem(tree)).toBeNull();
   });
 });

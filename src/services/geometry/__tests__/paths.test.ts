@@ -89,7 +89,7 @@ it.each([
   expect(formatCoordinate(valueMm)).toBe(expectedText);
 });
 
-it('gives a parabolic arch two thirds of the area of its bounds', () => {
+it('computePathSignedArea gives a parabolic arch two thirds of the area of its bounds', () => {
   const controlsToNext = [
     { xMm: 110, yMm: -100 },
     { xMm: 210, yMm: -100 },

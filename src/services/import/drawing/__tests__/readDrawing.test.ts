@@ -74,12 +74,19 @@ describe('open paths', () => {
 });
 
 describe('a sew line', () => {
+  const PANEL_IN_CUT_LINE = PANEL + drawPaths('M90 90h220v350h-220z');
+
   it('is paired with the cut line around it', () => {
-    const { pieces, isAllowanceUnknown } = importSvgContent(
-      PANEL + drawPaths('M90 90h220v350h-220z'),
-    );
-    expect(pieces).toMatchObject([{ isAllowanceIncluded: true, markings: [{ kind: 'sewLine' }] }]);
-    expect([measureOutline(pieces[0]), isAllowanceUnknown]).toEqual([[220, 350], false]);
+    const { pieces } = importSvgContent(PANEL_IN_CUT_LINE);
+    expect(pieces).toMatchObject([{ markings: [{ kind: 'sewLine' }] }]);
+    expect(measureOutline(pieces[0])).toEqual([220, 350]);
+  });
+
+  it('shows that the outline includes the allowance', () => {
+    expect(importSvgContent(PANEL_IN_CUT_LINE)).toMatchObject({
+      pieces: [{ isAllowanceIncluded: true }],
+      isAllowanceUnknown: false,
+    });
   });
 
   it('is paired with a cut line that is open along a labeled fold', () => {

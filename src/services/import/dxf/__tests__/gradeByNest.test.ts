@@ -1,7 +1,6 @@
 import {
   buildRectangle,
   type Coordinates,
-  writeAamaFile,
   writeBlock,
   writeLine,
   writePieceBlock,
@@ -11,6 +10,7 @@ import {
 } from '@test/dxfBuilders';
 import { NEST_DXF, SAMPLE_DXF, SAMPLE_RUL } from '@test/fixtures/patternFiles';
 import {
+  importBlocks,
   importDxfText,
   listNames,
   listNotchCoordinates,
@@ -33,10 +33,6 @@ function writeSizes(getName: (sizeName: string, index: number) => string, height
   return SIZE_NAMES.map((sizeName, index) =>
     writeSize(getName(sizeName, index), sizeName, buildRectangle(190 + 10 * index, height)),
   );
-}
-
-function importBlocks(...blocks: string[]) {
-  return importDxfText(writeAamaFile(blocks));
 }
 
 it('gives the same points and rules as the sample size with its table', () => {
@@ -133,13 +129,19 @@ describe('grouping blocks into pieces', () => {
     expect([listNames(draft.pieces), listNames(draft.sizes)]).toEqual([['SLEEVE'], SIZE_NAMES]);
   });
 
-  it('reports a piece that exists in one size only', () => {
+  describe('a piece that exists in one size only', () => {
     const { pieces, warnings } = importBlocks(
       ...tallBlocks,
       writeSize('Pocket', 'M', buildRectangle(90, 120)),
     );
-    expect(measureOutline(pieces[1], 1)).toEqual([90, 120]);
-    expect(warnings).toContain('Pocket: not graded in the file, so all sizes are the same.');
+
+    it('is the same in the other sizes', () => {
+      expect(measureOutline(pieces[1], 1)).toEqual([90, 120]);
+    });
+
+    it('is reported', () => {
+      expect(warnings).toContain('Pocket: not graded in the file, so all sizes are the same.');
+    });
   });
 
   it('reports a piece that lacks a size', () => {

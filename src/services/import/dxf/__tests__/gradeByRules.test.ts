@@ -35,8 +35,11 @@ it('takes the sizes from the table, with the sample size at step 0', () => {
 });
 
 it('reports that the table is missing when points refer to rules', () => {
-  const { isRuleTableMissing, sizes } = importDxfText(SAMPLE_DXF);
-  expect([isRuleTableMissing, listNames(sizes)]).toEqual([true, ['M']]);
+  expect(importDxfText(SAMPLE_DXF).isRuleTableMissing).toBe(true);
+});
+
+it('gives only the sample size without the table', () => {
+  expect(listNames(importDxfText(SAMPLE_DXF).sizes)).toEqual(['M']);
 });
 
 it('gives an even grade no size break', () => {
@@ -129,7 +132,7 @@ it('keeps every size of a piece with a rule on more than 200 vertices', () => {
   expect(measureOutline(piece, 1)).toEqual([440, 400]);
 });
 
-it('chooses another base size when the steps would pass 15', () => {
+describe('a table whose steps would pass 15', () => {
   const sizeNames = ['M', ...Array.from({ length: 19 }, (_, index) => `${index + 1}X`)];
   const rules = [0, 5].map((increment) =>
     sizeNames.map((_, index) => `${index * increment},0`).join(' '),
@@ -138,8 +141,14 @@ it('chooses another base size when the steps would pass 15', () => {
     writeRectangleFile(),
     writeRuleTable(rules, { 'SIZE LIST': sizeNames.join(' ') }),
   );
-  expect([draft.sizes[0].step, measureOutline(draft.pieces[0], -4)]).toEqual([-4, [200, 300]]);
-  expect(draft.warnings[0]).toContain('The base size is 4X instead of the sample size M');
+
+  it('gets another base size and keeps the outline of the sample', () => {
+    expect([draft.sizes[0].step, measureOutline(draft.pieces[0], -4)]).toEqual([-4, [200, 300]]);
+  });
+
+  it('is reported', () => {
+    expect(draft.warnings[0]).toContain('The base size is 4X instead of the sample size M');
+  });
 });
 
 it('reads a table in inches for a DXF in millimeters', () => {

@@ -74,14 +74,21 @@ it('bends a positive bulge counterclockwise', () => {
   expect(measureOutline(pieces[0])).toEqual([200, 320]);
 });
 
-it('scales and rotates an inserted block', () => {
+describe('an inserted block', () => {
   const [piece] = importDxfText(
     writeSections({
       BLOCKS: [writeBlock('Cuff', writePolyline(0, RECTANGLE))],
       ENTITIES: [writeGroups('INSERT', '2=Cuff 10=0 20=0 41=2 42=2 50=90')],
     }),
   ).pieces;
-  expect([piece.name, measureOutline(piece)]).toEqual(['Cuff', [600, 400]]);
+
+  it('is scaled and rotated', () => {
+    expect(measureOutline(piece)).toEqual([600, 400]);
+  });
+
+  it('gives the piece its name', () => {
+    expect(piece.name).toBe('Cuff');
+  });
 });
 
 it('rejects a block that contains itself', () => {

@@ -14,16 +14,13 @@ import {
   writeText,
 } from '@test/dxfBuilders';
 import {
+  importBlocks,
   importDxfText,
   listCoordinates,
   listNames,
   listNotchCoordinates,
   measureOutline,
 } from '@test/patternImports';
-
-function importBlocks(...blocks: string[]) {
-  return importDxfText(writeAamaFile(blocks));
-}
 
 describe('an outline that retraces itself', () => {
   /** `text` lists further vertices of the rectangle's bottom edge, from right to left. */
