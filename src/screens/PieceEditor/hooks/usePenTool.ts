@@ -1,4 +1,3 @@
-import PenTool from 'lucide-react-native/icons/pen-tool';
 import { useState, type RefObject } from 'react';
 
 import type { Position } from '@app-types/geometry';

@@ -70,9 +70,12 @@ export default function SizeChartPreview({
   }
 
   function renderSize(size: Size): ReactElement {
+    const importedSize = selection.isSelected(size)
+      ? findSizeByName(sizeUpdate.sizes, size.name)
+      : null;
     return (
       <ChartSizeCard
-        size={(selection.isSelected(size) && findSizeByName(sizeUpdate.sizes, size.name)) || size}
+        size={importedSize ?? size}
         columns={listMappedColumns(draft.mapping)}
         isAddition={styleSizes.length > 0 && !findSizeByName(styleSizes, size.name)}
         value={selection.isSelected(size)}
