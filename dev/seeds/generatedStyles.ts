@@ -11,7 +11,7 @@ import { MAX_COUNT } from '@services/validation/limits';
 import { formatLetterName } from '@services/validation/names';
 import { roundToDecimals } from '@utils/numbers';
 
-export interface GeneratedStyleOptions {
+interface GeneratedStyleOptions {
   readonly name: string;
   readonly pieceCount: number;
   readonly pointCount: number;

@@ -14,7 +14,7 @@ import { memoizeByIdentity } from '@utils/memoize';
 
 export const MIN_OUTLINE_POINT_COUNT = 3;
 
-export interface OutlineProblem {
+interface OutlineProblem {
   readonly kind:
     ContactKind | 'tooFewPoints' | 'collinear' | 'repeatedPoint' | 'inverted' | 'bentFold';
   /** A sentence for the user that names the points involved. */

@@ -5,7 +5,7 @@ import { type Dart, findPieceDarts } from '@services/grading/findDarts';
 import { isStationary } from '@services/grading/movement';
 import { BASE_STEP } from '@services/grading/steps';
 import { listPiecePoints } from '@services/records/lookup';
-import { formatMeasuredLength } from '@services/units/formatLength';
+import { formatMeasuredLengthWithUnit } from '@services/units/formatLength';
 import { memoizeByIdentity } from '@utils/memoize';
 import { joinCaption } from '@utils/text';
 
@@ -54,7 +54,7 @@ function listDartAdvice(
       title: joinCaption(piece.name, piece.points[dart.tipIndex].name),
       message:
         `The dart legs differ in ${formatSizeNames(flaggedResults, sizes)}, ` +
-        `by up to ${formatMeasuredLength(maxDifferenceMm, unit)} ${unit}.`,
+        `by up to ${formatMeasuredLengthWithUnit(maxDifferenceMm, unit)}.`,
       target: { screen: isBaseFlagged ? 'pieceEditor' : 'rules', pieceId: piece.id },
     },
   ];

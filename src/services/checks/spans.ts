@@ -8,7 +8,7 @@ import { findPointIndex } from '@services/records/lookup';
 
 import { computeRangeLengthMm, drawRange } from './outlineRanges';
 
-export interface SpanDrawing {
+interface SpanDrawing {
   /** The lines whose length is measured. */
   readonly paths: readonly Path[];
   /** From the end of a horizontal or vertical line to the span's second point. */

@@ -58,7 +58,7 @@ export function computeOffsetSegment(segment: SeamSegment): LineSegment {
   };
 }
 
-export interface TrimmedEnd {
+interface TrimmedEnd {
   readonly position: Position;
   /** The vertices of the sew line whose offsets were trimmed away. */
   readonly trimmedVertices: readonly SeamVertex[];

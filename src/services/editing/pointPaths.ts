@@ -1,7 +1,7 @@
 import type { Piece, Point } from '@app-types/style';
 
 /** A piece's outline or one of its markings. Both are edited by the same functions. */
-export interface PointPath {
+interface PointPath {
   /** The id of the piece for its outline, or the id of the marking. */
   readonly id: string;
   readonly points: readonly Point[];

@@ -12,7 +12,7 @@ import { computeSignedArea } from './polygons';
 import { FLATTENING_TOLERANCE_MM } from './tolerance';
 import { computeCrossProduct, computeDistanceMm } from './vectors';
 
-export interface FlattenedPath {
+interface FlattenedPath {
   readonly vertices: readonly Position[];
   /** The index in `vertices` of the path's node at `nodeIndex`. */
   getVertexIndex(nodeIndex: number): number;
@@ -27,7 +27,7 @@ export function hasCurves(path: Path): boolean {
 }
 
 /** The segment that starts at `nodeIndex`, or null when that segment is straight. */
-export function getSegmentCurve({ nodes }: Path, nodeIndex: number): CubicBezier | null {
+function getSegmentCurve({ nodes }: Path, nodeIndex: number): CubicBezier | null {
   const controls = nodes[nodeIndex].controlsToNext;
   if (!controls) return null;
   return [nodes[nodeIndex], controls[0], controls[1], nodes[(nodeIndex + 1) % nodes.length]];

@@ -57,7 +57,7 @@ export function isInsidePolygon(position: Position, polygon: Polygon): boolean {
   return crossingsMm.filter((xMm) => xMm > position.xMm).length % 2 === 1;
 }
 
-export interface NearestSegment {
+interface NearestSegment {
   readonly segmentIndex: number;
   readonly distanceMm: number;
 }

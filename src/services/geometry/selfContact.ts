@@ -8,7 +8,7 @@ import { computeSquaredDistance } from './vectors';
 
 export type ContactKind = 'doublesBack' | 'crosses' | 'touches';
 
-export interface SelfContact {
+interface SelfContact {
   readonly kind: ContactKind;
   /** Ascending. */
   readonly segmentIndexes: readonly [number, number];

@@ -14,7 +14,7 @@ import { gradePiece } from './gradePiece';
 import { BASE_STEP } from './steps';
 
 /** A graded outline as a polygon, for intersection tests and offsets. */
-export interface FlattenedOutline {
+interface FlattenedOutline {
   readonly vertices: Polygon;
   getPointVertexIndex(pointIndex: number): number;
   /** The index of the point whose edge contains the segment that starts at `vertexIndex`. */
@@ -40,7 +40,7 @@ export const getOutlineWinding = memoizeByIdentity((piece: Piece, step: number):
 );
 
 /** The unit directions, in point order, in which the outline reaches and leaves a point. */
-export interface PointTangents {
+interface PointTangents {
   readonly incoming: Position;
   readonly outgoing: Position;
   /** The angle between them: positive at a convex corner and negative at a concave one. */
@@ -82,7 +82,7 @@ export function getEdgePath(piece: Piece, step: number, edgeIndex: number): Path
   return sliceOutline(piece, step, edgeIndex, (edgeIndex + 1) % piece.points.length);
 }
 
-export interface NearestEdge {
+interface NearestEdge {
   readonly edgeIndex: number;
   /** Infinity when the piece has no point. */
   readonly distanceMm: number;

@@ -8,7 +8,7 @@ import { flattenOutline } from '@services/grading/outline';
 const CANDIDATE_FRACTIONS = [0.2, 0.3, 0.4, 0.5, 0.6, 0.7, 0.8];
 const LABEL_HEIGHT_MM = 40;
 
-export interface LabelArea {
+interface LabelArea {
   readonly center: Position;
   readonly widthMm: number;
   readonly heightMm: number;

@@ -23,7 +23,7 @@ const AXIS_DIRECTIONS: readonly Position[] = [
   { xMm: 0, yMm: -1 },
 ];
 
-export interface MarkingDrawing {
+interface MarkingDrawing {
   readonly kind: MarkingKind;
   readonly paths: readonly Path[];
 }

@@ -6,7 +6,7 @@ import { fitMovement } from '@services/grading/fitMovement';
 import { gradePoint } from '@services/grading/gradePiece';
 import { INPUT_RANGE } from '@services/validation/limits';
 
-export interface GradedNeighbors {
+interface GradedNeighbors {
   readonly start: Point;
   readonly end: Point;
 }

@@ -41,6 +41,10 @@ export function formatMeasuredLength(lengthMm: number, unit: LengthUnit): string
   return value.toFixed(decimalCount).replace('-', MINUS_SIGN);
 }
 
+export function formatMeasuredLengthWithUnit(lengthMm: number, unit: LengthUnit): string {
+  return `${formatMeasuredLength(lengthMm, unit)} ${unit}`;
+}
+
 /** "+5.0", "−5.0", "0.0". */
 export function formatMeasuredDifference(differenceMm: number, unit: LengthUnit): string {
   return addPlusSign(formatMeasuredLength(differenceMm, unit));

@@ -9,7 +9,7 @@ import { JOIN_TOLERANCE_MM, joinContours } from '../drawing/joinContours';
 
 export type BlockLine = Polyline & Owner;
 
-export interface Boundary {
+interface Boundary {
   readonly line: BlockLine;
   /** Lines on the boundary's layer that are no part of it. */
   readonly otherLines: readonly BlockLine[];
