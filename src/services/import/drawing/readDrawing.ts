@@ -16,7 +16,7 @@ import { findShapes, type Shape } from './findShapes';
 import { closeGaps, joinContours, MAX_GAP_MM } from './joinContours';
 import { isCalibrationGrid, isTestSquare } from './pageElements';
 import { type Details, readDetails } from './readDetails';
-import { findCutQuantity, findLabelNames, listNotes } from './readLabels';
+import { findLabelNames, listNotes, readCutInstruction } from './readLabels';
 import type { Contour, Label, SourcePiece } from '../types';
 
 /** The content of an SVG or a plain DXF: lines and text without a structure of pieces. */
@@ -95,8 +95,7 @@ function createDrawnPiece(
     id: `piece-${outline.index}`,
     contourIndex: outline.index,
     name,
-    cutQuantity: findCutQuantity(texts),
-    mirrored: false,
+    ...readCutInstruction(texts),
     notes: listNotes(texts).join('\n'),
     outline: { vertices: outline.vertices, isClosed: true },
     markings,

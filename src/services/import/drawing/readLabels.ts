@@ -1,13 +1,17 @@
+import type { Piece } from '@app-types/style';
 import { INPUT_RANGE } from '@services/validation/limits';
 import { groupBy } from '@utils/arrays';
 
 import type { Label } from '../types';
 
-const CUT_QUANTITY_PATTERN = /\bcut\s*[x×:,]?\s*(\d{1,2})\b/i;
+/** "Cut 2" or "Cut 1 pair", but no length, as in "Cut 15 mm from the edge". */
+const CUT_QUANTITY_PATTERN =
+  /\bcut\s*[x×:,]?\s*(\d{1,2})\b(?![./]\d|\s*(?:[mc]m\b|inch|["”]))(\s*pair)?/i;
+const MIRRORED_PATTERN = /\b(pairs?|mirrored)\b/i;
 const NOTE_PATTERN = /^(?=.*\p{L}).{3,}$/u;
 /** Text that is no name: an instruction, a line's label, a construction term, a length or a point. */
 const ANNOTATION_PATTERNS = [
-  CUT_QUANTITY_PATTERN,
+  /\bcut\s*[x×:,]?\s*\d/i,
   /\bon ?(the )?fold|allowance|lengthen|placement|^size\b/i,
   /grain|^fold( ?line)?$|^(waist|hip|bust|hem) ?line$/i,
   /^(cording|boning|gathers?|ease|pleat|tuck|dart|notch|zip(per)?|button(hole)?s?|(top)?stitch(ing)?)$/i,
@@ -49,8 +53,16 @@ export function listNotes(texts: readonly string[]): string[] {
   return [...new Set(texts)].filter((text) => NOTE_PATTERN.test(text));
 }
 
-/** The number in a label such as "Cut 2", or 1. */
-export function findCutQuantity(texts: readonly string[]): number {
-  const match = CUT_QUANTITY_PATTERN.exec(texts.join(';'));
-  return Math.max(INPUT_RANGE.cutQuantity.min, Number(match?.[1] ?? 0));
+/** From the first of `texts` that gives a quantity. Without one, a piece is cut once. */
+export function readCutInstruction(
+  texts: readonly string[],
+): Pick<Piece, 'cutQuantity' | 'mirrored'> {
+  const instruction = texts.find((text) => CUT_QUANTITY_PATTERN.test(text)) ?? '';
+  const [, countText = '1', pairWord] = CUT_QUANTITY_PATTERN.exec(instruction) ?? [];
+  const count = Number(countText) * (pairWord ? 2 : 1);
+  const { min, max } = INPUT_RANGE.cutQuantity;
+  return {
+    cutQuantity: Math.min(max, Math.max(min, count)),
+    mirrored: MIRRORED_PATTERN.test(instruction),
+  };
 }

@@ -2,7 +2,7 @@ import { INPUT_RANGE } from '@services/validation/limits';
 import { sumBy } from '@utils/arrays';
 
 import { parseKeyValue, parseRuleReference, readKeyValues } from './texts';
-import { findCutQuantity } from '../drawing/readLabels';
+import { readCutInstruction } from '../drawing/readLabels';
 import type { Label, SourcePiece } from '../types';
 
 export interface PieceText extends Pick<
@@ -33,8 +33,9 @@ export function readPieceText(labels: readonly Label[], defaultName: string): Pi
   const values = readKeyValues(labels);
   const notes = [...new Set(labels.map(({ text }) => text).filter(isNote))];
 
-  const counts = values.get('quantity')?.match(/\d+/g)?.map(Number) ?? [findCutQuantity(notes)];
-  const totalCount = sumBy(counts, (count) => count);
+  const instruction = readCutInstruction(notes);
+  const counts = values.get('quantity')?.match(/\d+/g)?.map(Number);
+  const totalCount = counts ? sumBy(counts, (count) => count) : instruction.cutQuantity;
   const { min, max } = INPUT_RANGE.cutQuantity;
   const cutQuantity = Math.min(max, Math.max(min, totalCount));
   return {
@@ -42,7 +43,7 @@ export function readPieceText(labels: readonly Label[], defaultName: string): Pi
     sizeName: SIZE_KEYS.map((key) => values.get(key)).find(Boolean) ?? '',
     category: values.get('category') ?? '',
     cutQuantity,
-    mirrored: counts.length === 2 && counts.every((count) => count > 0),
+    mirrored: counts ? counts.length === 2 && !counts.includes(0) : instruction.mirrored,
     notes: notes.join('\n'),
     warnings:
       cutQuantity === totalCount

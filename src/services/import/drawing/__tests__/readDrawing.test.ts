@@ -228,6 +228,20 @@ it('reports a long label that mentions a fold which the drawing does not mark', 
   ]);
 });
 
+it.each([
+  ['Cut 2', 2, false],
+  ['Cut 2 in lining', 2, false],
+  ['Cut 1 pair', 2, true],
+  ['Cut 2 (1 pair)', 2, true],
+  ['Cut 2 mirrored', 2, true],
+  ['Cut 15 mm from the edge', 1, false],
+  ['Cut 5/8" from the edge', 1, false],
+])('reads "%s" as a quantity of %d with mirrored %s', (text, cutQuantity, mirrored) => {
+  expect(importSvgContent(`${PANEL}<text x="150" y="200">${text}</text>`).pieces).toMatchObject([
+    { cutQuantity, mirrored },
+  ]);
+});
+
 it('reads an arrow as the grainline', () => {
   expect(
     importSvgContent(PANEL + drawPaths('M200 150V350l-3 -8h6l-3 8')).pieces[0].grainline,
