@@ -1,7 +1,5 @@
 import type { Position } from '@app-types/geometry';
 
-import { computeCrossProduct } from './vectors';
-
 /** Start, two control points, end. */
 export type CubicBezier = readonly [Position, Position, Position, Position];
 
@@ -53,13 +51,17 @@ export function computeBezierLengthMm(curve: CubicBezier): number {
 
 /** The signed area that a line from the origin sweeps along `curve` (Green's theorem). */
 export function computeSweptArea(curve: CubicBezier): number {
+  const { xMm: x0, yMm: y0 } = curve[0];
+  const { xMm: x1, yMm: y1 } = curve[1];
+  const { xMm: x2, yMm: y2 } = curve[2];
+  const { xMm: x3, yMm: y3 } = curve[3];
   const weightedSum =
-    6 * computeCrossProduct(curve[0], curve[1]) +
-    3 * computeCrossProduct(curve[0], curve[2]) +
-    computeCrossProduct(curve[0], curve[3]) +
-    3 * computeCrossProduct(curve[1], curve[2]) +
-    3 * computeCrossProduct(curve[1], curve[3]) +
-    6 * computeCrossProduct(curve[2], curve[3]);
+    6 * (x0 * y1 - y0 * x1) +
+    3 * (x0 * y2 - y0 * x2) +
+    (x0 * y3 - y0 * x3) +
+    3 * (x1 * y2 - y1 * x2) +
+    3 * (x1 * y3 - y1 * x3) +
+    6 * (x2 * y3 - y2 * x3);
   return weightedSum / 20;
 }
 
