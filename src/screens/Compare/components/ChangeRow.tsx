@@ -8,7 +8,7 @@ import Touchable from '@components/shared/buttons/Touchable';
 import IconCircle from '@components/shared/content/IconCircle';
 import Text from '@components/shared/content/Text';
 import { useUnit } from '@hooks/useUnit';
-import { formatMeasuredLength } from '@services/units/formatLength';
+import { formatMeasuredLengthWithUnit } from '@services/units/formatLength';
 import { layout } from '@theme/layout';
 import { type ColorName, colors, dimensions, spacing } from '@theme/theme';
 import { joinCaption } from '@utils/text';
@@ -63,7 +63,7 @@ export default function ChangeRow({ change, isSelected, onPress }: Props): React
 function ChangeText({ change }: Pick<Props, 'change'>): ReactElement {
   const unit = useUnit();
   const { entity, kind, name, details, movementMm, pieceMatch, pointMatch } = change;
-  const movement = `${formatMeasuredLength(movementMm, unit)} ${unit}`;
+  const movement = formatMeasuredLengthWithUnit(movementMm, unit);
   return (
     <View style={layout.fill}>
       <View style={[layout.wrappingRow, styles.summary]}>

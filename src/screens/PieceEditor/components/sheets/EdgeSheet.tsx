@@ -15,7 +15,7 @@ import { computePathLengthMm } from '@services/geometry/paths';
 import { getEdgePath } from '@services/grading/outline';
 import { BASE_STEP } from '@services/grading/steps';
 import { formatEdgeName } from '@services/records/labels';
-import { formatLength, formatMeasuredLength } from '@services/units/formatLength';
+import { formatLength, formatMeasuredLengthWithUnit } from '@services/units/formatLength';
 import { createChoiceField, createOptionalLengthField } from '@services/validation/fields';
 import { INPUT_RANGE } from '@services/validation/limits';
 import { layout } from '@theme/layout';
@@ -74,7 +74,7 @@ export default function EdgeSheet({ pieceId, edgeIndex }: Props): ReactElement {
     piece.seamAllowanceMm === null ? '' : ` (${formatLength(piece.seamAllowanceMm, unit)})`;
   return (
     <FormSheet
-      title={`Edge of ${formatMeasuredLength(computePathLengthMm(edgePath), unit)} ${unit}`}
+      title={`Edge of ${formatMeasuredLengthWithUnit(computePathLengthMm(edgePath), unit)}`}
       caption={formatEdgeName(piece, edgeIndex)}
       isDirty={form.isDirty}
       drawing={<SheetDrawing piece={draftPiece} highlightedPath={edgePath} />}

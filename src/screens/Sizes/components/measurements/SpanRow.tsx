@@ -12,7 +12,7 @@ import { useUnit } from '@hooks/useUnit';
 import { formatRangeName, getRangePiece } from '@services/checks/outlineRanges';
 import { computeSpanLengthMm, createSpan, reverseSpan } from '@services/checks/spans';
 import { BASE_STEP } from '@services/grading/steps';
-import { formatMeasuredLength } from '@services/units/formatLength';
+import { formatMeasuredLengthWithUnit } from '@services/units/formatLength';
 import { layout } from '@theme/layout';
 import { spacing } from '@theme/theme';
 import { joinCaption } from '@utils/text';
@@ -39,7 +39,10 @@ export default function SpanRow({ span, onChange, onRemove }: Props): ReactEleme
   const unit = useUnit();
   const piece = getRangePiece(tree, span);
   const name = formatRangeName(piece, span);
-  const length = formatMeasuredLength(computeSpanLengthMm(piece, span, BASE_STEP), unit);
+  const lengthText = formatMeasuredLengthWithUnit(
+    computeSpanLengthMm(piece, span, BASE_STEP),
+    unit,
+  );
 
   function changeKind(kind: SpanKind): void {
     if (kind !== span.kind) onChange(createSpan(piece, span, kind));
@@ -49,11 +52,7 @@ export default function SpanRow({ span, onChange, onRemove }: Props): ReactEleme
     <View style={styles.span}>
       <View style={layout.row}>
         <HighlightThumbnail highlight={createSpanHighlight(tree, span)} />
-        <TitleBlock
-          title={name}
-          caption={joinCaption(`${length} ${unit}`, piece.name)}
-          variant="strong"
-        />
+        <TitleBlock title={name} caption={joinCaption(lengthText, piece.name)} variant="strong" />
         {span.kind === 'outline' && (
           <IconButton
             icon={Repeat}

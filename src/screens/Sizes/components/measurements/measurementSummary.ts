@@ -13,6 +13,7 @@ import {
   formatLength,
   formatMeasuredDifference,
   formatMeasuredLength,
+  formatMeasuredLengthWithUnit,
 } from '@services/units/formatLength';
 import { UNIT_NAMES } from '@services/units/units';
 import { formatCount, joinCaption } from '@utils/text';
@@ -85,7 +86,7 @@ function formatCaption(
       UNIT_NAMES[unit],
     );
   }
-  const ease = `${formatMeasuredLength(baseEaseMm, unit)} ${unit}`;
+  const ease = formatMeasuredLengthWithUnit(baseEaseMm, unit);
   return `${CHART_COLUMN_LABELS[chartColumn]} ease ${ease} ± ${formatLength(toleranceMm, unit)}`;
 }
 

@@ -13,7 +13,7 @@ import { computePathLengthMm } from '@services/geometry/paths';
 import { getEdgePath } from '@services/grading/outline';
 import { BASE_STEP } from '@services/grading/steps';
 import { formatEdgeName } from '@services/records/labels';
-import { formatMeasuredLength } from '@services/units/formatLength';
+import { formatMeasuredLengthWithUnit } from '@services/units/formatLength';
 import { layout } from '@theme/layout';
 import { toggleItem } from '@utils/arrays';
 
@@ -51,7 +51,7 @@ export default function EdgeListSheet({
     return (
       <CheckboxRow
         label={formatEdgeName(piece, edgeIndex)}
-        caption={`${formatMeasuredLength(computePathLengthMm(path), unit)} ${unit}`}
+        caption={formatMeasuredLengthWithUnit(computePathLengthMm(path), unit)}
         leading={<HighlightThumbnail highlight={highlight} />}
         value={edgeIndexes.has(edgeIndex)}
         onChange={() => toggleEdge(edgeIndex)}

@@ -10,7 +10,7 @@ import { SEAM_SIDE_LETTERS } from '@services/checks/checkLabels';
 import { computeSideLengthMm } from '@services/checks/seamLengths';
 import { SEAM_SIDES, type SeamSide, type SeamSides } from '@services/checks/seamSides';
 import { BASE_STEP } from '@services/grading/steps';
-import { formatMeasuredLength } from '@services/units/formatLength';
+import { formatMeasuredLengthWithUnit } from '@services/units/formatLength';
 import { layout } from '@theme/layout';
 import { colors, radius, spacing, tones } from '@theme/theme';
 
@@ -28,7 +28,7 @@ export default function SideSelector({ sides, value, onChange }: Props): ReactEl
   function formatSideLength(side: SeamSide): string {
     if (sides[side].length === 0) return 'No edges yet';
     const lengthMm = computeSideLengthMm(tree, sides[side], BASE_STEP);
-    return `${formatMeasuredLength(lengthMm, unit)} ${unit}`;
+    return formatMeasuredLengthWithUnit(lengthMm, unit);
   }
 
   return (
