@@ -1,4 +1,4 @@
-import { formatCount, formatList, joinCaption } from '../text';
+import { formatCount, formatList, joinCaption, truncateText } from '../text';
 
 it.each([
   [0, '0 pieces'],
@@ -18,4 +18,8 @@ it.each([
 
 it('joinCaption skips the empty parts', () => {
   expect(joinCaption('Front', '', null, false, 'Cut 2')).toBe('Front · Cut 2');
+});
+
+it('truncateText does not split a surrogate pair', () => {
+  expect(truncateText('🧵🧵🧵', 2)).toBe('🧵🧵');
 });
