@@ -17,3 +17,19 @@ export interface AuditResult {
   readonly status: 'pass' | 'issues';
   readonly checks: readonly AuditCheck[];
 }
+
+export interface OutlineProblem {
+  readonly kind:
+    | 'tooFewPoints'
+    | 'collinear'
+    | 'repeatedPoint'
+    | 'doublesBack'
+    | 'crosses'
+    | 'touches'
+    | 'inverted'
+    | 'bentFold'
+    | 'allowanceOnFold';
+  /** A sentence for the user that names the points involved. */
+  readonly message: string;
+  readonly edgeIndexes: readonly number[];
+}

@@ -1,26 +1,17 @@
+import type { OutlineProblem } from '@app-types/audit';
 import type { Piece } from '@app-types/style';
-import { computeSignedLineDistanceMm } from '@services/geometry/lines';
-import { flattenPath } from '@services/geometry/paths';
 import { areCollinear, findRepeatedVertexIndex } from '@services/geometry/polygons';
 import { type ContactKind, findSelfContact } from '@services/geometry/selfContact';
-import { CONTACT_TOLERANCE_MM } from '@services/geometry/tolerance';
-import { findFolds, getFoldLines } from '@services/grading/folds';
 import { gradePiece } from '@services/grading/gradePiece';
-import { flattenOutline, getOutlineWinding, sliceOutline } from '@services/grading/outline';
+import { flattenOutline, getOutlineWinding } from '@services/grading/outline';
 import { BASE_STEP } from '@services/grading/steps';
 import { formatEdgeName } from '@services/records/labels';
-import { getCyclicItem, listCyclicIndexes } from '@utils/arrays';
+import { getCyclicItem } from '@utils/arrays';
 import { memoizeByIdentity } from '@utils/memoize';
 
-export const MIN_OUTLINE_POINT_COUNT = 3;
+import { findFoldProblem } from './foldCheck';
 
-interface OutlineProblem {
-  readonly kind:
-    ContactKind | 'tooFewPoints' | 'collinear' | 'repeatedPoint' | 'inverted' | 'bentFold';
-  /** A sentence for the user that names the points involved. */
-  readonly message: string;
-  readonly edgeIndexes: readonly number[];
-}
+export const MIN_OUTLINE_POINT_COUNT = 3;
 
 /** Why the outline at `step` is not closed, or null when it is. */
 export const findOutlineProblem = memoizeByIdentity(
@@ -36,7 +27,7 @@ export const findOutlineProblem = memoizeByIdentity(
       findRepeatedPoint(piece, step) ??
       findContact(piece, step) ??
       findInversion(piece, step) ??
-      findBentFold(piece, step)
+      findFoldProblem(piece, step)
     );
   },
 );
@@ -85,22 +76,4 @@ function findContact(piece: Piece, step: number): OutlineProblem | null {
 function findInversion(piece: Piece, step: number): OutlineProblem | null {
   if (getOutlineWinding(piece, step) === getOutlineWinding(piece, BASE_STEP)) return null;
   return { kind: 'inverted', message: 'The outline turns inside out.', edgeIndexes: [] };
-}
-
-function findBentFold(piece: Piece, step: number): OutlineProblem | null {
-  const foldLines = getFoldLines(piece, step);
-  const bentFold = findFolds(piece).find(({ fromIndex, toIndex }, index) =>
-    flattenPath(sliceOutline(piece, step, fromIndex, toIndex)).vertices.some(
-      (vertex) =>
-        Math.abs(computeSignedLineDistanceMm(vertex, foldLines[index])) > CONTACT_TOLERANCE_MM,
-    ),
-  );
-  if (!bentFold) return null;
-  const { fromIndex, toIndex } = bentFold;
-  const message = `The fold from ${piece.points[fromIndex].name} to ${piece.points[toIndex].name} is not straight.`;
-  return {
-    kind: 'bentFold',
-    message,
-    edgeIndexes: listCyclicIndexes(fromIndex, toIndex, piece.points.length),
-  };
 }

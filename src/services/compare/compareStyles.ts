@@ -1,8 +1,10 @@
 import type { NameMatch, StyleChange, StyleComparison } from '@app-types/comparison';
 import type { LengthUnit } from '@app-types/settings';
 import type { Size, StyleTree } from '@app-types/style';
+import { makeBaseSize } from '@services/editing/makeBase';
 import { listNestSteps } from '@services/grading/steps';
 import { CHART_COLUMN_LABELS, CHART_COLUMNS } from '@services/records/labels';
+import { findNewBaseSize } from '@services/sizes/baseAlignment';
 import { formatStep } from '@services/units/formatLength';
 import { mapAsTask, type Task } from '@utils/task';
 
@@ -20,10 +22,11 @@ const SIZE_FIELDS: readonly ComparedField<Size>[] = [
 
 /** Matches pieces, points and sizes by name. The details of each change give lengths in `unit`. */
 export function* compareStyles(
-  before: StyleTree,
+  original: StyleTree,
   after: StyleTree,
   unit: LengthUnit,
 ): Task<StyleComparison> {
+  const before = adoptBaseSize(original, after);
   const steps = listNestSteps(after.sizes);
   const pieceMatches = matchByName(before.pieces, after.pieces);
   const changesByPiece = yield* mapAsTask(pieceMatches, (match) =>
@@ -36,6 +39,12 @@ export function* compareStyles(
     (first, second) => second.movementMm - first.movementMm,
   );
   return { before, after, pieceMatches, changes };
+}
+
+/** `tree` drawn in the base size of `reference`, where it has that size, so that like is compared. */
+function adoptBaseSize(tree: StyleTree, reference: StyleTree): StyleTree {
+  const baseSize = findNewBaseSize(tree.sizes, reference.sizes);
+  return baseSize ? makeBaseSize(tree, baseSize) : tree;
 }
 
 function compareSizes({ name, before, after }: NameMatch<Size>, unit: LengthUnit): StyleChange[] {

@@ -1,5 +1,6 @@
 import type { Marking, Piece, Point, StyleTree } from '@app-types/style';
 import { listPiecePoints } from '@services/records/lookup';
+import { getCyclicItem } from '@utils/arrays';
 import { formatCount, formatList } from '@utils/text';
 
 import { describeDependentRecords } from './dependentRecords';
@@ -9,8 +10,20 @@ export function describePieceDeletion(tree: StyleTree, piece: Piece): string {
   return appendDependentRecords(describeChildRecords(points, points.length), tree, piece.points);
 }
 
-export function describePointDeletion(tree: StyleTree, point: Point): string {
-  return appendDependentRecords(describeChildRecords([point], 0), tree, [point]);
+export function describePointDeletion(tree: StyleTree, piece: Piece, point: Point): string {
+  const sentences = `${describeChildRecords([point], 0)} ${describeMergedEdge(piece, point)}`;
+  return appendDependentRecords(sentences.trim(), tree, [point]);
+}
+
+/** "" unless the two edges at an outline point differ, so that merging them loses a setting. */
+function describeMergedEdge({ points }: Piece, point: Point): string {
+  if (!points.includes(point)) return '';
+  const { finish, allowanceMm } = getCyclicItem(points, points.indexOf(point) - 1).edgeToNext;
+  const areEdgesAlike =
+    finish === point.edgeToNext.finish && allowanceMm === point.edgeToNext.allowanceMm;
+  return areEdgesAlike
+    ? ''
+    : 'Its two edges become one, without the hem, fold or allowance that only one of them has.';
 }
 
 export function describeMarkingDeletion({ points }: Marking): string {

@@ -4,6 +4,7 @@ import { subtractVectors } from '@services/geometry/vectors';
 import { fitMovement } from '@services/grading/fitMovement';
 import { gradePiece } from '@services/grading/gradePiece';
 import { computeOffset } from '@services/grading/movement';
+import { renumberSteps } from '@services/sizes/baseAlignment';
 import { findStepRangeProblem } from '@services/sizes/stepRange';
 import { INPUT_RANGE } from '@services/validation/limits';
 import { UserError } from '@services/validation/userError';
@@ -11,7 +12,7 @@ import { removeRoundingError } from '@utils/numbers';
 
 /** Moves the points to the positions of `baseSize`, and rewrites steps and rules to match. */
 export function makeBaseSize(tree: StyleTree, baseSize: Size): StyleTree {
-  const sizes = tree.sizes.map((size) => ({ ...size, step: size.step - baseSize.step }));
+  const sizes = renumberSteps(tree.sizes, baseSize);
   const problem = findStepRangeProblem(sizes);
   if (problem) throw new UserError(problem);
   return { ...tree, sizes, pieces: tree.pieces.map((piece) => rebasePiece(piece, baseSize.step)) };

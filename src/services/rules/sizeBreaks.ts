@@ -1,4 +1,4 @@
-import type { Size, SizeBreak } from '@app-types/style';
+import type { Movement, Size, SizeBreak } from '@app-types/style';
 import { BASE_STEP, listNestSteps } from '@services/grading/steps';
 import { formatStep } from '@services/units/formatLength';
 
@@ -27,4 +27,16 @@ export function listFreeBreakSteps(sizes: readonly Size[], breaks: readonly Size
 
 export function insertSizeBreak(breaks: readonly SizeBreak[], sizeBreak: SizeBreak): SizeBreak[] {
   return [...breaks, sizeBreak].sort((first, second) => first.fromStep - second.fromStep);
+}
+
+/** The first break that moves against the rule's main increment, which is usually a wrong sign. */
+export function findOpposingBreak({
+  dxPerStepMm,
+  dyPerStepMm,
+  breaks,
+}: Movement): SizeBreak | undefined {
+  return breaks.find(
+    (sizeBreak) =>
+      sizeBreak.dxPerStepMm * dxPerStepMm < 0 || sizeBreak.dyPerStepMm * dyPerStepMm < 0,
+  );
 }

@@ -1,6 +1,8 @@
-import type { ChartColumn } from '@app-types/style';
+import type { ChartColumn, Size } from '@app-types/style';
 import type { SizeFields } from '@services/editing/sizes';
+import { findBaseSize } from '@services/grading/steps';
 import { CHART_COLUMN_LABELS, CHART_COLUMNS } from '@services/records/labels';
+import { findMinimumBy } from '@utils/arrays';
 import { removeRoundingError } from '@utils/numbers';
 
 import { findStepRangeProblem } from './stepRange';
@@ -39,6 +41,25 @@ export const DEFAULT_RUN_RANGES: Record<SizeSystem, SizeRunRange> = {
   us: { firstIndex: 2, baseIndex: 5, lastIndex: 11 },
   eu: { firstIndex: 1, baseIndex: 4, lastIndex: 10 },
 };
+
+/** The system that has the most names of `sizes`; letters when none has any. */
+export function proposeSizeSystem(sizes: readonly Size[]): SizeSystem {
+  const systems = Object.keys(SIZE_NAMES) as SizeSystem[];
+  return (
+    findMinimumBy(
+      systems,
+      (system) =>
+        sizes.filter(({ name }) => !SIZE_NAMES[system].includes(name.toUpperCase())).length,
+    ) ?? 'letters'
+  );
+}
+
+/** The system's default range, on the base size of `sizes` where the system has that name. */
+export function proposeRunRange(system: SizeSystem, sizes: readonly Size[]): SizeRunRange {
+  const baseIndex = SIZE_NAMES[system].indexOf(findBaseSize(sizes)?.name.toUpperCase() ?? '');
+  const range = DEFAULT_RUN_RANGES[system];
+  return baseIndex === -1 ? range : setRangeIndex(range, 'baseIndex', baseIndex);
+}
 
 /** Sets one index of `range`, and moves the others as far as their order requires. */
 export function setRangeIndex(

@@ -4,6 +4,7 @@ import {
   buildCurvedEdge,
   buildRectangle,
   buildShape,
+  buildEdge,
   FOLD_EDGE,
   reverseOutline,
 } from '@test/shapeBuilders';
@@ -76,6 +77,18 @@ describe('findOutlineProblem', () => {
       E: { ...FOLD_EDGE, rule: buildRule(1, 0) },
     });
     expect(findOutlineProblem(piece, step)?.message).toBe(expectedMessage);
+  });
+
+  it.each([
+    [null, 'Edge E–A continues the fold. Make it a fold too, or give it no allowance.'],
+    [0, undefined],
+  ])('checks a seam in line with a fold, with the allowance %s', (allowanceMm, expectedMessage) => {
+    const piece = buildShape('0,0 200,0 200,300 0,300 0,150', {
+      D: FOLD_EDGE,
+      E: buildEdge({ allowanceMm }),
+    });
+
+    expect(findOutlineProblem(piece, 0)?.message).toBe(expectedMessage);
   });
 
   it('rejects a curved fold', () => {

@@ -1,5 +1,6 @@
 import type { Piece, Point, StyleTree } from '@app-types/style';
 import { createRevision } from '@services/editing/copies';
+import { makeBaseSize } from '@services/editing/makeBase';
 import { STRAIGHT_EDGE } from '@services/records/factories';
 import { loadExampleStyle } from '@services/styleFile/example';
 import {
@@ -182,4 +183,12 @@ describe('comparing sizes', () => {
       { name: 'S', kind: 'removed' },
     ]);
   });
+});
+
+it('lists no change after "Make base", which alters no outline', () => {
+  const example = loadExampleStyle();
+  const rebasedExample = makeBaseSize(example, example.sizes[4]);
+
+  expect(listChanges(rebasedExample, example)).toEqual([]);
+  expect(listChanges(example, rebasedExample)).toEqual([]);
 });

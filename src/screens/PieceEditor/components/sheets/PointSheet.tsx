@@ -115,7 +115,7 @@ export default function PointSheet({ pointId }: Props): ReactElement {
           <DeleteButton
             label="Delete point"
             question={`Delete ${point.name}?`}
-            consequence={describePointDeletion(currentTree, point)}
+            consequence={describePointDeletion(currentTree, piece, point)}
             edit={(tree) => deletePoint(tree, piece.id, pointId)}
           />
         )}
