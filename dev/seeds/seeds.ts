@@ -32,6 +32,7 @@ const SEEDS: Record<string, () => StyleTree[]> = {
   issues: () => [createStyleWithIssues()],
   ...CHECK_SEEDS,
   curved: () => [createLargeCurvedStyle()],
+  longNames: () => [createStyleWithLongNames()],
   limits: () => [createLimitsStyle()],
   five: () => createSkirts(5),
   many: () => createSkirts(500),
@@ -87,5 +88,19 @@ function createStyleWithIssues(): StyleTree {
         return POINT_NAMES_WITHOUT_RULE.includes(point.name) ? { ...point, rule: null } : point;
       }),
     ),
+  };
+}
+
+/** Piece and point names of up to 80 characters, and size names of up to 20. */
+function createStyleWithLongNames(): StyleTree {
+  const example = createExampleSubset({ updatedAt: getDateBefore(0) });
+  const suffix = ', as corrected after the second fitting in the lined version';
+  return {
+    ...example,
+    sizes: example.sizes.map((size) => ({ ...size, name: `Petite maternity ${size.name}` })),
+    pieces: example.pieces.map((piece) => ({
+      ...mapPiecePoints(piece, (point) => ({ ...point, name: point.name + suffix })),
+      name: piece.name + suffix,
+    })),
   };
 }

@@ -24,6 +24,16 @@ test('the tabs of an empty style', async ({ page }) => {
   }
 });
 
+test('the tabs with long names', async ({ page }) => {
+  await openSeededStyle(page, 'longNames');
+  for (const [filePrefix, tabName] of Object.entries({ ...TAB_NAMES, pieces: 'Pieces' })) {
+    await openTab(page, tabName);
+    await captureScreenshot(page, `${filePrefix}-long-names`);
+  }
+  await tapButton(page, /^Sleeve/);
+  await captureScreenshot(page, 'editor-long-names');
+});
+
 test('the tabs at the limits', async ({ page }) => {
   await openSeededStyle(page, 'limits');
   await captureScreenshot(page, 'pieces-limits');

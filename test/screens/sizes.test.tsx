@@ -96,6 +96,38 @@ describe('the size chart', () => {
     expect(listStoredSizes()).toEqual(['38:0', '40:1']);
   });
 
+  it('keeps the drawn size at step 0 when a copied chart has another base', async () => {
+    const block = buildTriangleStyle({
+      style: buildStyle({ name: 'Block' }),
+      sizes: [buildSize('S', 0), buildSize('M', 1)],
+    });
+    const { listStoredSizes } = await renderSizes({}, [block]);
+
+    for (const name of ['Copy a chart', 'Block Rev 1', 'Replace']) await pressButton(name);
+
+    expect(listStoredSizes()).toEqual(['S:-1', 'M:0']);
+  });
+
+  it('proposes a run on the current base size', async () => {
+    const { listStoredSizes } = await renderSizes({ sizes: [buildSize('XL', 0)] });
+
+    for (const name of ['Add a size run', 'Add 7 sizes', 'Replace']) await pressButton(name);
+
+    expect(listStoredSizes()).toContain('XL:0');
+  });
+
+  it('says so when a run would rename the drawn size', async () => {
+    await renderSizes();
+    await pressButton('Add a size run');
+    await chooseOption('UK');
+
+    await pressButton('Add 10 sizes');
+
+    expect(
+      screen.getByText(/The outlines that you drew as M will be called 12\.$/),
+    ).toBeOnTheScreen();
+  });
+
   it('names the limit at 30 sizes', async () => {
     await renderSizes({
       sizes: Array.from({ length: 30 }, (_, index) => buildSize(String(index), index - 15)),

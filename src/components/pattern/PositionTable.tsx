@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Position } from '@app-types/geometry';
 import type { Size } from '@app-types/style';
 import Text from '@components/shared/content/Text';
+import { useBaseSizeCentering } from '@hooks/useBaseSizeCentering';
 import { useUnit } from '@hooks/useUnit';
 import { formatLength } from '@services/units/formatLength';
 import { spacing } from '@theme/theme';
@@ -23,6 +24,10 @@ export default function PositionTable({
   formatValue = formatLength,
 }: Props): ReactElement {
   const unit = useUnit();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const centeringProps = useBaseSizeCentering(sizes, (x) =>
+    scrollViewRef.current?.scrollTo({ x, animated: false }),
+  );
   return (
     <View style={styles.table}>
       <View aria-hidden style={styles.rowLabels}>
@@ -34,6 +39,8 @@ export default function PositionTable({
         </Text>
       </View>
       <ScrollView
+        ref={scrollViewRef}
+        {...centeringProps}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.columns}

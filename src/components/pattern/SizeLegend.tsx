@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Size } from '@app-types/style';
 import Touchable from '@components/shared/buttons/Touchable';
 import Text from '@components/shared/content/Text';
+import { useBaseSizeCentering } from '@hooks/useBaseSizeCentering';
 import { BASE_STEP } from '@services/grading/steps';
 import { layout } from '@theme/layout';
 import { getSizeColor } from '@theme/sizePalette';
@@ -24,8 +25,14 @@ export default function SizeLegend({
   onPress,
   role = 'checkbox',
 }: Props): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const centeringProps = useBaseSizeCentering(sizes, (x) =>
+    scrollViewRef.current?.scrollTo({ x, animated: false }),
+  );
   return (
     <ScrollView
+      ref={scrollViewRef}
+      {...centeringProps}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -61,6 +61,6 @@ describe('useOperation', () => {
     await pressButton('Cancel');
     await act(async () => finishWork('file'));
 
-    expect(onResult).toHaveBeenCalledWith(null);
+    await waitFor(() => expect(onResult).toHaveBeenCalledWith(null));
   });
 });

@@ -1,9 +1,10 @@
-import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedScrollHandler } from 'react-native-reanimated';
+import { memo, type ReactElement, useRef } from 'react';
+import { type FlatList, StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import type { Piece, Size } from '@app-types/style';
 import Text from '@components/shared/content/Text';
+import { useBaseSizeCentering } from '@hooks/useBaseSizeCentering';
 import { useStyleTree } from '@hooks/useStyleTree';
 import { useUnit } from '@hooks/useUnit';
 import { MIN_OUTLINE_POINT_COUNT } from '@services/audit/outlineCheck';
@@ -11,9 +12,10 @@ import { computePerimeterMm } from '@services/grading/perimeter';
 import { BASE_STEP } from '@services/grading/steps';
 import { formatMeasuredDifference, formatMeasuredLength } from '@services/units/formatLength';
 import { layout } from '@theme/layout';
-import { colors, radius, spacing } from '@theme/theme';
+import { colors, spacing } from '@theme/theme';
 
-import type { PerimeterColumns } from './usePerimeterColumns';
+import { tableStyles } from './tableStyles';
+import type { TableColumns } from './useTableColumns';
 
 interface SizeColumnProps {
   pieces: readonly Piece[];
@@ -23,20 +25,21 @@ interface SizeColumnProps {
 
 interface Props {
   pieces: readonly Piece[];
-  columns: PerimeterColumns;
+  columns: TableColumns;
 }
 
 /** The matrix's pinned piece names and its size columns, which are computed as they scroll in. */
 export default function PerimeterBody({
   pieces,
-  columns: { pinnedWidth, columnWidth, scrollOffset },
+  columns: { pinnedWidth, columnWidth, handleScroll },
 }: Props): ReactElement {
   const { sizes } = useStyleTree();
-  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) =>
-    scrollOffset.set(contentOffset.x),
+  const listRef = useRef<FlatList<Size>>(null);
+  const centeringProps = useBaseSizeCentering(sizes, (offset) =>
+    listRef.current?.scrollToOffset({ offset, animated: false }),
   );
   return (
-    <View style={styles.body}>
+    <View style={[tableStyles.body, tableStyles.columns]}>
       <View aria-hidden style={[styles.pinnedColumn, { width: pinnedWidth }]}>
         {pieces.map(({ id, name }) => (
           <View key={id} style={[layout.topDivider, styles.cell, styles.pinnedCell]}>
@@ -47,6 +50,8 @@ export default function PerimeterBody({
         ))}
       </View>
       <Animated.FlatList
+        ref={listRef}
+        {...centeringProps}
         horizontal
         data={sizes}
         renderItem={({ item }) => <SizeColumn pieces={pieces} size={item} width={columnWidth} />}
@@ -69,7 +74,7 @@ const SizeColumn = memo(function SizeColumn({
   const unit = useUnit();
   const isBase = size.step === BASE_STEP;
   return (
-    <View style={[{ width }, isBase && styles.baseColumn]}>
+    <View style={[{ width }, isBase && tableStyles.base]}>
       {pieces.map((piece) => {
         const perimeterMm = computePerimeterMm(piece, size.step);
         const hasOutline = piece.points.length >= MIN_OUTLINE_POINT_COUNT;
@@ -100,15 +105,7 @@ const SizeColumn = memo(function SizeColumn({
 });
 
 const styles = StyleSheet.create({
-  body: {
-    flexDirection: 'row',
-    overflow: 'hidden',
-    borderBottomLeftRadius: radius.card,
-    borderBottomRightRadius: radius.card,
-    backgroundColor: colors.card,
-  },
   pinnedColumn: { borderRightWidth: 1, borderRightColor: colors.divider },
-  baseColumn: { backgroundColor: colors.primaryTint },
   cell: { height: 54, alignItems: 'flex-end', justifyContent: 'center', paddingRight: 10 },
   pinnedCell: { alignItems: 'stretch', paddingLeft: 14, paddingRight: spacing.xs },
 });

@@ -14,8 +14,9 @@ import { useUnit } from '@hooks/useUnit';
 import { findBaseSize } from '@services/grading/steps';
 import {
   buildSizeRun,
-  DEFAULT_RUN_RANGES,
   findSizeRunProblem,
+  proposeRunRange,
+  proposeSizeSystem,
   setRangeIndex,
   SIZE_NAMES,
   type SizeRunRange,
@@ -42,11 +43,11 @@ const RANGE_FIELDS: readonly Option<keyof SizeRunRange>[] = [
 
 export default function SizeRunSheet(): ReactElement {
   const unit = useUnit();
-  const currentBaseSize = findBaseSize(useStyleTree().sizes);
+  const { sizes: currentSizes } = useStyleTree();
   const replaceSizes = useReplaceSizes();
-  const [system, setSystem] = useState<SizeSystem>('letters');
-  const [range, setRange] = useState(DEFAULT_RUN_RANGES.letters);
-  const form = useForm(createRunFields(currentBaseSize, unit));
+  const [system, setSystem] = useState(proposeSizeSystem(currentSizes));
+  const [range, setRange] = useState(proposeRunRange(system, currentSizes));
+  const form = useForm(createRunFields(findBaseSize(currentSizes), unit));
 
   const names = SIZE_NAMES[system];
   const sizes = buildSizeRun(system, range, (column) => ({
@@ -57,7 +58,7 @@ export default function SizeRunSheet(): ReactElement {
 
   function changeSystem(newSystem: SizeSystem): void {
     setSystem(newSystem);
-    setRange(DEFAULT_RUN_RANGES[newSystem]);
+    setRange(proposeRunRange(newSystem, currentSizes));
   }
 
   function submitRun(): void {

@@ -3,6 +3,7 @@ import { useApplyEdit } from '@hooks/useApplyEdit';
 import { useLayer, useOpenOverlay } from '@hooks/useOverlay';
 import { useStyleTree } from '@hooks/useStyleTree';
 import { replaceSizes, type SizeFields } from '@services/editing/sizes';
+import { BASE_STEP } from '@services/grading/steps';
 import { formatCount } from '@utils/text';
 
 /** Returns a function that sets the whole chart, asks first if it has sizes, and closes the sheet. */
@@ -23,10 +24,24 @@ export function useReplaceSizes(): (newSizes: readonly SizeFields[]) => void {
     openOverlay(
       <ConfirmationDialog
         title="Replace the size chart?"
-        message={`This deletes the current ${formatCount(sizes.length, 'size')} and adds ${newSizes.length}. Points and rules are kept.`}
+        message={describeReplacement(sizes, newSizes)}
         confirmLabel="Replace"
         onConfirm={saveSizes}
       />,
     );
   };
+}
+
+function describeReplacement(
+  sizes: readonly SizeFields[],
+  newSizes: readonly SizeFields[],
+): string {
+  const [baseName, newBaseName] = [sizes, newSizes].map(
+    (chart) => chart.find(({ step }) => step === BASE_STEP)?.name,
+  );
+  const sentence = `This deletes the current ${formatCount(sizes.length, 'size')}, with any measurements, and adds ${newSizes.length}.`;
+  const isBaseRenamed = baseName && newBaseName && baseName !== newBaseName;
+  return isBaseRenamed
+    ? `${sentence} The outlines that you drew as ${baseName} will be called ${newBaseName}.`
+    : sentence;
 }

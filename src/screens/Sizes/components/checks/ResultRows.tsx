@@ -13,12 +13,16 @@ interface Props {
   table: ResultTable;
 }
 
+const MAX_SHORT_NAME_LENGTH = 4;
+
 /** Every column of `table`, with one row per size. */
 export default function ResultRows({ table }: Props): ReactElement {
+  const hasLongNames = table.results.some(({ size }) => size.name.length > MAX_SHORT_NAME_LENGTH);
+  const sizeCellStyle = hasLongNames ? styles.wideSizeCell : styles.narrowSizeCell;
   return (
     <View>
       <View aria-hidden style={styles.row}>
-        <Text variant="footnote" color="mutedText" numberOfLines={1} style={styles.sizeCell}>
+        <Text variant="footnote" color="mutedText" numberOfLines={1} style={sizeCellStyle}>
           Size
         </Text>
         {table.columns.map(({ label }) => (
@@ -42,7 +46,7 @@ export default function ResultRows({ table }: Props): ReactElement {
           aria-label={formatResultLabel(table, result)}
           style={[styles.row, layout.topDivider, result.isFlagged && styles.flaggedRow]}
         >
-          <View style={[layout.row, styles.sizeCell]}>
+          <View style={[layout.row, sizeCellStyle]}>
             <View style={[layout.centered, styles.marker]}>
               {result.isFlagged ? (
                 <TriangleAlert size={14} color={colors.warning} />
@@ -76,6 +80,7 @@ export default function ResultRows({ table }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm },
   flaggedRow: { backgroundColor: colors.warningTint },
-  sizeCell: { width: '25%' },
+  narrowSizeCell: { width: '25%' },
+  wideSizeCell: { width: '37%' },
   marker: { width: 14 },
 });
