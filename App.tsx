@@ -6,16 +6,15 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { Toaster } from 'sonner-native';
 
 import type { AppDependencies } from '@app-types/dependencies';
+import ToastStack from '@components/shared/feedback/ToastStack';
 import OverlayStack from '@components/shared/overlays/OverlayStack';
 import StoreProvider from '@components/shared/providers/StoreProvider';
 import ErrorBoundary from '@components/shared/screen/ErrorBoundary';
 import RootNavigator from '@navigation/RootNavigator';
 import { FONT_ASSETS } from '@theme/fonts';
 import { layout } from '@theme/layout';
-import { typography } from '@theme/theme';
 
 interface Props {
   dependencies: AppDependencies;
@@ -25,7 +24,6 @@ const NAVIGATION_THEME: Theme = {
   ...DefaultTheme,
   colors: { ...DefaultTheme.colors, background: 'transparent' },
 };
-const TOAST_OPTIONS = { titleStyle: typography.strong };
 
 export default function App({ dependencies }: Props): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
@@ -54,13 +52,7 @@ export default function App({ dependencies }: Props): ReactElement | null {
               </NavigationContainer>
             </StoreProvider>
           </ErrorBoundary>
-          <Toaster
-            position="top-center"
-            theme="light"
-            fullWindowOverlay={false}
-            swipeToDismissDirection="up"
-            toastOptions={TOAST_OPTIONS}
-          />
+          <ToastStack />
           <StatusBar style="dark" />
         </KeyboardProvider>
       </GestureHandlerRootView>

@@ -12,7 +12,10 @@ function createPlatformProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
+    testMatch: [
+      '<rootDir>/src/**/*.test.tsx',
+      `<rootDir>/test/{acceptance,screens,${platform}}/*.test.tsx`,
+    ],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setupNativeMocks.ts', '<rootDir>/test/networkGuard.ts'],

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import type { RootStackParamList } from '@app-types/navigation';
+import DoubleTapGuard from '@components/shared/overlays/DoubleTapGuard';
 import CompareScreen from '@screens/Compare/CompareScreen';
 import ImportScreen from '@screens/Import/ImportScreen';
 import PieceEditorScreen from '@screens/PieceEditor/PieceEditorScreen';
@@ -18,7 +19,15 @@ const CANVAS_SCREEN_OPTIONS = { gestureEnabled: false };
 
 export default function RootNavigator(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      layout={({ children, state }) => (
+        <>
+          {children}
+          <DoubleTapGuard key={state.routes[state.index].key} />
+        </>
+      )}
+    >
       <Stack.Screen name="StyleList" component={StyleListScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen

@@ -99,6 +99,14 @@ describe('the nest', () => {
     expect((await waitForSharedFile(files)).content).toContain('<g id="S"');
   });
 
+  it('says so when every size is hidden', async () => {
+    await renderNest();
+
+    for (const name of ['Size S', 'Size M', 'Size L']) await pressControl('checkbox', name);
+
+    expect(screen.getByText(/^Every size is hidden/)).toBeOnTheScreen();
+  });
+
   it('isolates one size', async () => {
     await renderNest();
     await pressButton('View options');
@@ -189,6 +197,16 @@ describe('the camera of the nest', () => {
       x: expect.closeTo(focus.x),
       y: expect.closeTo(focus.y),
     });
+  });
+
+  it('keeps the selected point in place under the zoom button', async () => {
+    await renderNest();
+    await tapCanvas(locatePosition(200, 0));
+    const { x, y } = locatePosition(200, 0);
+
+    await pressButton('Zoom in');
+
+    expect(locatePosition(200, 0)).toEqual({ x: expect.closeTo(x), y: expect.closeTo(y) });
   });
 
   it('follows a pan', async () => {

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPiece, buildTriangleStyle } from '../builders';
+import { buildHemEdge, buildRectangle } from '../shapeBuilders';
 import { renderPieceEditor } from '../ui/renderPieceEditor';
 import {
   chooseOption,
@@ -142,6 +143,18 @@ describe('reordering a point', () => {
     await pressButton('Move up');
 
     expect(listStoredPoints()).toEqual(['B(200,0)', 'A(0,0)', 'C(200,300)']);
+  });
+
+  it('asks before it resets a hem', async () => {
+    const { listStoredPoints } = await renderPieceEditor(
+      buildTriangleStyle({ pieces: [buildRectangle({ C: buildHemEdge(40) })] }),
+    );
+    await pressButton('Edit C');
+
+    await pressButton('Move up');
+
+    expect(screen.getByText(/^1 edge will join other points/)).toBeOnTheScreen();
+    expect(listStoredPoints()[2]).toBe('C(200,300)');
   });
 
   it('stores a dropped row, with haptic feedback', async () => {

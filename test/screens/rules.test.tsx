@@ -134,6 +134,15 @@ describe('the rule form', () => {
     });
   });
 
+  it('warns when a size break moves against the rule', async () => {
+    await renderRules();
+    for (const name of ['Front · B', 'Add size break', 'Add break']) await pressButton(name);
+
+    await chooseOption('Left');
+
+    expect(screen.getByText(/^Above M, the point moves the opposite way/)).toBeOnTheScreen();
+  });
+
   it('takes a rule from another style, with its rationale', async () => {
     const rule = buildRule(12.5, 1, { name: 'Quarter bust', rationale: 'A quarter of 50 mm' });
     const block = buildTriangleStyle({

@@ -11,9 +11,16 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import type { Bounds, Position } from '@app-types/geometry';
-import type { Camera, ScreenInsets, ScreenPosition, Viewport } from '@app-types/viewport';
+import type { Camera, ScreenInsets, Viewport } from '@app-types/viewport';
 import { useMeasuredSize } from '@hooks/useMeasuredSize';
-import { createUniformInsets, findRevealingCamera, fitViewport } from '@services/viewport/viewport';
+import { isInsideBounds } from '@services/geometry/bounds';
+import { subtractVectors } from '@services/geometry/vectors';
+import {
+  computeVisibleBounds,
+  createUniformInsets,
+  findRevealingCamera,
+  fitViewport,
+} from '@services/viewport/viewport';
 import { colors, radius } from '@theme/theme';
 
 import CanvasLayer from './CanvasLayer';
@@ -37,6 +44,8 @@ interface SurfaceProps extends CanvasHandlers {
   renderMarkers?(viewport: Viewport): ReactNode;
   surface?: 'card' | 'drawingArea';
   hasScaleBar?: boolean;
+  /** The zoom buttons keep this position in place while it is in view. */
+  zoomAnchor?: Position;
   zoomButtonDirection?: 'row' | 'column';
 }
 
@@ -51,7 +60,6 @@ interface Props extends SurfaceProps {
 
 /** The fitted content stays clear of the zoom buttons and the scale bar. */
 const DEFAULT_INSETS: ScreenInsets = { top: 20, right: 60, bottom: 30, left: 20 };
-const CANVAS_CENTER: ScreenPosition = { x: 0, y: 0 };
 const MAX_PIXELS_PER_MM = 40;
 
 /** A drawing that fills its parent, with pinch, pan, tap and drag, and buttons to zoom and fit. */
@@ -90,6 +98,7 @@ function CanvasSurface({
   renderMarkers,
   surface = 'card',
   hasScaleBar = false,
+  zoomAnchor,
   zoomButtonDirection = 'column',
   ...handlers
 }: SurfaceProps & { fittedViewport: Viewport }): ReactElement {
@@ -122,7 +131,11 @@ function CanvasSurface({
   useImperativeHandle(ref, () => ({ setCamera, revealPosition }));
 
   function changeZoom(factor: number): void {
-    setCamera(zoomCamera(viewport, factor, CANVAS_CENTER, scaleRange));
+    const isAnchorVisible =
+      zoomAnchor && isInsideBounds(zoomAnchor, computeVisibleBounds(viewport));
+    const offset = subtractVectors(isAnchorVisible ? zoomAnchor : viewport.center, viewport.center);
+    const anchor = { x: offset.xMm * pixelsPerMm, y: offset.yMm * pixelsPerMm };
+    setCamera(zoomCamera(viewport, factor, anchor, scaleRange));
   }
 
   return (

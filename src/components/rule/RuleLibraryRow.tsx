@@ -5,9 +5,12 @@ import PieceThumbnail from '@components/pattern/PieceThumbnail';
 import Button from '@components/shared/buttons/Button';
 import Touchable from '@components/shared/buttons/Touchable';
 import Text from '@components/shared/content/Text';
+import { useStyleTree } from '@hooks/useStyleTree';
 import type { LibraryEntry } from '@services/rules/ruleLibrary';
+import { formatSizeBreakLabel } from '@services/rules/sizeBreaks';
 import { layout } from '@theme/layout';
 import { dimensions, spacing } from '@theme/theme';
+import { formatCount } from '@utils/text';
 
 import IncrementChips from './IncrementChips';
 
@@ -22,6 +25,9 @@ export default function RuleLibraryRow({
   onChoose,
   onUse,
 }: Props): ReactElement {
+  // A break belongs to a step, so it is named after the open style's size at that step.
+  const { sizes } = useStyleTree();
+  const breakLabels = rule.breaks.map(({ fromStep }) => formatSizeBreakLabel(fromStep, sizes));
   return (
     <View style={[layout.row, layout.topDivider]}>
       <Touchable
@@ -39,6 +45,13 @@ export default function RuleLibraryRow({
             </Text>
           )}
           <IncrementChips increment={rule} />
+          {rule.breaks.length > 0 && (
+            <Text
+              variant="footnote"
+              color="primary"
+              numberOfLines={2}
+            >{`${formatCount(rule.breaks.length, 'size break')}: ${breakLabels.join(', ')}`}</Text>
+          )}
         </View>
       </Touchable>
       <Button

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import Button from '@components/shared/buttons/Button';
 import DeleteButton from '@components/shared/buttons/DeleteButton';
 import TextField from '@components/shared/fields/TextField';
+import DoubleTapGuard from '@components/shared/overlays/DoubleTapGuard';
 import FormSheet from '@components/shared/overlays/FormSheet';
 import { useApplyEdit } from '@hooks/useApplyEdit';
 import { useLayer, useOpenOverlay } from '@hooks/useOverlay';
@@ -81,75 +82,78 @@ export default function RuleSheet({
   }
 
   return (
-    <FormSheet
-      title={point.name}
-      caption={joinCaption(
-        piece.name,
-        `point ${piecePoints.indexOf(point) + 1} of ${piecePoints.length}`,
-      )}
-      isDirty={form.isDirty}
-      drawing={<RulePreview piece={piece} point={point} {...getMovement(form.draft)} />}
-      drawingHeightFraction={0.15}
-      footer={
-        <>
-          <Button
-            label="Save"
-            variant={nextPoint ? 'secondary' : 'primary'}
-            onPress={() => submitRule(form.validateForm())}
-            style={layout.grow}
-          />
-          {nextPoint && (
+    <>
+      <FormSheet
+        title={point.name}
+        caption={joinCaption(
+          piece.name,
+          `point ${piecePoints.indexOf(point) + 1} of ${piecePoints.length}`,
+        )}
+        isDirty={form.isDirty}
+        drawing={<RulePreview piece={piece} point={point} {...getMovement(form.draft)} />}
+        drawingHeightFraction={0.15}
+        footer={
+          <>
             <Button
-              label="Save and next"
-              icon={ArrowRight}
-              onPress={() => submitRule(form.validateForm(), nextPoint.id)}
+              label="Save"
+              variant={nextPoint ? 'secondary' : 'primary'}
+              onPress={() => submitRule(form.validateForm())}
               style={layout.grow}
             />
-          )}
-        </>
-      }
-    >
-      <TextField
-        label="Rule name"
-        isRequired
-        trailing={
-          <Button
-            label="Library"
-            variant="link"
-            onPress={openLibrary}
-            style={styles.libraryButton}
-          />
+            {nextPoint && (
+              <Button
+                label="Save and next"
+                icon={ArrowRight}
+                onPress={() => submitRule(form.validateForm(), nextPoint.id)}
+                style={layout.grow}
+              />
+            )}
+          </>
         }
-        {...form.getFieldProps('name')}
-      />
-      <IncrementFields getFieldProps={form.getFieldProps} />
-      <RuleShortcuts piece={piece} point={point} form={form} />
-      <SizeBreaksField movement={form.draft} onChange={form.getFieldProps('breaks').onChange} />
-      <TextField
-        label="Rationale"
-        placeholder="Why does this point move this way?"
-        multiline
-        {...form.getFieldProps('rationale')}
-      />
-      <View style={layout.wrappingRow}>
-        <Button
-          label="Apply rule to points"
-          icon={Copy}
-          variant="tinted"
-          isCompact
-          onPress={openApplySheet}
+      >
+        <TextField
+          label="Rule name"
+          isRequired
+          trailing={
+            <Button
+              label="Library"
+              variant="link"
+              onPress={openLibrary}
+              style={styles.libraryButton}
+            />
+          }
+          {...form.getFieldProps('name')}
         />
-        {point.rule && (
-          <DeleteButton
-            label="Remove rule"
-            question={`Remove the rule of ${point.name}?`}
-            consequence="The point will stay put in every size, and the audit will list it."
-            confirmLabel="Remove"
-            edit={(tree) => removeRule(tree, piece.id, pointId)}
+        <IncrementFields getFieldProps={form.getFieldProps} />
+        <RuleShortcuts piece={piece} point={point} form={form} />
+        <SizeBreaksField movement={form.draft} onChange={form.getFieldProps('breaks').onChange} />
+        <TextField
+          label="Rationale"
+          placeholder="Why does this point move this way?"
+          multiline
+          {...form.getFieldProps('rationale')}
+        />
+        <View style={layout.wrappingRow}>
+          <Button
+            label="Apply rule to points"
+            icon={Copy}
+            variant="tinted"
+            isCompact
+            onPress={openApplySheet}
           />
-        )}
-      </View>
-    </FormSheet>
+          {point.rule && (
+            <DeleteButton
+              label="Remove rule"
+              question={`Remove the rule of ${point.name}?`}
+              consequence="The point will stay put in every size, and the audit will list it."
+              confirmLabel="Remove"
+              edit={(tree) => removeRule(tree, piece.id, pointId)}
+            />
+          )}
+        </View>
+      </FormSheet>
+      <DoubleTapGuard key={pointId} />
+    </>
   );
 }
 

@@ -7,10 +7,15 @@ import type { Movement, SizeBreak } from '@app-types/style';
 import Button from '@components/shared/buttons/Button';
 import ListRow from '@components/shared/content/ListRow';
 import RowChevron from '@components/shared/content/RowChevron';
+import Banner from '@components/shared/feedback/Banner';
 import { useOpenOverlay } from '@hooks/useOverlay';
 import { useStyleTree } from '@hooks/useStyleTree';
 import { useUnit } from '@hooks/useUnit';
-import { formatSizeBreakLabel, listFreeBreakSteps } from '@services/rules/sizeBreaks';
+import {
+  findOpposingBreak,
+  formatSizeBreakLabel,
+  listFreeBreakSteps,
+} from '@services/rules/sizeBreaks';
 import { layout } from '@theme/layout';
 import { colors } from '@theme/theme';
 
@@ -29,6 +34,7 @@ export default function SizeBreaksField({ movement, onChange }: Props): ReactEle
   const unit = useUnit();
   const openOverlay = useOpenOverlay();
   const { breaks } = movement;
+  const opposingBreak = findOpposingBreak(movement);
   const canAddBreak = listFreeBreakSteps(sizes, breaks).length > 0;
   if (breaks.length === 0 && !canAddBreak) return null;
 
@@ -53,6 +59,11 @@ export default function SizeBreaksField({ movement, onChange }: Props): ReactEle
           onPress={() => openBreakSheet(sizeBreak)}
         />
       ))}
+      {opposingBreak && (
+        <Banner
+          message={`${formatSizeBreakLabel(opposingBreak.fromStep, sizes)}, the point moves the opposite way. Check the signs.`}
+        />
+      )}
       {breaks.length > 0 && sizes.length > 0 && <MovementTable movement={movement} />}
       {canAddBreak && (
         <Button

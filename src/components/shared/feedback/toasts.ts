@@ -6,17 +6,13 @@ import { UserError } from '@services/validation/userError';
 export const SAVE_FAILURE_MESSAGE = 'Could not save';
 
 /** A repeated message replaces its toast instead of stacking. */
-function showToast(kind: 'success' | 'info' | 'error', message: string): void {
+function showToast(kind: 'success' | 'error', message: string): void {
   toast[kind](message, { id: message });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
 export function showSuccess(message: string): void {
   showToast('success', message);
-}
-
-export function showNotice(message: string): void {
-  showToast('info', message);
 }
 
 export function showError(message: string): void {

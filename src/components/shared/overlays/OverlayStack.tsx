@@ -8,6 +8,7 @@ import { type Overlay, selectActiveOverlayId } from '@store/overlayStore';
 import { layout } from '@theme/layout';
 import { durationsMs } from '@theme/theme';
 
+import DoubleTapGuard from './DoubleTapGuard';
 import StyleTreeProvider from '../providers/StyleTreeProvider';
 
 interface Props {
@@ -56,6 +57,7 @@ export default function OverlayStack({ children }: Props): ReactElement {
           <OverlayLayer {...overlay} />
         </View>
       ))}
+      <DoubleTapGuard key={activeOverlayId} />
     </View>
   );
 }

@@ -9,6 +9,7 @@ import ZoomableCanvas, { type CanvasHandle } from '@components/pattern/ZoomableC
 import { filterPieces } from '@components/piece/PieceFilter';
 import RuleSheet from '@components/rule/RuleSheet';
 import Button from '@components/shared/buttons/Button';
+import Banner from '@components/shared/feedback/Banner';
 import ProgressCard from '@components/shared/feedback/ProgressCard';
 import { useOpenOverlay } from '@hooks/useOverlay';
 import { useStyleTree } from '@hooks/useStyleTree';
@@ -109,12 +110,25 @@ export default function NestCanvas({ viewStore, size }: Props): ReactElement {
       label="Nest drawing"
       contentBounds={computeSceneBounds(scene)}
       insets={INSETS}
+      zoomAnchor={selection}
       zoomButtonDirection="row"
       hasScaleBar={!selection}
       renderContent={(viewport) => <NestPieces scene={scene} viewport={viewport} />}
       renderMarkers={(viewport) => <NestMarkers scene={scene} viewport={viewport} />}
       onTap={handleTap}
     >
+      {(placements.length === 0 || visibleSteps.length === 0) && (
+        <View style={styles.emptyNotice}>
+          <Banner
+            tone="primary"
+            message={
+              placements.length === 0
+                ? 'This piece has no points yet.'
+                : 'Every size is hidden. Tap one below to show it.'
+            }
+          />
+        </View>
+      )}
       {stack && (
         <Button
           label="Unstack"
@@ -145,5 +159,6 @@ function computeContentAspectRatio({ width, height }: ScreenSize): number {
 }
 
 const styles = StyleSheet.create({
+  emptyNotice: { position: 'absolute', top: '40%', left: spacing.lg, right: spacing.lg },
   unstackButton: { position: 'absolute', top: spacing.sm, left: spacing.sm },
 });

@@ -14,6 +14,7 @@ import Button from '@components/shared/buttons/Button';
 import IconButton from '@components/shared/buttons/IconButton';
 import Card from '@components/shared/content/Card';
 import Text from '@components/shared/content/Text';
+import { useIsNarrowWindow } from '@hooks/useIsNarrowWindow';
 import { useOpenOverlay } from '@hooks/useOverlay';
 import { useStyleTree } from '@hooks/useStyleTree';
 import { gradePoint } from '@services/grading/gradePiece';
@@ -37,6 +38,7 @@ export default function SelectedPointCard({
   onClose,
 }: Props): ReactElement {
   const { sizes } = useStyleTree();
+  const isNarrowWindow = useIsNarrowWindow();
   const openOverlay = useOpenOverlay();
   const { rule } = point;
   return (
@@ -71,7 +73,7 @@ export default function SelectedPointCard({
       <View style={layout.row}>
         <Button
           label="Stack here"
-          icon={Crosshair}
+          icon={isNarrowWindow ? undefined : Crosshair}
           variant="secondary"
           isCompact
           disabled={isStacked}
@@ -80,7 +82,7 @@ export default function SelectedPointCard({
         />
         <Button
           label={rule ? 'Edit rule' : 'Add rule'}
-          icon={Pencil}
+          icon={isNarrowWindow ? undefined : Pencil}
           isCompact
           onPress={() => openOverlay(<RuleSheet pointId={point.id} />)}
           style={[layout.grow, layout.shrink]}

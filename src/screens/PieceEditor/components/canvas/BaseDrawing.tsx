@@ -8,11 +8,14 @@ import PatternSpace from '@components/pattern/PatternSpace';
 import PieceAnnotations from '@components/pattern/PieceAnnotations';
 import SizeOutline from '@components/pattern/SizeOutline';
 import { findOutlineProblem, MIN_OUTLINE_POINT_COUNT } from '@services/audit/outlineCheck';
+import { hasSeparateCutLine } from '@services/cutLine/allowance';
+import { computeCutLine } from '@services/cutLine/cutLine';
 import { mergeBounds } from '@services/geometry/bounds';
 import { formatCompoundPathData } from '@services/geometry/pathData';
 import { getEdgePath } from '@services/grading/outline';
 import { BASE_STEP } from '@services/grading/steps';
 import { computePieceBounds } from '@services/nest/pieceDrawing';
+import { formatScreenPathData } from '@services/viewport/levelOfDetail';
 import { colors } from '@theme/theme';
 
 import OriginAxes from './OriginAxes';
@@ -30,7 +33,7 @@ interface Props {
 const BLANK_PAPER_BOUNDS: Bounds = { minXMm: 0, minYMm: 0, maxXMm: 300, maxYMm: 480 };
 
 export function computeDrawingBounds(piece: Piece): Bounds {
-  const bounds = computePieceBounds(piece, [BASE_STEP], 'sew');
+  const bounds = computePieceBounds(piece, [BASE_STEP], 'cut');
   return piece.points.length < MIN_OUTLINE_POINT_COUNT
     ? mergeBounds([bounds, BLANK_PAPER_BOUNDS])
     : bounds;
@@ -44,13 +47,21 @@ export default function BaseDrawing({
   children,
 }: Props): ReactElement {
   const { pixelsPerMm } = viewport;
-  const problem = isProblemMarked ? findOutlineProblem(piece, BASE_STEP) : null;
+  const problem = findOutlineProblem(piece, BASE_STEP);
   const problemEdges =
     problem?.edgeIndexes.map((edgeIndex) => getEdgePath(piece, BASE_STEP, edgeIndex)) ?? [];
   return (
     <>
       <OriginAxes viewport={viewport} />
       <PatternSpace viewport={viewport}>
+        {!problem && hasSeparateCutLine(piece) && (
+          <Path
+            d={formatScreenPathData(computeCutLine(piece, BASE_STEP), pixelsPerMm)}
+            stroke={colors.annotation}
+            strokeOpacity={0.6}
+            strokeWidth={0.75 / pixelsPerMm}
+          />
+        )}
         <SizeOutline
           piece={piece}
           step={BASE_STEP}
@@ -59,7 +70,7 @@ export default function BaseDrawing({
           isDetailed
         />
         <PieceAnnotations piece={piece} pixelsPerMm={pixelsPerMm} />
-        {problemEdges.length > 0 && (
+        {isProblemMarked && problemEdges.length > 0 && (
           <Path
             d={formatCompoundPathData(problemEdges)}
             stroke={colors.danger}

@@ -70,6 +70,7 @@ export default function EditorCanvas({
         label="Piece drawing"
         contentBounds={computeDrawingBounds(piece)}
         insets={INSETS}
+        zoomAnchor={selectedPoint}
         renderContent={(viewport) => (
           <BaseDrawing piece={shownPiece} viewport={viewport} isProblemMarked={!isDrawing} />
         )}

@@ -14,6 +14,7 @@ import { computeVisibleBounds, toScreenPosition } from '@services/viewport/viewp
 import { fontFamilies } from '@theme/fonts';
 import { colors } from '@theme/theme';
 
+import NotchMarkers from './NotchMarkers';
 import type { ActiveDrag } from '../../hooks/usePieceDrag';
 
 interface Props {
@@ -65,6 +66,7 @@ export default function EditorMarkers({
   return (
     <>
       <PatternSpace viewport={viewport}>
+        <NotchMarkers piece={piece} pixelsPerMm={pixelsPerMm} />
         {guides.length > 0 && (
           <Path
             d={formatCompoundPathData(guides)}

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { type FlatList, StyleSheet, View } from 'react-native';
 import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list';
 
@@ -23,6 +23,7 @@ export default function PointTable({
   const { haptics } = useAppContext().dependencies;
   const unit = useUnit();
   const reorderPoint = useReorderPoint(piece);
+  const [dropCount, setDropCount] = useState(0);
   const listRef = useRef<FlatList>(null);
   const selectedIndex = piece.points.findIndex((point) => point === selectedPoint);
 
@@ -33,6 +34,8 @@ export default function PointTable({
 
   function handleReorder({ from, to }: ReorderableListReorderEvent): void {
     reorderPoint(from, to);
+    // The list puts a dropped row back only when it renders, which a canceled reorder would not cause.
+    setDropCount(dropCount + 1);
     haptics.playLightImpact();
   }
 

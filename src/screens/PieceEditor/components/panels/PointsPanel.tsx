@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import Button from '@components/shared/buttons/Button';
 import Banner from '@components/shared/feedback/Banner';
+import { useIsNarrowWindow } from '@hooks/useIsNarrowWindow';
 import { useOpenOverlay } from '@hooks/useOverlay';
 import { LIMIT_MESSAGES, MAX_COUNT } from '@services/validation/limits';
 import { layout } from '@theme/layout';
@@ -18,6 +19,7 @@ import RectangleSheet from '../sheets/RectangleSheet';
 
 export default function PointsPanel(props: SelectionProps): ReactElement {
   const { piece, selectedPoint, onSelectPoint } = props;
+  const isNarrowWindow = useIsNarrowWindow();
   const openOverlay = useOpenOverlay();
   const selectedNumber = piece.points.findIndex((point) => point === selectedPoint) + 1;
 
@@ -55,7 +57,7 @@ export default function PointsPanel(props: SelectionProps): ReactElement {
             {selectedNumber > 0 && (
               <Button
                 label={`Insert after ${selectedNumber}`}
-                icon={BetweenHorizontalStart}
+                icon={isNarrowWindow ? undefined : BetweenHorizontalStart}
                 variant="secondary"
                 isCompact
                 onPress={() => openNewPointSheet(selectedPoint?.id)}
@@ -64,7 +66,7 @@ export default function PointsPanel(props: SelectionProps): ReactElement {
             )}
             <Button
               label="Add point"
-              icon={Plus}
+              icon={isNarrowWindow ? undefined : Plus}
               isCompact
               onPress={() => openNewPointSheet()}
               style={layout.grow}

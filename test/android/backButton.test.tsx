@@ -1,10 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { renderPieceEditor } from '../ui/renderPieceEditor';
 import { fillFields, findTab, pressButton } from '../ui/userActions';
-
-const describeOnAndroid = Platform.OS === 'android' ? describe : describe.skip;
 
 async function pressBackButton() {
   await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
@@ -16,7 +14,7 @@ async function renderDirtyPointSheet() {
   await fillFields({ 'x (mm)': 123 });
 }
 
-describeOnAndroid("Android's back button", () => {
+describe("Android's back button", () => {
   it('closes a sheet but not the screen under it', async () => {
     await renderPieceEditor();
     await pressButton('Edit B');
