@@ -13,11 +13,10 @@ export function useBaseSizeCentering(
 ): Pick<ScrollViewProps, 'onLayout' | 'onContentSizeChange'> {
   const [viewSize, onLayout] = useMeasuredSize();
   const [contentWidth, setContentWidth] = useState(0);
-  const baseFraction = (sizes.findIndex(({ step }) => step === BASE_STEP) + 0.5) / sizes.length;
-  const viewWidth = viewSize?.width ?? Infinity;
-  // A base size that is well in view already leaves the list at its start.
-  const offset =
-    baseFraction * contentWidth > 0.6 * viewWidth ? baseFraction * contentWidth - viewWidth / 2 : 0;
+  const sizeWidth = contentWidth / sizes.length;
+  const baseIndex = sizes.findIndex(({ step }) => step === BASE_STEP);
+  const leadingCount = Math.floor((viewSize?.width ?? Infinity) / sizeWidth / 2);
+  const offset = Math.max(0, baseIndex - leadingCount) * sizeWidth;
 
   const applyOffset = useEffectEvent(scrollToOffset);
   useEffect(() => {

@@ -61,6 +61,7 @@ interface Props extends SurfaceProps {
 /** The fitted content stays clear of the zoom buttons and the scale bar. */
 const DEFAULT_INSETS: ScreenInsets = { top: 20, right: 60, bottom: 30, left: 20 };
 const MAX_PIXELS_PER_MM = 40;
+const ZOOM_COLUMN_HEIGHT = 156;
 
 /** A drawing that fills its parent, with pinch, pan, tap and drag, and buttons to zoom and fit. */
 export default function ZoomableCanvas({
@@ -156,7 +157,7 @@ function CanvasSurface({
       </GestureDetector>
       {hasScaleBar && <ScaleBar pixelsPerMm={pixelsPerMm} />}
       <ZoomButtons
-        direction={zoomButtonDirection}
+        direction={viewport.height < ZOOM_COLUMN_HEIGHT ? 'row' : zoomButtonDirection}
         onZoom={changeZoom}
         onFit={() => setCamera(null)}
       />

@@ -78,12 +78,15 @@ function drawDrillHole(center: Position): Path[] {
 
 const computeSizeBounds = memoizeByIdentity(
   (piece: Piece, step: number, lineKind: LineKind): Bounds => {
-    const boundaryBounds =
-      lineKind === 'cut'
-        ? computePathBounds(computeCutLine(piece, step))
-        : computeBounds(flattenOutline(piece, step).vertices);
+    if (lineKind === 'cut') {
+      // The cut line of an outline that crosses itself surrounds only a part of it.
+      return mergeBounds([
+        computePathBounds(computeCutLine(piece, step)),
+        computeSizeBounds(piece, step, 'sew'),
+      ]);
+    }
     return mergeBounds([
-      boundaryBounds,
+      computeBounds(flattenOutline(piece, step).vertices),
       ...gradePiece(piece, step).markings.map(computePathBounds),
     ]);
   },

@@ -34,10 +34,7 @@ export default function PointsPanel(props: SelectionProps): ReactElement {
       {piece.points.length > 0 ? (
         <PointTable {...props} />
       ) : (
-        <PanelMessage
-          title="No points yet"
-          message="Tap around the outline on the paper above, or type each point."
-        >
+        <PanelMessage title="No points yet" message="Tap the paper, or type each point.">
           <Button
             label="Start from a rectangle"
             icon={RectangleVertical}

@@ -38,9 +38,11 @@ export function useTableColumns(
     tableWidth * PINNED_WIDTH_FRACTION.max,
     Math.max(minPinnedWidth * textScale, tableWidth * PINNED_WIDTH_FRACTION.min),
   );
-  const columnWidth = Math.max(
-    minColumnWidth * textScale,
-    (tableWidth - pinnedWidth) / columnCount,
-  );
+  const scrollingWidth = tableWidth - pinnedWidth;
+  const fittingCount = scrollingWidth / (minColumnWidth * textScale);
+  // When not all columns fit, half of one stays in view to show that the table scrolls.
+  const visibleCount =
+    fittingCount >= columnCount ? columnCount : Math.max(1, Math.round(fittingCount) - 0.5);
+  const columnWidth = Math.max(minColumnWidth * textScale, scrollingWidth / visibleCount);
   return { pinnedWidth, columnWidth, scrollOffset, handleScroll };
 }
