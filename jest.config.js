@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const { compilerOptions } = require('./tsconfig.json');
 
 const aliasMapper = Object.fromEntries(
@@ -43,5 +45,8 @@ const logicProject = {
 
 module.exports = {
   testTimeout: 120_000,
+  // A worker keeps each suite's copy of React Native in memory, so workers are few and get restarted.
+  maxWorkers: Math.min(4, availableParallelism()),
+  workerIdleMemoryLimit: '1GB',
   projects: [logicProject, createPlatformProject('ios'), createPlatformProject('android')],
 };
