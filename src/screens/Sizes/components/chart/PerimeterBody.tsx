@@ -42,7 +42,10 @@ export default function PerimeterBody({
     <View style={[tableStyles.body, tableStyles.columns]}>
       <View aria-hidden style={[styles.pinnedColumn, { width: pinnedWidth }]}>
         {pieces.map(({ id, name }) => (
-          <View key={id} style={[layout.topDivider, styles.cell, styles.pinnedCell]}>
+          <View
+            key={id}
+            style={[layout.topDivider, styles.row, tableStyles.pinnedCell, styles.name]}
+          >
             <Text variant="strong" numberOfLines={2}>
               {name}
             </Text>
@@ -87,7 +90,7 @@ const SizeColumn = memo(function SizeColumn({
             key={piece.id}
             accessible
             aria-label={`${piece.name}, ${size.name}: ${perimeterText} (${differenceText})`}
-            style={[layout.topDivider, styles.cell]}
+            style={[layout.topDivider, styles.row, tableStyles.cell, styles.figures]}
           >
             <Text variant="figure" numberOfLines={1}>
               {perimeterText}
@@ -106,6 +109,7 @@ const SizeColumn = memo(function SizeColumn({
 
 const styles = StyleSheet.create({
   pinnedColumn: { borderRightWidth: 1, borderRightColor: colors.divider },
-  cell: { height: 54, alignItems: 'flex-end', justifyContent: 'center', paddingRight: 10 },
-  pinnedCell: { alignItems: 'stretch', paddingLeft: 14, paddingRight: spacing.xs },
+  row: { height: 54, justifyContent: 'center' },
+  name: { paddingRight: spacing.xs },
+  figures: { alignItems: 'flex-end' },
 });
